@@ -1,0 +1,116 @@
+import { defineInstruments } from '../defineInstruments';
+
+export const SHAKERS = defineInstruments([
+  {
+    id: 'ganza',
+    name: 'Ganzá',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: -0.4,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -12, note: 82, leadInSeconds: 0.025 },
+      back: { gainDb: -14, note: 82, leadInSeconds: 0.025 },
+    },
+  },
+  {
+    id: 'shaker',
+    name: 'Shaker',
+    type: 'ganza',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: -0.35,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -13, note: 82, leadInSeconds: 0.02 },
+      back: { gainDb: -15, note: 82, leadInSeconds: 0.025 },
+    },
+  },
+  {
+    id: 'chocalho',
+    name: 'Chocalho',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: -0.55,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -10, note: 54, leadInSeconds: 0.012 },
+      back: { gainDb: -12, note: 54, leadInSeconds: 0.02 },
+    },
+  },
+  {
+    id: 'caxixi',
+    name: 'Caxixi',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: 0.3,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -12, note: 70, leadInSeconds: 0.01 },
+      back: { gainDb: -15, note: 70, leadInSeconds: 0.02 },
+    },
+  },
+  {
+    id: 'caxixi-grande',
+    name: 'Caxixi grande',
+    type: 'caxixi',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: -0.3,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -12, note: 70, leadInSeconds: 0.015 },
+      back: { gainDb: -15, note: 70, leadInSeconds: 0.025 },
+    },
+  },
+  {
+    id: 'cabasa',
+    name: 'Cabasa',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: 0.4,
+    overlaps: true,
+    strokes: {
+      rub: { gainDb: -14, note: 69, leadInSeconds: 0.04 },
+      hit: { gainDb: -13, note: 69, leadInSeconds: 0.005 },
+    },
+  },
+  {
+    id: 'afoxe',
+    name: 'Afoxé',
+    type: 'cabasa',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: 0.45,
+    overlaps: true,
+    strokes: {
+      rub: { gainDb: -13, note: 69, leadInSeconds: 0.04 },
+      hit: { gainDb: -12, note: 69, leadInSeconds: 0.008 },
+    },
+  },
+  {
+    id: 'xequere',
+    name: 'Xequerê',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: 0.5,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -10, note: 69, leadInSeconds: 0.015 },
+      back: { gainDb: -13, note: 82, leadInSeconds: 0.02 },
+      bass: { gainDb: -8, note: 64 },
+    },
+  },
+  {
+    id: 'maraca',
+    name: 'Maracá',
+    family: 'shaker',
+    role: 'subdivision',
+    pan: 0.4,
+    overlaps: true,
+    strokes: {
+      shake: { gainDb: -12, note: 70, leadInSeconds: 0.015 },
+      back: { gainDb: -14, note: 70, leadInSeconds: 0.02 },
+    },
+  },
+]);
