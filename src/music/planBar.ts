@@ -1,0 +1,99 @@
+import { applyJam } from './jam';
+import { getPulsesPerStep, isTripletPulse, PULSES_PER_BEAT } from './meter';
+import { applyOffsets, getSixteenthOffsets, STRAIGHT } from './microtiming';
+import { expandStep, isOrnament } from './ornaments';
+import { findPatternPhrase, type Phrase } from './phrase';
+import { REST, type Feel, type Rhythm } from './rhythm';
+import type { Bar, GrooveSettings } from './transport/bar';
+import { findActivePattern } from './transport/patterns';
+import { getMidiVelocity } from './velocity';
+
+export interface Hit {
+  /** Unique within the bar. It names the written position, so swing and feel do not change it. */
+  id: string;
+  rowIndex: number;
+  /** A stroke name, or null for the row's default sound. */
+  stroke: string | null;
+  /** Beats from the bar line, including swing and feel. Negative for a downbeat's grace note. */
+  beat: number;
+  midiVelocity: number;
+}
+
+interface WrittenStep {
+  /** Distance from the bar line. */
+  pulse: number;
+  lengthPulses: number;
+  velocity: number;
+  stroke: string | null;
+}
+
+/** Returns the hits of one bar in time order. The result depends only on the arguments. */
+export function planBar(bar: Bar, settings: GrooveSettings, seed: number): Hit[] {
+  const { rhythm } = bar;
+  const activePattern = findActivePattern(bar, settings);
+  const jamLevel = bar.section === 'groove' ? (bar.song?.part.jamLevel ?? settings.jamLevel) : 0;
+
+  const hits = rhythm.tracks.flatMap((track, rowIndex) => {
+    const jamProbability = (jamLevel / 100) * track.jamProbability;
+    const groove = applyJam(track, jamProbability, [seed, bar.barIndex, rowIndex]);
+    let steps = listWrittenSteps(rhythm, groove);
+
+    const patternPhrase = activePattern && findPatternPhrase(rhythm, activePattern, rowIndex);
+    if (activePattern && patternPhrase) {
+      const startPulse = activePattern.startBeat * PULSES_PER_BEAT;
+      steps = [
+        ...steps.filter(({ pulse }) => pulse < startPulse),
+        ...listWrittenSteps(rhythm, patternPhrase).filter(({ pulse }) => pulse >= startPulse),
+      ];
+    }
+    return steps.flatMap((step) =>
+      createHits(step, rowIndex, getStepOffsets(step, steps, rhythm, settings)),
+    );
+  });
+  return hits.sort((a, b) => a.beat - b.beat);
+}
+
+function listWrittenSteps({ timeSig }: Rhythm, { steps, strokes }: Phrase): WrittenStep[] {
+  const lengthPulses = getPulsesPerStep(timeSig, steps.length);
+  return steps
+    .map((velocity, stepIndex) => ({
+      pulse: stepIndex * lengthPulses,
+      lengthPulses,
+      velocity,
+      stroke: strokes?.[stepIndex] ?? null,
+    }))
+    .filter(({ velocity }) => velocity !== REST);
+}
+
+function getStepOffsets(
+  step: WrittenStep,
+  rowSteps: WrittenStep[],
+  rhythm: Rhythm,
+  settings: GrooveSettings,
+): Feel {
+  if (rhythm.timeSig === '6/8' || isTripletPulse(step.pulse)) return STRAIGHT;
+  // The middle note of a sextuplet is also on the duple grid. Feel would make the figure uneven.
+  const isInTripletFigure = rowSteps.some(
+    (other) => isTripletPulse(other.pulse) && getBeatIndex(other) === getBeatIndex(step),
+  );
+  const feelAmount = isInTripletFigure ? 0 : settings.feel;
+  return getSixteenthOffsets(rhythm.feel ?? STRAIGHT, feelAmount, settings.swing);
+}
+
+function getBeatIndex(step: WrittenStep): number {
+  return Math.floor(step.pulse / PULSES_PER_BEAT);
+}
+
+function createHits(step: WrittenStep, rowIndex: number, offsets: Feel): Hit[] {
+  const notes = expandStep(step.stroke, step.velocity, step.lengthPulses / PULSES_PER_BEAT);
+  return notes.map((note, noteIndex) => {
+    const writtenBeat = step.pulse / PULSES_PER_BEAT + note.offsetBeats;
+    return {
+      id: `${rowIndex}:${step.pulse}:${noteIndex}`,
+      rowIndex,
+      stroke: isOrnament(step.stroke) ? null : step.stroke,
+      beat: applyOffsets(writtenBeat, offsets),
+      midiVelocity: getMidiVelocity(note.stepVelocity, Number.isInteger(writtenBeat)),
+    };
+  });
+}
