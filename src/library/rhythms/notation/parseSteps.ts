@@ -1,0 +1,101 @@
+import { ACCENT, GHOST, NORMAL, REST } from '../../../music/rhythm';
+import type { Ornament, TimeSignature, Track } from '../../../music/rhythm';
+import type { Meter } from './parseNotation';
+import { ROW_DEFINITIONS } from './rowDefinitions';
+
+export const REST_SYMBOL = '.';
+/** In a fill, intro or ending: the step plays what the groove has. */
+export const GROOVE_SYMBOL = '-';
+
+const BEATS_PER_BAR: Record<TimeSignature, number> = { '2/4': 2, '3/4': 3, '4/4': 4, '6/8': 2 };
+const ORNAMENTS_BY_LETTER: Record<string, Ornament> = { f: 'flam', d: 'double', r: 'roll' };
+
+export type DecodedSteps = Required<Pick<Track, 'soundId' | 'steps' | 'strokes'>>;
+
+interface RowDecoder {
+  soundId: string;
+  stepsBySymbol: Map<string, { velocity: number; stroke: string | null }>;
+  resultCache: Map<string, DecodedSteps>;
+}
+
+// The library repeats a small vocabulary of beats and rows, so each is converted once at start-up.
+const beatCache = new Map<string, string>();
+const rowDecoders = new Map<string, RowDecoder>();
+
+function expandBeat(beat: string, stepsPerBeat: number): string {
+  if (beat.length === stepsPerBeat) return beat;
+  const cacheKey = beat + stepsPerBeat;
+  const cached = beatCache.get(cacheKey);
+  if (cached) return cached;
+
+  const stepsPerSymbol = stepsPerBeat / beat.length;
+  if (!Number.isInteger(stepsPerSymbol)) {
+    throw new Error(`beat "${beat}" does not fit a grid of ${stepsPerBeat} steps per beat`);
+  }
+  const expanded = beat.replace(/./g, (symbol) =>
+    symbol.padEnd(stepsPerSymbol, symbol === GROOVE_SYMBOL ? GROOVE_SYMBOL : REST_SYMBOL),
+  );
+  beatCache.set(cacheKey, expanded);
+  return expanded;
+}
+
+/** Converts written bars, such as `X x.xx | X .`, to a string of one symbol per step. */
+export function expandBars(text: string, { timeSig, stepsPerBar }: Meter): string {
+  const beatCount = BEATS_PER_BAR[timeSig];
+  let symbols = '';
+  for (const bar of text.split('|')) {
+    const beats = bar.match(/\S+/g) ?? [];
+    if (beats.length !== beatCount) {
+      throw new Error(`expected ${beatCount} beats in "${bar.trim()}", got ${beats.length}`);
+    }
+    for (const beat of beats) symbols += expandBeat(beat, stepsPerBar / beatCount);
+  }
+  return symbols;
+}
+
+function createRowDecoder(rowName: string): RowDecoder {
+  const definition = ROW_DEFINITIONS[rowName];
+  if (!definition) throw new Error('unknown row name');
+  const { instrumentId, strokes } = definition;
+  const stepsBySymbol: RowDecoder['stepsBySymbol'] = new Map();
+
+  function addSymbol(symbol: string, velocity: number, stroke: string = strokes.x): void {
+    stepsBySymbol.set(symbol, { velocity, stroke: stroke === strokes.x ? null : stroke });
+  }
+
+  const { g: ghostStroke, '!': unisonStroke, ...letterStrokes } = strokes;
+  for (const [letter, stroke] of Object.entries({ ...letterStrokes, ...ORNAMENTS_BY_LETTER })) {
+    addSymbol(letter, NORMAL, stroke);
+    addSymbol(letter.toUpperCase(), ACCENT, stroke);
+  }
+  addSymbol('g', GHOST, ghostStroke);
+  addSymbol('!', ACCENT, unisonStroke);
+  addSymbol(REST_SYMBOL, REST);
+
+  const decoder = {
+    soundId: `${instrumentId}-${strokes.x}`,
+    stepsBySymbol,
+    resultCache: new Map(),
+  };
+  rowDecoders.set(rowName, decoder);
+  return decoder;
+}
+
+/** Converts one symbol per step to velocities and strokes. Equal arguments share their arrays. */
+export function decodeSteps(rowName: string, symbols: string): DecodedSteps {
+  const decoder = rowDecoders.get(rowName) ?? createRowDecoder(rowName);
+  const cached = decoder.resultCache.get(symbols);
+  if (cached) return cached;
+
+  const result: DecodedSteps = { soundId: decoder.soundId, steps: [], strokes: [] };
+  for (const symbol of symbols) {
+    const step = decoder.stepsBySymbol.get(symbol);
+    if (!step) throw new Error(`the instrument has no stroke "${symbol}"`);
+    result.steps.push(step.velocity);
+    result.strokes.push(step.stroke);
+  }
+  // Playback can start on step 1, which leaves no time for a grace note before it.
+  if (result.strokes[0] === 'flam') throw new Error('a flam is not allowed on step 1');
+  decoder.resultCache.set(symbols, result);
+  return result;
+}
