@@ -1,5 +1,12 @@
+import { ARRASTA_PE } from './styles/arrastaPe';
+import { BAIAO } from './styles/baiao';
 import { BOSSA_NOVA } from './styles/bossaNova';
 import { CHORO } from './styles/choro';
+import { COCO } from './styles/coco';
+import { FORRO } from './styles/forro';
+import { FREVO } from './styles/frevo';
+import { MARCHA_RANCHO } from './styles/marchaRancho';
+import { MARCHINHA } from './styles/marchinha';
 import { MAXIXE } from './styles/maxixe';
 import { PAGODE } from './styles/pagode';
 import { PARTIDO_ALTO } from './styles/partidoAlto';
@@ -7,6 +14,8 @@ import { SAMBA_CANCAO } from './styles/sambaCancao';
 import { SAMBA_DE_RODA } from './styles/sambaDeRoda';
 import { SAMBA_ENREDO } from './styles/sambaEnredo';
 import { SAMBA_FUNK } from './styles/sambaFunk';
+import { XAXADO } from './styles/xaxado';
+import { XOTE } from './styles/xote';
 import type { StyleSource } from './types';
 
 /** In display order. */
@@ -20,4 +29,13 @@ export const STYLE_SOURCES: StyleSource[] = [
   BOSSA_NOVA,
   SAMBA_CANCAO,
   SAMBA_FUNK,
+  BAIAO,
+  XOTE,
+  FORRO,
+  XAXADO,
+  ARRASTA_PE,
+  COCO,
+  MARCHINHA,
+  FREVO,
+  MARCHA_RANCHO,
 ];

@@ -1,0 +1,103 @@
+import type { StyleSource } from '../types';
+
+export const FORRO: StyleSource = {
+  style: {
+    id: 'forro',
+    name: 'Forró',
+    description: {
+      en:
+        'The name of the northeastern dance party, and of baião’s busier relative. The zabumba ' +
+        'opens on the downbeat, and the thin bacalhau stick chatters on the lower head.',
+      pt:
+        'O nome do baile nordestino e também de um parente mais picado do baião. A zabumba ' +
+        'solta o grave na cabeça do compasso, e o bacalhau repica na pele de baixo.',
+    },
+    chartTimeSig: '2/4',
+    isDoubledOnJazzCharts: false,
+    evidence: 'confirmed',
+  },
+  notation: `
+bank forro
+meter 4/4 16
+tempo 112 92-135
+feel 0 0.01 -0.05 -0.02
+
+section zabumba
+
+rhythm forro: Forró
+  zabumba          O..M ...o O..M ...o  lead
+  bacalhau         ..X. x.X. ..X. x.X.  loose
+  triangulo        MmOm MmOm MmOm MmOm
+
+rhythm forro-sambado: Forró sambado
+  tempo 106 88-128
+  zabumba          O..m .... O..m .o..  lead
+  bacalhau         ..x. .xX. .xX. x.Xx  loose
+  triangulo        MmOm MmOm MmOm MmOm
+  pandeiro         OxtS xtxo OxtS xSto  loose -3dB
+  agogo            L.H. .H.. L.H. .H.H  -3dB
+
+rhythm forro-ligeiro: Forró ligeiro
+  tempo 128 112-148
+  zabumba          O..M .... O..M ..m.  lead
+  bacalhau         .x.. X.Xx .x.. Xx.X  loose
+  triangulo        MmOo MmOo MmOo MmOo
+  caixeta          l... x... l... x...
+  ganza            XtxT XtxT XtxT XtxT  -3dB
+
+fill bacalhau
+  zabumba          - - O    ...o
+  bacalhau         - - .xXd XxX.
+
+fill contratempo
+  zabumba          - - .O.O .O.o
+  bacalhau         - - X.X. X.X.
+
+triplet-fill tercinas
+  zabumba          O.M .  Oo. Oo.
+  bacalhau         .   xX ..X ..X
+
+intro
+  triangulo        - - - - | -    -    -    -
+  bacalhau         . . . . | ..X. x.X. .xX. XxX.
+  zabumba          . . . . | .    .    O..M ...o
+
+ending
+  all              - - !..! ..!. | ! . . .
+  zabumba          - - O..M ..M. | O . . .
+
+section kit
+  bank drumset
+
+rhythm kit-forro: Forró na bateria
+  tacet tom floor crash
+  kick             X..x ...x X..x ...x
+  snare            ..X. g.X. .gX. g.Xg  lead -3dB
+  hihat            xxOx xxOx xxOx xxOx
+
+fill caixa
+  snare            - - .xXd XxAx
+  hihat            - - .    .
+
+fill contratempo
+  snare            - - X.X. .
+  tom              . . .    X
+  floor            . . .    ..X.
+  kick             - - .X.X .X.X
+
+triplet-fill tercinas
+  snare            .X .X .xX .
+  tom              .  .  .   .xX
+  kick             X  .  X   X
+  hihat            xO xO x   .
+
+intro
+  hihat            - - -    .
+  snare            . . .xX. XxAx
+
+ending
+  all              - - !..! ..!. | . . . .
+  kick             - - X..X ..X. | X . . .
+  crash            . . .    .    | X . . .
+`,
+};
