@@ -1,0 +1,86 @@
+import type { StyleSource } from '../types';
+
+export const CAPOEIRA_ANGOLA: StyleSource = {
+  style: {
+    id: 'capoeira-angola',
+    name: 'Capoeira Angola',
+    description: {
+      en:
+        'The slow, low game of capoeira, from Bahia. The gunga berimbau plays two buzzes, a ' +
+        'low note and a high one. The médio turns them around, and the viola improvises.',
+      pt:
+        'O jogo lento e rasteiro da capoeira baiana. O gunga toca dois chiados, uma nota solta ' +
+        'e uma presa. O médio inverte o toque e a viola improvisa.',
+    },
+    chartTimeSig: '2/4',
+    isDoubledOnJazzCharts: false,
+    evidence: 'confirmed',
+  },
+  notation: `
+bank afro
+meter 2/4 16
+tempo 60 44-80
+
+section bateria
+
+rhythm capoeira-angola: Capoeira Angola
+  gunga            L.H. ..ZZ  +1dB
+  medio            H.L. ..zz  -1dB
+  viola            l.hl h.zz  lead
+  caxixi           x.x. X.tt  -2dB
+  pandeiro         O.S. O.xx  -5dB
+  rum              o.m. O...  -3dB
+  castanha         l.h. l...  -2dB
+  reco-reco        w.w. w.xx  -2dB
+
+rhythm capoeira-ladainha: Ladainha
+  tempo 50 40-66
+  gunga            L.H. ..zz  +1dB
+  medio            h.l. ..zz  lead
+  caxixi           x.x. X.tt  -2dB
+  pandeiro         o.s. o.z.  -3dB
+
+rhythm capoeira-sao-bento-pequeno: São Bento Pequeno
+  tempo 70 54-88
+  medio            H.L. ..ZZ  +1dB
+  viola            h.lh .lzz  lead
+  caxixi           x.x. X.tt  -2dB
+  pandeiro         OxSx O.xx  -5dB
+  rum              o.mg O..g  -3dB
+  ga               h.l. l...  -2dB
+
+rhythm capoeira-tres-berimbaus: Angola a três berimbaus
+  tempo 64 48-82
+  gunga            L.H. ..ZZ  +1dB
+  medio            H.L. ..ZZ  -1dB
+  viola            HlLh Ldzz  lead -2dB
+  caxixi           X.x. X.xt  -2dB
+
+rhythm capoeira-gunga: Angola no gunga
+  tempo 56 42-78
+  gunga            L.H. ..ZZ  lead
+  caxixi           x.x. X.tt  -3dB
+
+fill repique
+  lead             L.H. zLHL
+  rum              -    O.oo
+
+fill dobra
+  lead             L.llL.H. L.llH.z.
+  pandeiro         -        Orrx
+
+triplet-fill tercinas
+  lead             LLH LHz
+
+intro
+  # The berimbaus enter from the lowest to the highest.
+  gunga,caxixi     - -    | - -
+  medio            . ..zz | - -
+  viola,pandeiro   . .    | . -
+
+ending
+  # Repeated open notes call the players to the foot of the berimbau.
+  all                -    -    | ! .
+  gunga,medio,viola  LlLl LlLl | L .
+`,
+};

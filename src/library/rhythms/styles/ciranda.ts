@@ -1,0 +1,95 @@
+import type { StyleSource } from '../types';
+
+export const CIRANDA: StyleSource = {
+  style: {
+    id: 'ciranda',
+    name: 'Ciranda',
+    description: {
+      en:
+        'A hand-in-hand circle dance from the beaches of Pernambuco. The bass drum rings once, ' +
+        'on the step into the circle, and is muffled for the other three beats.',
+      pt:
+        'Dança de roda de mãos dadas das praias de Pernambuco. O bombo soa solto uma vez, no ' +
+        'passo para dentro da roda, e fica abafado nos outros três tempos.',
+    },
+    chartTimeSig: '4/4',
+    isDoubledOnJazzCharts: false,
+    evidence: 'single-source',
+  },
+  notation: `
+bank folclore
+meter 4/4 16
+tempo 104 80-128
+
+section terno
+  tacet apito
+
+rhythm ciranda: Ciranda
+  bombo            O... m... m... m...
+  caixa            XggX ggXg XgXg Xgrr  lead -1dB
+  ganza            XtxT XtxT XtxT XtxT
+
+rhythm ciranda-praieira: Ciranda praieira
+  tempo 88 72-108
+  zabumba          O... m... m... m.o.
+  tarol            X.gx .gx. x.gx .gzz  lead
+  ganza            X.xt X.xt X.xt X.xt
+  pandeiro         o.xx m.xx m.xx m.xx  loose
+
+rhythm ciranda-da-mata: Ciranda da Mata Norte
+  tempo 122 102-140
+  bombo            O..k M.k. M..k M.kk
+  tarol            XxxX xxXx xXxx XzXz  lead -1dB
+  ganza            XtXt XtXt XtXt XtXt
+
+fill rufo
+  lead             - - rrrr XxXX
+
+fill onda
+  lead             - - XgXX gXgX
+  bombo,zabumba    - - m..m .mo.
+
+triplet-fill tercinas
+  lead             Xgx Xgx Xxx XXX
+
+intro
+  apito            W . .    .    | . . . .
+  lead             . . rrrr rrRR | - - - -
+  bombo,zabumba    . . .    .    | O . . m.m.
+
+ending
+  apito            . . W    .    | . . . .
+  all              - - -    -    | ! . . .
+  lead             - - rrrr RRRR | X . . .
+
+section kit
+  bank drumset
+
+rhythm kit-ciranda: Ciranda na bateria
+  tacet tom crash
+  kick             X... x... x... x...
+  snare            .ggX ggXg XgXg Xgzz  lead -3dB
+  floor            X... .... .... ....
+  pedal            ..X. ..X. ..X. ..X.
+
+fill rufo
+  snare            - - rrrr XxXX
+
+fill onda
+  snare            - - XgXX .
+  tom              . . .    xX..
+  floor            - - .    ..xX
+
+triplet-fill tercinas
+  snare            .gx Xgx Xxx .
+  tom              .   .   .   XxX
+
+intro
+  snare            rrrr rrRR XgXg XgXX
+
+ending
+  all              - - -    -    | ! . . .
+  snare            - - rrrr RRRR | . . . .
+  crash            . . .    .    | X . . .
+`,
+};

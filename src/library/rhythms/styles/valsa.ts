@@ -1,0 +1,94 @@
+import type { StyleSource } from '../types';
+
+export const VALSA: StyleSource = {
+  style: {
+    id: 'valsa',
+    name: 'Valsa brasileira',
+    description: {
+      en:
+        'The waltz of choro circles and street serenades. A single bass note on beat 1 and two ' +
+        'light strokes leave the melody free to stretch.',
+      pt:
+        'A valsa das rodas de choro e das serestas. Um só grave no primeiro tempo e dois ' +
+        'toques leves deixam a melodia livre.',
+    },
+    chartTimeSig: '3/4',
+    isDoubledOnJazzCharts: false,
+    evidence: 'unconfirmed',
+  },
+  notation: `
+bank folclore
+meter 3/4 24
+tempo 108 66-180
+
+section seresta
+
+rhythm valsa-seresta: Valsa de seresta
+  tempo 96 66-132
+  pandeiro         O. Xg Xg  lead
+  vassourinha      W. x. x.
+  segunda          o. .. m.  -2dB
+
+rhythm valsa-choro: Valsa-choro no pandeiro
+  tempo 144 108-190
+  pandeiro         Ot Xt Xx  lead
+
+rhythm valsa-de-coreto: Valsa de coreto
+  tempo 156 120-190
+  segunda          O. .. m.
+  caixa            .. Xg x.  lead -2dB
+  triangulo        O. m. m.  -2dB
+
+fill rulo
+  lead             X rrrr rrrr
+
+fill hemíola
+  lead             Xx gX xg
+  segunda          o  .o .
+
+triplet-fill de três em três
+  lead             X Xggx ggXg
+
+intro
+  lead             rrrr rrrr rrrr | X x x
+  segunda          .    .    .    | o . .
+
+ending
+  all              - -    -    | ! . .
+  lead             X rrrr rrrr | X . .
+  pandeiro         O rrrr rrrr | O . .
+
+section kit
+  bank drumset
+
+rhythm kit-valsa: Valsa com vassourinhas
+  tempo 126 84-180
+  tacet brush-tom brush-floor
+  brush-kick       X. .. ..  -2dB
+  brush-snare      W. xg X.  lead
+  brush-ride       X. xx x.
+  pedal            .. x. x.
+
+fill rulo
+  brush-snare      X rrrr rrrr
+
+fill tons
+  brush-snare      Xx .  .
+  brush-tom        .  Xx .
+  brush-floor      .  .  Xx
+  brush-ride       .  .  .
+
+triplet-fill de três em três
+  brush-snare      W Xgg. gg..
+  brush-tom        . ...X .
+  brush-floor      . .    ..X.
+  brush-ride       X .    .
+
+intro
+  brush-snare      W x x | W xx Xx
+
+ending
+  all              - -    -    | ! . .
+  brush-snare      X rrrr rrrr | W . .
+`,
+};
