@@ -1,3 +1,4 @@
+import { getBeatsPerBar } from '../../../music/meter';
 import { MAX_ROW_COUNT } from '../../../music/rhythm';
 import type { Track } from '../../../music/rhythm';
 import { addErrorLocation, parseDecibels } from './parseNotation';
@@ -11,6 +12,12 @@ const JAM_PROBABILITIES: Record<RowRole, number> = { steady: 0, loose: 0.2, lead
 /** Captures the bar, then an optional role and an optional level. */
 const GROOVE_ROW_REGEX = /^(.*?)(?: +(lead|loose))?(?: +(\S*\ddB))?$/;
 
+interface RowContent {
+  role: RowRole;
+  symbols: string;
+  levelDb: number;
+}
+
 export interface GrooveRow {
   name: string;
   role: RowRole;
@@ -19,23 +26,33 @@ export interface GrooveRow {
   track: Track;
 }
 
-function createRow(name: string, role: RowRole, symbols: string, levelDb: number): GrooveRow {
-  const { soundId, steps, strokes } = decodeSteps(name, symbols);
-  const track = { soundId, steps, strokes, jamProbability: JAM_PROBABILITIES[role], levelDb };
-  return { name, role, symbols, track };
+/** Halved where a step is a thirty-second or shorter, since each step can vary. */
+function getJamProbability(role: RowRole, { timeSig, stepsPerBar }: Meter): number {
+  const stepsPerBeat = stepsPerBar / getBeatsPerBar(timeSig);
+  return JAM_PROBABILITIES[role] / (stepsPerBeat >= 8 ? 2 : 1);
+}
+
+function parseRowText(text: string, meter: Meter): RowContent {
+  const [, bar = '', roleText, levelText] = GROOVE_ROW_REGEX.exec(text) ?? [];
+  const symbols = expandBars(bar, meter);
+  if (symbols.length !== meter.stepsPerBar) throw new Error('a groove must be one bar');
+  const role = roleText === 'lead' || roleText === 'loose' ? roleText : 'steady';
+  return { role, symbols, levelDb: levelText ? parseDecibels(levelText) : 0 };
+}
+
+function createTacetContent(meter: Meter): RowContent {
+  return { role: 'tacet', symbols: REST_SYMBOL.repeat(meter.stepsPerBar), levelDb: 0 };
 }
 
 /** `text` is null for a tacet row. */
-function buildRow(name: string, text: string | null, meter: Meter, levelDb: number): GrooveRow {
+function buildRow(name: string, text: string | null, meter: Meter, trimDb: number): GrooveRow {
   try {
-    if (text === null) {
-      return createRow(name, 'tacet', REST_SYMBOL.repeat(meter.stepsPerBar), levelDb);
-    }
-    const [, bar = '', roleText, levelText] = GROOVE_ROW_REGEX.exec(text) ?? [];
-    const symbols = expandBars(bar, meter);
-    if (symbols.length !== meter.stepsPerBar) throw new Error('a groove must be one bar');
-    const role = roleText === 'lead' || roleText === 'loose' ? roleText : 'steady';
-    return createRow(name, role, symbols, levelDb + (levelText ? parseDecibels(levelText) : 0));
+    const { role, symbols, levelDb } =
+      text === null ? createTacetContent(meter) : parseRowText(text, meter);
+    const { soundId, steps, strokes } = decodeSteps(name, symbols);
+    const jamProbability = getJamProbability(role, meter);
+    const track = { soundId, steps, strokes, jamProbability, levelDb: levelDb + trimDb };
+    return { name, role, symbols, track };
   } catch (error) {
     throw addErrorLocation(error, `row "${name}"`);
   }

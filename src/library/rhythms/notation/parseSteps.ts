@@ -1,5 +1,6 @@
+import { getBeatsPerBar } from '../../../music/meter';
 import { ACCENT, GHOST, NORMAL, REST } from '../../../music/rhythm';
-import type { Ornament, TimeSignature, Track } from '../../../music/rhythm';
+import type { Ornament, Track } from '../../../music/rhythm';
 import type { Meter } from './parseNotation';
 import { ROW_DEFINITIONS } from './rowDefinitions';
 
@@ -7,7 +8,6 @@ export const REST_SYMBOL = '.';
 /** In a fill, intro or ending: the step plays what the groove has. */
 export const GROOVE_SYMBOL = '-';
 
-const BEATS_PER_BAR: Record<TimeSignature, number> = { '2/4': 2, '3/4': 3, '4/4': 4, '6/8': 2 };
 const ORNAMENTS_BY_LETTER: Record<string, Ornament> = { f: 'flam', d: 'double', r: 'roll' };
 
 export type DecodedSteps = Required<Pick<Track, 'soundId' | 'steps' | 'strokes'>>;
@@ -41,7 +41,7 @@ function expandBeat(beat: string, stepsPerBeat: number): string {
 
 /** Converts written bars, such as `X x.xx | X .`, to a string of one symbol per step. */
 export function expandBars(text: string, { timeSig, stepsPerBar }: Meter): string {
-  const beatCount = BEATS_PER_BAR[timeSig];
+  const beatCount = getBeatsPerBar(timeSig);
   let symbols = '';
   for (const bar of text.split('|')) {
     const beats = bar.match(/\S+/g) ?? [];

@@ -60,15 +60,15 @@ triplet-fill repinicado
   matraca          Xxx XXX
 
 intro
-  apito            W   .   | .   . | . . | . .
-  maraca           rrr rrr | RRR X | - - | - -
-  matraca-grave    .   .   | .   . | - - | - -
-  matraca          .   .   | .   . | . . | - -
-  pandeirao        .   .   | .   . | . . | . soO
+  apito            W            .            | .            . | . . | . .
+  maraca           xtxtxtxtxtxt xtxtxtxtxtxt | XtXtXtXtXtXt X | - - | - -
+  matraca-grave    .            .            | .            . | - - | - -
+  matraca          .            .            | .            . | . . | - -
+  pandeirao        .            .            | .            . | . . | . soO
 
 ending
-  apito            W . | .   .   | . .
-  all              - - | !.! .!. | ! .
-  maraca           - - | rrr RRR | X .
+  apito            W . | .            .            | . .
+  all              - - | !.!          .!.          | ! .
+  maraca           - - | xtxtxtxtxtxt XtXtXtXtXtXt | X .
 `,
 };

@@ -67,16 +67,17 @@ fill repique
 
 fill dobra
   lead             L.llL.H. L.llH.z.
-  pandeiro         -        Orrx
+  pandeiro         -        O.ddddx.
 
 triplet-fill tercinas
   lead             LLH LHz
 
 intro
   # The berimbaus enter from the lowest to the highest.
-  gunga,caxixi     - -    | - -
-  medio            . ..zz | - -
-  viola,pandeiro   . .    | . -
+  gunga            LlLl L.zz | - -
+  caxixi           -    -    | - -
+  medio            .    ..zz | - -
+  viola,pandeiro   .    .    | . -
 
 ending
   # Repeated open notes call the players to the foot of the berimbau.

@@ -73,9 +73,10 @@ triplet-fill tercinas
   lead             LH L LLH LLH
 
 intro
-  gunga,medio,caxixi  - - - - | - - - -
-  viola,pandeiro      . . . . | . . - -
-  rum                 . . . . | . . . o.oo
+  gunga,medio      L.L. L.L. LlLl L.zz | - - - -
+  caxixi           -    -    -    -    | - - - -
+  viola,pandeiro   .    .    .    .    | . . - -
+  rum              .    .    .    .    | . . . o.oo
 
 ending
   all                -    -    -    -    | ! . . .

@@ -41,7 +41,7 @@ rhythm choro-lento: Choro lento
 
 rhythm chorinho-ligeiro: Chorinho ligeiro
   tempo 126 108-148
-  pandeiro         MxtX OxtX MxtX OxSx  lead
+  pandeiro         MgtX Ogtx MgtX OgSx  lead
 
 rhythm choro-sambado: Choro sambado
   tempo 102 80-126

@@ -76,7 +76,7 @@ section embolada
 
 rhythm coco-de-embolada: Coco de embolada
   tempo 118 96-140
-  pandeiro-nylon   MxtO xtSx MxtO xXSx  lead
+  pandeiro-nylon   MxgO xgSx OxgO xXSX  lead
 
 rhythm coco-de-ganza: Coco de ganzá
   tempo 92 76-116

@@ -38,7 +38,7 @@ fill bombo
   bombo            O mo oO
 
 fill rasgueio
-  lead             Xx rrX. xxXx
+  lead             Xx xxxxX... xxXx
 
 triplet-fill de três em três
   lead             XggX ggXg gXxx
@@ -48,8 +48,8 @@ intro
   bombo            . . . | . m o
 
 ending
-  all              -  -    -    | ! . .
-  lead             Xg rrrr rrrr | X . .
+  all              -  -        -        | ! . .
+  lead             Xg xxxxxxxx xxxxxxxx | X . .
 
 section kit
   bank drumset

@@ -35,7 +35,7 @@ rhythm maculele-santo-amaro: Maculelê de Santo Amaro
   ga               L..L ..L. ..H. H...
   rum              O..m ..m. O.O. m...  -1dB
   rumpi            s..S ..S. o.o. S..g  -3dB
-  le               ggSg SggS ggOO SgOO  lead -3dB
+  le               ggSg SggS ggOO SgSg  lead -3dB
   caxixi-grande    X.tx X.tx X.tx X.tx
   grimas           l... l... l... X...  +1dB
 

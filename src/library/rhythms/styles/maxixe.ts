@@ -47,7 +47,7 @@ rhythm maxixe-samba: Samba amaxixado
   prato-e-faca     xW.x XxXx
 
 fill rufo
-  lead             xX.x rrRR
+  lead             xX.x ddddDDDD
   bombo,segunda    -    O
 
 fill breque
@@ -60,13 +60,13 @@ triplet-fill tercinas
   bombo,segunda    O   O.o
 
 intro
-  lead             rrrr rrRR | xX.x X
-  bombo,segunda    .    .    | mM.m M.o.
+  lead             dddddddd ddddDDDD | xX.x X
+  bombo,segunda    .        .        | mM.m M.o.
 
 ending
-  all                   -    -    | ! !
-  lead                  xX.x rrRR | X X
-  bombo,segunda,pratos  -    -    | M O
+  all                   -    -        | ! !
+  lead                  xX.x ddddDDDD | X X
+  bombo,segunda,pratos  -    -        | M O
 
 section salão
 
@@ -81,7 +81,7 @@ rhythm maxixe-tango-brasileiro: Tango brasileiro
   vassourinha      xX.x W.x.  loose
 
 fill rulo
-  pandeiro         MS.x rrSo
+  pandeiro         MS.x ddddS.o.
 
 fill breque
   all              xX.x X
@@ -91,11 +91,11 @@ triplet-fill tercinas
   pandeiro         Oxx SoO
 
 intro
-  pandeiro         Rrrr rrrr | oS.o S.o.
+  pandeiro         Rrrr dddddddd | oS.o S.o.
 
 ending
-  all              -    -    | x X
-  pandeiro         oS.o rrrr | S O
+  all              -    -        | x X
+  pandeiro         oS.o dddddddd | S O
 
 section kit
   bank drumset
@@ -107,7 +107,7 @@ rhythm kit-maxixe: Maxixe na bateria
   pedal            ..X. ..X.
 
 fill rufo
-  snare            xX.x rrRR
+  snare            xX.x ddddDDDD
 
 fill breque
   snare            xA.x A
@@ -120,12 +120,12 @@ triplet-fill tercinas
   kick             X   X
 
 intro
-  snare            rrrr rrRR | xX.x X
-  kick             .    .    | .    X.x.
+  snare            dddddddd ddddDDDD | xX.x X
+  kick             .        .        | .    X.x.
 
 ending
-  snare            xX.x rrRR | A .
-  kick             -    -    | X X
-  crash            .    .    | . X
+  snare            xX.x ddddDDDD | A .
+  kick             -    -        | X X
+  crash            .    .        | . X
 `,
 };

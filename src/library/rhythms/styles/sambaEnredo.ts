@@ -180,7 +180,7 @@ rhythm kit-batucada: Batucada na bateria
   pedal            ..X. ..X. ..X. ..X.
 
 rhythm kit-samba-cruzado: Samba cruzado
-  tempo 108 90-132
+  tempo 120 92-136
   kick             x..x X..x x..x X..x  -2dB
   snare            xgXg gXgX gXgg xgXg  lead
   tom              X... .... X... ....

@@ -40,7 +40,7 @@ rhythm valsa-de-coreto: Valsa de coreto
   triangulo        O. m. m.  -2dB
 
 fill rulo
-  lead             X rrrr rrrr
+  lead             X xxxxxxxx xxxxxxxx
 
 fill hemíola
   lead             Xx gX xg
@@ -50,13 +50,13 @@ triplet-fill de três em três
   lead             X Xggx ggXg
 
 intro
-  lead             rrrr rrrr rrrr | X x x
-  segunda          .    .    .    | o . .
+  lead             xxxxxxxx xxxxxxxx xxxxxxxx | X x x
+  segunda          .        .        .        | o . .
 
 ending
-  all              - -    -    | ! . .
-  lead             X rrrr rrrr | X . .
-  pandeiro         O rrrr rrrr | O . .
+  all              - -        -        | ! . .
+  lead             X xxxxxxxx xxxxxxxx | X . .
+  pandeiro         O xxxxxxxx xxxxxxxx | O . .
 
 section kit
   bank drumset
@@ -70,7 +70,7 @@ rhythm kit-valsa: Valsa com vassourinhas
   pedal            .. x. x.
 
 fill rulo
-  brush-snare      X rrrr rrrr
+  brush-snare      X xxxxxxxx xxxxxxxx
 
 fill tons
   brush-snare      Xx .  .
@@ -88,7 +88,7 @@ intro
   brush-snare      W x x | W xx Xx
 
 ending
-  all              - -    -    | ! . .
-  brush-snare      X rrrr rrrr | W . .
+  all              - -        -        | ! . .
+  brush-snare      X xxxxxxxx xxxxxxxx | W . .
 `,
 };

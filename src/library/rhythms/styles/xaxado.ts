@@ -89,8 +89,8 @@ triplet-fill tercinas
   hihat            XO  XO x   .
 
 intro
-  cross-stick      - - - -
-  kick             . . . ..X.
+  cross-stick,hihat  - - - -
+  kick               . . . ..X.
 
 ending
   all              - - !..! ..!. | . . . .
