@@ -18,39 +18,45 @@ interface RowDecoder {
   resultCache: Map<string, DecodedSteps>;
 }
 
-// The library repeats a small vocabulary of beats and rows, so each is converted once at start-up.
-const beatCache = new Map<string, string>();
+// The library repeats many of its bars and rows, so each is converted only once at start-up.
+const barCache = new Map<string, string>();
 const rowDecoders = new Map<string, RowDecoder>();
 
 function expandBeat(beat: string, stepsPerBeat: number): string {
-  if (beat.length === stepsPerBeat) return beat;
-  const cacheKey = beat + stepsPerBeat;
-  const cached = beatCache.get(cacheKey);
-  if (cached) return cached;
-
   const stepsPerSymbol = stepsPerBeat / beat.length;
+  if (stepsPerSymbol === 1) return beat;
   if (!Number.isInteger(stepsPerSymbol)) {
     throw new Error(`beat "${beat}" does not fit a grid of ${stepsPerBeat} steps per beat`);
   }
-  const expanded = beat.replace(/./g, (symbol) =>
-    symbol.padEnd(stepsPerSymbol, symbol === GROOVE_SYMBOL ? GROOVE_SYMBOL : REST_SYMBOL),
-  );
-  beatCache.set(cacheKey, expanded);
-  return expanded;
+  let symbols = '';
+  for (let index = 0; index < beat.length; index++) {
+    const symbol = beat.charAt(index);
+    symbols += symbol.padEnd(stepsPerSymbol, symbol === GROOVE_SYMBOL ? symbol : REST_SYMBOL);
+  }
+  return symbols;
+}
+
+function expandBar(bar: string, { timeSig, stepsPerBar }: Meter): string {
+  const cacheKey = `${timeSig} ${stepsPerBar} ${bar}`;
+  const cached = barCache.get(cacheKey);
+  if (cached) return cached;
+
+  const beats = bar.split(/\s+/);
+  const beatCount = getBeatsPerBar(timeSig);
+  if (beats.length !== beatCount) {
+    throw new Error(`expected ${beatCount} beats in "${bar}", got ${beats.length}`);
+  }
+  const symbols = beats.map((beat) => expandBeat(beat, stepsPerBar / beatCount)).join('');
+  barCache.set(cacheKey, symbols);
+  return symbols;
 }
 
 /** Converts written bars, such as `X x.xx | X .`, to a string of one symbol per step. */
-export function expandBars(text: string, { timeSig, stepsPerBar }: Meter): string {
-  const beatCount = getBeatsPerBar(timeSig);
-  let symbols = '';
-  for (const bar of text.split('|')) {
-    const beats = bar.match(/\S+/g) ?? [];
-    if (beats.length !== beatCount) {
-      throw new Error(`expected ${beatCount} beats in "${bar.trim()}", got ${beats.length}`);
-    }
-    for (const beat of beats) symbols += expandBeat(beat, stepsPerBar / beatCount);
-  }
-  return symbols;
+export function expandBars(text: string, meter: Meter): string {
+  return text
+    .split('|')
+    .map((bar) => expandBar(bar.trim(), meter))
+    .join('');
 }
 
 function createRowDecoder(rowName: string): RowDecoder {
@@ -70,7 +76,6 @@ function createRowDecoder(rowName: string): RowDecoder {
   }
   addSymbol('g', GHOST, ghostStroke);
   addSymbol('!', ACCENT, unisonStroke);
-  addSymbol(REST_SYMBOL, REST);
 
   const decoder = {
     soundId: `${instrumentId}-${strokes.x}`,
@@ -87,12 +92,19 @@ export function decodeSteps(rowName: string, symbols: string): DecodedSteps {
   const cached = decoder.resultCache.get(symbols);
   if (cached) return cached;
 
-  const result: DecodedSteps = { soundId: decoder.soundId, steps: [], strokes: [] };
-  for (const symbol of symbols) {
+  // Allocated at their final length, because push would leave spare capacity in each.
+  const result: DecodedSteps = {
+    soundId: decoder.soundId,
+    steps: Array<number>(symbols.length).fill(REST),
+    strokes: Array<string | null>(symbols.length).fill(null),
+  };
+  for (let index = 0; index < symbols.length; index++) {
+    const symbol = symbols.charAt(index);
+    if (symbol === REST_SYMBOL) continue;
     const step = decoder.stepsBySymbol.get(symbol);
     if (!step) throw new Error(`the instrument has no stroke "${symbol}"`);
-    result.steps.push(step.velocity);
-    result.strokes.push(step.stroke);
+    result.steps[index] = step.velocity;
+    result.strokes[index] = step.stroke;
   }
   // Playback can start on step 1, which leaves no time for a grace note before it.
   if (result.strokes[0] === 'flam') throw new Error('a flam is not allowed on step 1');
