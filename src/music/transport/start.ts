@@ -3,8 +3,8 @@ import { findPartIndex, findPlayablePart } from './songOrder';
 
 export type StartRequest =
   | { type: 'rhythm'; cue: RhythmCue; section: 'audition' | 'intro' | 'groove' }
-  /** Without `partId`, the song plays from the start, including its intro. */
-  | { type: 'song'; songId: string; partId?: string };
+  /** Without `partId`, the song plays from the start. `withIntro` overrides `Song.playsIntro`. */
+  | { type: 'song'; songId: string; partId?: string; withIntro?: boolean };
 
 /** Returns null when the request has nothing playable. */
 export function getFirstBar(request: StartRequest, repertoire: Repertoire): Bar | null {
@@ -19,6 +19,7 @@ export function getFirstBar(request: StartRequest, repertoire: Repertoire): Bar 
   const startIndex = request.partId === undefined ? 0 : findPartIndex(song, request.partId);
   const firstPart = findPlayablePart(song, startIndex, repertoire);
   if (!firstPart) return null;
-  const section = song.playsIntro && request.partId === undefined ? 'intro' : 'groove';
+  const playsIntro = request.withIntro || (song.playsIntro && request.partId === undefined);
+  const section = playsIntro ? 'intro' : 'groove';
   return { ...createBar(section, firstPart.rhythm), song: firstPart.song };
 }

@@ -1,0 +1,105 @@
+import type { AudioBuffer } from '../ports/audioGraph';
+
+/** A browser's connection limit per host. */
+const MAX_CONCURRENT_LOADS = 6;
+
+export interface SampleCacheOptions {
+  maxBytes: number;
+  loadSample(path: string): Promise<AudioBuffer>;
+  /** Called after each attempt, whether it succeeded or failed. */
+  onSettled(): void;
+  /** Called on the first failure of a path. */
+  onError(path: string): void;
+}
+
+/** Loads decoded samples in priority order, and never holds more than `maxBytes`. */
+export class SampleCache {
+  /** Ordered from least to most recently requested. */
+  private readonly buffers = new Map<string, AudioBuffer>();
+  private readonly loadingPaths = new Set<string>();
+  private readonly failedPaths = new Set<string>();
+  private requestedPaths: string[] = [];
+  private nextRequestIndex = 0;
+  private byteCount = 0;
+
+  constructor(private readonly options: SampleCacheOptions) {}
+
+  getBuffer(path: string): AudioBuffer | undefined {
+    return this.buffers.get(path);
+  }
+
+  /** False while a first attempt to load `path` is queued or in progress. */
+  isSettled(path: string): boolean {
+    return (
+      this.buffers.has(path) || this.failedPaths.has(path) || !this.requestedPaths.includes(path)
+    );
+  }
+
+  /** Replaces the request list. `paths` is in descending priority. Failed paths are retried. */
+  requestSamples(paths: string[]): void {
+    this.requestedPaths = [...new Set(paths)];
+    this.nextRequestIndex = 0;
+    for (const path of this.requestedPaths) this.markAsRecent(path);
+    this.startLoads();
+  }
+
+  private markAsRecent(path: string): void {
+    const buffer = this.buffers.get(path);
+    if (!buffer) return;
+    this.buffers.delete(path);
+    this.buffers.set(path, buffer);
+  }
+
+  private startLoads(): void {
+    while (this.loadingPaths.size < MAX_CONCURRENT_LOADS) {
+      const path = this.requestedPaths[this.nextRequestIndex];
+      if (path === undefined) return;
+      this.nextRequestIndex++;
+      if (!this.buffers.has(path) && !this.loadingPaths.has(path)) void this.loadSample(path);
+    }
+  }
+
+  private async loadSample(path: string): Promise<void> {
+    this.loadingPaths.add(path);
+    try {
+      this.storeBuffer(path, await this.options.loadSample(path));
+      this.failedPaths.delete(path);
+    } catch {
+      if (!this.failedPaths.has(path)) this.options.onError(path);
+      this.failedPaths.add(path);
+    }
+    this.loadingPaths.delete(path);
+    this.options.onSettled();
+    this.startLoads();
+  }
+
+  private storeBuffer(path: string, buffer: AudioBuffer): void {
+    this.buffers.set(path, buffer);
+    this.byteCount += getByteCount(buffer);
+    if (this.isOverLimit()) this.evictBuffers();
+  }
+
+  /** Evicts unrequested samples first, then drops the requests with the lowest priority. */
+  private evictBuffers(): void {
+    const requestedPaths = new Set(this.requestedPaths);
+    for (const path of this.buffers.keys()) {
+      if (!this.isOverLimit()) return;
+      if (!requestedPaths.has(path)) this.deleteBuffer(path);
+    }
+    while (this.isOverLimit()) this.deleteBuffer(this.requestedPaths.pop()!);
+  }
+
+  private deleteBuffer(path: string): void {
+    const buffer = this.buffers.get(path);
+    if (buffer) this.byteCount -= getByteCount(buffer);
+    this.buffers.delete(path);
+  }
+
+  private isOverLimit(): boolean {
+    return this.byteCount > this.options.maxBytes;
+  }
+}
+
+function getByteCount(buffer: AudioBuffer): number {
+  return buffer.length * buffer.numberOfChannels * Float32Array.BYTES_PER_ELEMENT;
+}

@@ -1,0 +1,23 @@
+import type { AudioBuffer, AudioContext, BufferSourceNode, BusNode } from './audioGraph';
+
+export interface AudioLimits {
+  /** How far ahead voices are queued. Playback survives a JavaScript stall almost this long. */
+  lookaheadSeconds: number;
+  maxQueuedVoiceCount: number;
+  sampleCacheBytes: number;
+}
+
+export interface AudioOutput {
+  readonly context: AudioContext;
+  readonly limits: AudioLimits;
+  /** Creates a permanent stereo gain node that may feed several other buses. */
+  createBus(): BusNode;
+  /** Silences a started or scheduled source and lets the platform free it. */
+  releaseSource(source: BufferSourceNode): void;
+  /** `path` is an entry of `Sound.samples`. */
+  loadSample(path: string): Promise<AudioBuffer>;
+  /** Resolves once `context` is running. */
+  activate(): Promise<void>;
+  /** Reports a phone call, the loss of audio focus or the removal of the output device. */
+  addInterruptionListener(listener: () => void): void;
+}

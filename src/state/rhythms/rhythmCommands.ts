@@ -1,0 +1,33 @@
+import type { Rhythm } from '../../music/rhythm';
+import type { Command } from '../rootReducer';
+import { changeSetting } from '../settings/settingsCommands';
+import { recordsChanged } from '../storage/recordsSlice';
+import { applyRhythmTempo, auditionRhythm, switchRhythm } from '../transport/transportCommands';
+import { selectIsPlaying } from '../transport/transportSelectors';
+import { selectIsFavourite } from './rhythmSelectors';
+
+/** While playing, switches at the next bar line. While stopped, auditions one bar. */
+export function pickRhythm(rhythm: Rhythm): Command {
+  return (dispatch, getState) => {
+    dispatch(changeSetting('rhythmId', rhythm.id));
+    if (selectIsPlaying(getState())) {
+      dispatch(switchRhythm({ rhythmId: rhythm.id, padIndex: null }));
+    } else {
+      dispatch(applyRhythmTempo(rhythm));
+      dispatch(auditionRhythm(rhythm.id));
+    }
+  };
+}
+
+export function toggleFavourite(rhythm: Rhythm): Command {
+  return (dispatch, getState) => {
+    const favourite = !selectIsFavourite(getState(), rhythm);
+    dispatch(
+      recordsChanged([
+        rhythm.builtIn
+          ? { collection: 'stars', id: rhythm.id, value: favourite ? true : null }
+          : { collection: 'rhythms', id: rhythm.id, value: { ...rhythm, favourite } },
+      ]),
+    );
+  };
+}

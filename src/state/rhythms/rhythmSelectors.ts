@@ -1,0 +1,67 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  BUILT_IN_RHYTHMS,
+  DEFAULT_RHYTHM_ID,
+  findBuiltInRhythm,
+} from '../../library/rhythms/catalog';
+import { SOUND_SETS } from '../../library/sounds/soundSets';
+import type { Rhythm } from '../../music/rhythm';
+import type { RootState } from '../rootReducer';
+import type { BrowserBankId } from '../settings/settingsSchema';
+
+/** Finds a saved or built-in rhythm. */
+export function selectRhythm(state: RootState, rhythmId: string): Rhythm | undefined {
+  return state.records.rhythms[rhythmId] ?? findBuiltInRhythm(rhythmId);
+}
+
+/** Finds a rhythm as it sounds: the editor's draft takes precedence over the saved version. */
+export function selectPlayableRhythm(state: RootState, rhythmId: string): Rhythm | undefined {
+  const { draft } = state.editor;
+  return draft?.id === rhythmId ? draft : selectRhythm(state, rhythmId);
+}
+
+/** The rhythm chosen on the Grooves tab, or the default one if that has been deleted. */
+export function selectCurrentRhythm(state: RootState): Rhythm {
+  return (
+    selectRhythm(state, state.records.settings.rhythmId) ?? findBuiltInRhythm(DEFAULT_RHYTHM_ID)!
+  );
+}
+
+export function selectIsFavourite(state: RootState, rhythm: Rhythm): boolean {
+  return isFavourite(rhythm, state.records.stars);
+}
+
+/** Most recently saved first. */
+export const selectUserRhythms = createSelector(
+  [(state: RootState) => state.records.rhythms],
+  (rhythms) => Object.values(rhythms).sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)),
+);
+
+export const selectAllRhythms = createSelector([selectUserRhythms], (userRhythms) => [
+  ...userRhythms,
+  ...BUILT_IN_RHYTHMS,
+]);
+
+export const selectBankRhythms = createSelector(
+  [
+    selectAllRhythms,
+    (state: RootState) => state.records.stars,
+    (_: RootState, bankId: BrowserBankId) => bankId,
+  ],
+  (rhythms, stars, bankId) =>
+    rhythms.filter((rhythm) =>
+      bankId === 'favourites' ? isFavourite(rhythm, stars) : rhythm.bankId === bankId,
+    ),
+);
+
+/** The sounds of the sound set chosen in Settings. */
+export const selectSoundSetSoundIds = createSelector(
+  [(state: RootState) => state.records.settings.soundSetId, selectCurrentRhythm],
+  (soundSetId, rhythm) =>
+    SOUND_SETS.find(({ id }) => id === soundSetId)?.soundIds ??
+    rhythm.tracks.map(({ soundId }) => soundId),
+);
+
+function isFavourite(rhythm: Rhythm, stars: Record<string, true>): boolean {
+  return rhythm.favourite || stars[rhythm.id] === true;
+}

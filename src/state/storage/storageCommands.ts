@@ -1,0 +1,19 @@
+import type { Command } from '../rootReducer';
+import { decodeRecord } from './recordFormat';
+import { recordsReloaded } from './recordsSlice';
+
+/** Writes every change that is delayed or has failed. */
+export function flushRecords(): Command {
+  return (_dispatch, _getState, { recordWriter }) => recordWriter.flushChanges();
+}
+
+/** Applies a write made by another browser tab. Each tab keeps its own settings and draft. */
+export function reloadRecord(key: string, text: string | undefined): Command {
+  return (dispatch) => {
+    const decoded = decodeRecord(key, text);
+    if (decoded.status !== 'valid') return;
+    const { collection } = decoded.change;
+    if (collection !== 'settings' && collection !== 'drafts')
+      dispatch(recordsReloaded([decoded.change]));
+  };
+}
