@@ -8,8 +8,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: -0.45,
     strokes: {
-      low: { gainDb: -11, note: 68, part: 'lowBell' },
-      high: { gainDb: -11, note: 67, part: 'highBell' },
+      low: { gainDb: -11.5, note: 68, part: 'lowBell' },
+      high: { gainDb: -14, note: 67, part: 'highBell' },
     },
   },
   {
@@ -20,8 +20,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: -0.4,
     strokes: {
-      low: { gainDb: -11, note: 68, part: 'lowBell' },
-      high: { gainDb: -11, note: 67, part: 'highBell' },
+      low: { gainDb: -12.5, note: 68, part: 'lowBell' },
+      high: { gainDb: -8, note: 67, part: 'highBell' },
     },
   },
   {
@@ -31,8 +31,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: -0.35,
     strokes: {
-      low: { gainDb: -9, note: 56 },
-      high: { gainDb: -10, note: 67 },
+      low: { gainDb: -11.5, note: 56 },
+      high: { gainDb: -7.5, note: 67 },
     },
   },
   {
@@ -44,8 +44,8 @@ export const METALS = defineInstruments([
     pan: 0.35,
     dampSeconds: 0.012,
     strokes: {
-      closed: { gainDb: -12, note: 80 },
-      open: { gainDb: -10, note: 81 },
+      closed: { gainDb: -9, note: 80 },
+      open: { gainDb: -15.5, note: 81 },
     },
   },
   {
@@ -55,8 +55,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: 0.35,
     strokes: {
-      closed: { gainDb: -10, note: 44 },
-      open: { gainDb: -8, note: 57 },
+      closed: { gainDb: -12, note: 44 },
+      open: { gainDb: -14.5, note: 57 },
     },
   },
   {
@@ -66,9 +66,9 @@ export const METALS = defineInstruments([
     role: 'subdivision',
     pan: 0.45,
     strokes: {
-      short: { gainDb: -13, note: 73, leadInSeconds: 0.015 },
-      long: { gainDb: -13, note: 74, leadInSeconds: 0.015 },
-      hit: { gainDb: -13, note: 53 },
+      short: { gainDb: -14.5, note: 73, leadInSeconds: 0.015 },
+      long: { gainDb: -17.5, note: 74, leadInSeconds: 0.015 },
+      hit: { gainDb: -10, note: 53 },
     },
   },
   {
@@ -78,9 +78,9 @@ export const METALS = defineInstruments([
     role: 'effect',
     pan: 0.1,
     strokes: {
-      short: { gainDb: -14, note: 71 },
-      long: { gainDb: -14, note: 72 },
-      low: { gainDb: -14, note: 72 },
+      short: { gainDb: -24, note: 71 },
+      long: { gainDb: -26, note: 72 },
+      low: { gainDb: -25.5, note: 72 },
     },
   },
 ]);

@@ -10,7 +10,7 @@ export const SHAKERS = defineInstruments([
     overlaps: true,
     strokes: {
       shake: { gainDb: -12, note: 82, leadInSeconds: 0.025 },
-      back: { gainDb: -14, note: 82, leadInSeconds: 0.025 },
+      back: { gainDb: -12, note: 82, leadInSeconds: 0.025 },
     },
   },
   {
@@ -22,8 +22,8 @@ export const SHAKERS = defineInstruments([
     pan: -0.35,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -13, note: 82, leadInSeconds: 0.02 },
-      back: { gainDb: -15, note: 82, leadInSeconds: 0.025 },
+      shake: { gainDb: -10, note: 82, leadInSeconds: 0.02 },
+      back: { gainDb: -10, note: 82, leadInSeconds: 0.025 },
     },
   },
   {
@@ -34,8 +34,8 @@ export const SHAKERS = defineInstruments([
     pan: -0.55,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -10, note: 54, leadInSeconds: 0.012 },
-      back: { gainDb: -12, note: 54, leadInSeconds: 0.02 },
+      shake: { gainDb: -11, note: 54, leadInSeconds: 0.012 },
+      back: { gainDb: -15, note: 54, leadInSeconds: 0.02 },
     },
   },
   {
@@ -46,8 +46,8 @@ export const SHAKERS = defineInstruments([
     pan: 0.3,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -12, note: 70, leadInSeconds: 0.01 },
-      back: { gainDb: -15, note: 70, leadInSeconds: 0.02 },
+      shake: { gainDb: -5, note: 70, leadInSeconds: 0.01 },
+      back: { gainDb: -10.5, note: 70, leadInSeconds: 0.02 },
     },
   },
   {
@@ -59,8 +59,8 @@ export const SHAKERS = defineInstruments([
     pan: -0.3,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -12, note: 70, leadInSeconds: 0.015 },
-      back: { gainDb: -15, note: 70, leadInSeconds: 0.025 },
+      shake: { gainDb: -10, note: 70, leadInSeconds: 0.015 },
+      back: { gainDb: -13.5, note: 70, leadInSeconds: 0.025 },
     },
   },
   {
@@ -71,8 +71,8 @@ export const SHAKERS = defineInstruments([
     pan: 0.4,
     overlaps: true,
     strokes: {
-      rub: { gainDb: -14, note: 69, leadInSeconds: 0.04 },
-      hit: { gainDb: -13, note: 69, leadInSeconds: 0.005 },
+      rub: { gainDb: -15, note: 69, leadInSeconds: 0.04 },
+      hit: { gainDb: -9.5, note: 69, leadInSeconds: 0.005 },
     },
   },
   {
@@ -84,8 +84,8 @@ export const SHAKERS = defineInstruments([
     pan: 0.45,
     overlaps: true,
     strokes: {
-      rub: { gainDb: -13, note: 69, leadInSeconds: 0.04 },
-      hit: { gainDb: -12, note: 69, leadInSeconds: 0.008 },
+      rub: { gainDb: -14.5, note: 69, leadInSeconds: 0.04 },
+      hit: { gainDb: -7.5, note: 69, leadInSeconds: 0.008 },
     },
   },
   {
@@ -96,9 +96,9 @@ export const SHAKERS = defineInstruments([
     pan: 0.5,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -10, note: 69, leadInSeconds: 0.015 },
-      back: { gainDb: -13, note: 82, leadInSeconds: 0.02 },
-      bass: { gainDb: -8, note: 64 },
+      shake: { gainDb: -7, note: 69, leadInSeconds: 0.015 },
+      back: { gainDb: -11.5, note: 82, leadInSeconds: 0.02 },
+      bass: { gainDb: -7.5, note: 64 },
     },
   },
   {
@@ -109,8 +109,8 @@ export const SHAKERS = defineInstruments([
     pan: 0.4,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -12, note: 70, leadInSeconds: 0.015 },
-      back: { gainDb: -14, note: 70, leadInSeconds: 0.02 },
+      shake: { gainDb: -12.5, note: 70, leadInSeconds: 0.015 },
+      back: { gainDb: -8.5, note: 70, leadInSeconds: 0.02 },
     },
   },
 ]);
