@@ -43,6 +43,7 @@ export class Player {
     () => this.scheduler.getPosition(),
     () => this.inputs.settings,
   );
+  private readonly output: AudioOutput;
   private readonly mixer: Mixer;
   private readonly loader: SoundLoader;
   private readonly sampler: Sampler;
@@ -55,6 +56,7 @@ export class Player {
 
   constructor(private readonly options: PlayerOptions) {
     const { output } = options;
+    this.output = output;
     this.bpm = options.bpm;
     this.inputs = options.inputs;
     this.mixer = new Mixer(output, options.levels);
@@ -64,7 +66,7 @@ export class Player {
     });
     this.sampler = new Sampler(output, this.mixer, this.loader.cache);
     this.scheduler = new Scheduler(output, this.sampler);
-    output.addInterruptionListener(() => this.stop());
+    output.addInterruptionListener?.(() => this.stop());
   }
 
   /** Replaces whatever is playing. It starts synchronously if samples and device are ready. */
@@ -81,7 +83,7 @@ export class Player {
     this.pendingStart = null;
     // The rhythm or song may have been edited or deleted during the wait.
     const firstBar = getFirstBar(request, this.inputs.repertoire);
-    if (firstBar && this.isOutputRunning()) this.scheduler.start(firstBar, this.bpm, this.inputs);
+    if (firstBar && this.output.isActive()) this.scheduler.start(firstBar, this.bpm, this.inputs);
     this.startTicker();
     this.publishStatus();
   }
@@ -102,8 +104,8 @@ export class Player {
     const rowSound = resolveRowSound({ soundId }, SINGLE_SOUND_ROW_INDEX, null);
     if (!rowSound) return;
     if (!this.isReady([rowSound.sound])) await this.prepareOutput([rowSound.sound]);
-    if (!this.isOutputRunning()) return;
-    const time = this.options.output.context.currentTime;
+    if (!this.output.isActive()) return;
+    const time = this.output.context.currentTime;
     this.sampler.playHit({ key: `${soundId}:${time}`, time, midiVelocity, rowSound });
     this.startTicker();
   }
@@ -133,20 +135,13 @@ export class Player {
     return this.loader.loadAllSamples(listSounds([rhythm]));
   }
 
-  private isOutputRunning(): boolean {
-    return this.options.output.context.state === 'running';
-  }
-
   private isReady(sounds: Sound[]): boolean {
-    return this.isOutputRunning() && this.loader.arePlayable(sounds);
+    return this.output.isActive() && this.loader.arePlayable(sounds);
   }
 
   private async prepareOutput(sounds: Sound[]): Promise<void> {
-    await Promise.allSettled([
-      this.options.output.activate(),
-      this.loader.loadPrimarySamples(sounds),
-    ]);
-    if (!this.isOutputRunning()) this.options.onError({ type: 'audioUnavailable' });
+    await Promise.allSettled([this.output.activate(), this.loader.loadPrimarySamples(sounds)]);
+    if (!this.output.isActive()) this.options.onError({ type: 'audioUnavailable' });
   }
 
   private startTicker(): void {
@@ -155,13 +150,13 @@ export class Player {
 
   private handleTick(): void {
     // A change of output device can halt the clock without an interruption event.
-    if (!this.isOutputRunning()) this.scheduler.stop();
+    if (!this.output.isActive()) this.scheduler.stop();
     this.scheduler.refillVoices();
     this.sampler.releaseEndedVoices();
     this.publishStatus();
 
     const isIdle = !this.scheduler.getPosition() && !this.sampler.hasVoices();
-    if (isIdle || !this.isOutputRunning()) {
+    if (isIdle || !this.output.isActive()) {
       this.stopTicker?.();
       this.stopTicker = null;
     }

@@ -39,7 +39,6 @@ export interface BufferSourceNode extends AudioNode {
 export interface AudioContext {
   readonly currentTime: number;
   readonly sampleRate: number;
-  readonly state: string;
   readonly destination: AudioNode;
   createBuffer(channelCount: number, frameCount: number, sampleRate: number): AudioBuffer;
   createBufferSource(): BufferSourceNode;

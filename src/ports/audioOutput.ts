@@ -16,8 +16,9 @@ export interface AudioOutput {
   releaseSource(source: BufferSourceNode): void;
   /** `path` is an entry of `Sound.samples`. */
   loadSample(path: string): Promise<AudioBuffer>;
-  /** Resolves once `context` is running. */
   activate(): Promise<void>;
+  /** False before `activate`, and again after an interruption or the loss of the output device. */
+  isActive(): boolean;
   /** Reports a phone call, the loss of audio focus or the removal of the output device. */
-  addInterruptionListener(listener: () => void): void;
+  addInterruptionListener?(listener: () => void): void;
 }

@@ -7,5 +7,5 @@ export interface KeyValueStorage {
   set(key: string, value: string): void;
   remove(key: string): void;
   /** Reports keys written by another instance of the app, such as a second browser tab. */
-  addExternalChangeListener(listener: (key: string) => void): void;
+  addExternalChangeListener?(listener: (key: string) => void): void;
 }

@@ -60,7 +60,7 @@ export function createAppStore(services: Services): { store: AppStore; playhead:
   });
 
   syncPlayerWithStore(player, store, seed);
-  storage.addExternalChangeListener((key) =>
+  storage.addExternalChangeListener?.((key) =>
     store.dispatch(reloadRecord(key, storage.getString(key))),
   );
   services.keyboard?.addKeyListener((key) => store.dispatch(handleKey(key)));

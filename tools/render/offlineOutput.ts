@@ -16,7 +16,7 @@ import { readSample, SAMPLE_RATE } from './sampleFiles';
  * time linear in their number, and the sum then passes through the mixer's real audio nodes.
  */
 export class OfflineOutput implements AudioOutput, Ticker {
-  readonly context: AudioContext & { currentTime: number; state: string };
+  readonly context: AudioContext & { currentTime: number };
   readonly limits: AudioLimits = {
     lookaheadSeconds: 4,
     maxQueuedVoiceCount: Infinity,
@@ -24,6 +24,7 @@ export class OfflineOutput implements AudioOutput, Ticker {
   };
   /** Voices that sounded and have been released. */
   readonly playedVoices: PlayedVoice[] = [];
+  protected isActivated = false;
   private readonly busContext: OfflineAudioContext;
   private tick: { callback: () => void; interval: number; nextTime: number } | null = null;
   private mixBus: AudioNode | null = null;
@@ -37,7 +38,6 @@ export class OfflineOutput implements AudioOutput, Ticker {
     this.busContext = busContext;
     this.context = {
       currentTime: 0,
-      state: 'running',
       sampleRate: SAMPLE_RATE,
       destination: busContext.destination,
       createBuffer: (...dimensions) => busContext.createBuffer(...dimensions),
@@ -74,11 +74,11 @@ export class OfflineOutput implements AudioOutput, Ticker {
   }
 
   async activate(): Promise<void> {
-    this.context.state = 'running';
+    this.isActivated = true;
   }
 
-  addInterruptionListener(_listener: () => void): void {
-    // Offline rendering is never interrupted.
+  isActive(): boolean {
+    return this.isActivated;
   }
 
   startTicking(callback: () => void, intervalMs: number): () => void {

@@ -1,4 +1,5 @@
 import type { Rhythm } from '../../music/rhythm';
+import type { RhythmCue } from '../../music/transport/bar';
 import { selectRhythm } from '../rhythms/rhythmSelectors';
 import type { RootState } from '../rootReducer';
 
@@ -21,4 +22,17 @@ export function selectCurrentPadIndex(state: RootState): number | undefined {
     state.transport.selectedPadIndex ??
     PAD_INDICES.find((padIndex) => selectPadRhythm(state, padIndex))
   );
+}
+
+/** A pad that was reassigned during playback is not playing: its former rhythm is. */
+export function selectPadStatus(
+  state: RootState,
+  padIndex: number,
+): 'playing' | 'queued' | 'selected' | undefined {
+  const { playingCue, queuedCue } = state.transport.status;
+  const matchesPad = (cue: RhythmCue | null): boolean =>
+    cue?.padIndex === padIndex && cue.rhythmId === selectPadRhythmId(state, padIndex);
+  if (matchesPad(queuedCue)) return 'queued';
+  if (matchesPad(playingCue)) return 'playing';
+  return !playingCue && selectCurrentPadIndex(state) === padIndex ? 'selected' : undefined;
 }

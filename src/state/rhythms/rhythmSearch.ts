@@ -19,7 +19,7 @@ export function normalizeText(text: string): string {
 function getSearchText(rhythm: Rhythm): string {
   let text = searchTextCache.get(rhythm);
   if (text === undefined) {
-    text = normalizeText(`${rhythm.name} ${findStyle(rhythm.style ?? '')?.name ?? ''}`);
+    text = normalizeText(`${rhythm.name} ${findStyle(rhythm.style)?.name ?? ''}`);
     searchTextCache.set(rhythm, text);
   }
   return text;

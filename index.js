@@ -1,0 +1,8 @@
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { createPhoneServices } from './src/platform/phone/phoneServices';
+import { createApp } from './src/ui/createApp';
+
+// Created once: Android mounts the root component again whenever it recreates the activity.
+const App = createApp(createPhoneServices());
+AppRegistry.registerComponent(appName, () => App);

@@ -1,0 +1,10 @@
+/** Mounts the phone entry point. The other suites run in Vitest and Playwright. */
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['test/phone'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/phone/support/nativeModules.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|lucide|moti|react-redux))'],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,16 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { KeyValueStorage } from '../ports/storage';
+
+/** Part of the stored format. */
+export const STORAGE_ID = 'brazilian-drum-machine';
+
+export function createMmkvStorage(): KeyValueStorage {
+  const mmkv = createMMKV({ id: STORAGE_ID });
+  return {
+    isPersistent: true,
+    getAllKeys: () => mmkv.getAllKeys(),
+    getString: (key) => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove: (key) => mmkv.remove(key),
+  };
+}

@@ -1,0 +1,56 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
+
+/** Larger than any screen. A finger that slid out and back in would repeat `onPressIn`. */
+const UNLIMITED_RETENTION_OFFSET = 10_000;
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  onPress(): void;
+  /** Calls `onPress` on touch-down instead of on release. */
+  actsOnTouchDown?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every tappable control. It dims while pressed or disabled. */
+export function Touchable({
+  actsOnTouchDown,
+  onPress,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const hasActedRef = useRef(false);
+  const touchDownProps: PressableProps = {
+    pressRetentionOffset: UNLIMITED_RETENTION_OFFSET,
+    onPressIn: () => {
+      hasActedRef.current = true;
+      onPress();
+    },
+    // A screen reader sends a press without a touch-down.
+    onPress: () => {
+      if (!hasActedRef.current) onPress();
+      hasActedRef.current = false;
+    },
+  };
+  return (
+    <Pressable
+      role="button"
+      {...NO_PRESS_DELAY_PROPS}
+      {...props}
+      {...(actsOnTouchDown ? touchDownProps : { onPress: () => onPress() })}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+});

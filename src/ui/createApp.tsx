@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState, StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import type { Services } from '../ports/services';
+import { flushRecords } from '../state/storage/storageCommands';
+import { createAppStore } from '../state/store';
+import { AppTabs } from './navigation/AppTabs';
+import { OverlayHost } from './overlay/OverlayHost';
+import { i18n } from './text/i18n';
+import { PlayheadContext } from './usePlayhead';
+
+/** Builds the app on an entry point's services and returns its root component. */
+export function createApp(services: Services): ComponentType {
+  const { store, playhead } = createAppStore(services);
+  // A backgrounded app can be killed before a delayed write runs.
+  AppState.addEventListener('change', () => store.dispatch(flushRecords()));
+
+  return function App() {
+    return (
+      <Provider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <PlayheadContext value={playhead}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar barStyle="light-content" />
+                <OverlayHost>
+                  <AppTabs />
+                </OverlayHost>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </PlayheadContext>
+        </I18nextProvider>
+      </Provider>
+    );
+  };
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findStyle } from '../../library/rhythms/catalog';
+import type { Rhythm } from '../../music/rhythm';
+import { AppText } from '../controls/AppText';
+import { describeRhythm } from '../rhythm/describeRhythm';
+import { InstrumentChips } from '../rhythm/InstrumentChips';
+import { RhythmWheel } from '../rhythm/RhythmWheel';
+import { spacing } from '../theme';
+
+interface RhythmDetailsProps {
+  rhythm: Rhythm;
+  wheelSize: number;
+}
+
+export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const style = findStyle(rhythm.style);
+  const { tempoRange } = rhythm;
+  return (
+    <View style={styles.container}>
+      <View style={styles.summary}>
+        <RhythmWheel rhythm={rhythm} size={wheelSize} hasCursor />
+        <View style={styles.facts}>
+          <AppText variant="heading">{rhythm.name}</AppText>
+          <AppText color="textMuted">{describeRhythm(rhythm)}</AppText>
+          {tempoRange && (
+            <AppText color="textMuted">{t('grooves.tempoRange', { min: tempoRange[0], max: tempoRange[1] })}</AppText>
+          )}
+          {style && style.chartTimeSig !== rhythm.timeSig && (
+            <AppText variant="caption" color="textMuted">
+              {t('grooves.chartBars', { timeSig: style.chartTimeSig })}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {style && <AppText>{style.description.en}</AppText>}
+      <InstrumentChips soundIds={rhythm.tracks.map(({ soundId }) => soundId)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  facts: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { safeParse } from 'valibot';
+import { MAX_NAME_LENGTH, nameSchema } from '../../formats/fieldSchemas';
+import { TextField } from '../controls/TextField';
+import { Sheet } from './Sheet';
+import { SheetActions } from './SheetActions';
+
+interface NamePromptProps {
+  title: string;
+  initialName?: string;
+  confirmLabel: string;
+  /** Receives a trimmed, valid name. */
+  onSubmit(name: string): void;
+  onCancel(): void;
+}
+
+export function NamePrompt({
+  title,
+  initialName = '',
+  confirmLabel,
+  onSubmit,
+  onCancel,
+}: NamePromptProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialName);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const result = safeParse(nameSchema, text);
+
+  function submitName(): void {
+    setHasSubmitted(true);
+    if (result.success) onSubmit(result.output);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <SheetActions confirmLabel={confirmLabel} onConfirm={submitName} onCancel={onCancel} />
+      }
+    >
+      <TextField
+        label={t('common.name.label')}
+        defaultValue={initialName}
+        error={
+          hasSubmitted && !result.success
+            ? t('common.name.invalid', { max: MAX_NAME_LENGTH })
+            : undefined
+        }
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={setText}
+        onSubmitEditing={submitName}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,120 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import { MotiView } from 'moti';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { getBeatsPerBar } from '../../music/meter';
+import { pressPad } from '../../state/pads/padCommands';
+import { selectPadRhythm, selectPadRhythmId, selectPadStatus } from '../../state/pads/padSelectors';
+import { AppText } from '../controls/AppText';
+import { IconButton } from '../controls/IconButton';
+import { getCurrentItemProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
+import { RhythmWheel } from '../rhythm/RhythmWheel';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { colors, radii, spacing } from '../theme';
+import { usePlayhead } from '../usePlayhead';
+
+const PRESS_TRANSITION = { scale: { type: 'timing', duration: 70 } } as const;
+
+interface PadProps {
+  padIndex: number;
+  /** Null where the pad is too small for a wheel. */
+  wheelSize: number | null;
+  onAssign(): void;
+}
+
+/** Lights on touch-down and commits on release, so that a long press never switches the rhythm. */
+export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isPressed, setIsPressed] = useState(false);
+  const isEmpty = useAppSelector((state) => selectPadRhythmId(state, padIndex) === undefined);
+  const rhythm = useAppSelector((state) => selectPadRhythm(state, padIndex));
+  const status = useAppSelector((state) => selectPadStatus(state, padIndex));
+  const number = padIndex + 1;
+  const name = rhythm?.name ?? (isEmpty ? t('pads.empty') : t('common.missingRhythm'));
+
+  return (
+    <MotiView
+      animate={{ scale: isPressed ? 0.96 : 1 }}
+      transition={PRESS_TRANSITION}
+      style={styles.container}
+    >
+      <Pressable
+        {...NO_PRESS_DELAY_PROPS}
+        {...getCurrentItemProps(status === 'playing' || status === 'selected')}
+        role="button"
+        aria-label={t('pads.padLabel', { number, name })}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        onPress={rhythm ? () => dispatch(pressPad(padIndex)) : onAssign}
+        onLongPress={onAssign}
+        style={[
+          styles.pad,
+          !rhythm && styles.unassigned,
+          status && styles[status],
+          isPressed && styles.pressed,
+        ]}
+      >
+        <View style={styles.picture}>
+          {rhythm && wheelSize !== null && (
+            <RhythmWheel rhythm={rhythm} size={wheelSize} hasCursor={status === 'playing'} />
+          )}
+          {!rhythm && <Plus size={20} color={colors.textMuted} />}
+        </View>
+        <AppText variant="label" color={status ? 'accent' : 'textMuted'} numberOfLines={1}>
+          {number}
+          {status === 'queued' && <SwitchCountdown />}
+          {status === 'playing' && ` · ${t('pads.playing')}`}
+        </AppText>
+        <AppText
+          variant={wheelSize === null ? 'label' : 'strong'}
+          color={rhythm ? 'text' : 'textMuted'}
+          numberOfLines={wheelSize === null ? 2 : 1}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      </Pressable>
+      {rhythm && (
+        <IconButton
+          label={t('pads.assignPad', { number })}
+          icon={Ellipsis}
+          color="textMuted"
+          hasBackground={false}
+          onPress={onAssign}
+          style={styles.assignButton}
+        />
+      )}
+    </MotiView>
+  );
+}
+
+function SwitchCountdown(): string {
+  const { t } = useTranslation();
+  const count =
+    usePlayhead(({ bar, beatIndex }) => getBeatsPerBar(bar.rhythm.timeSig) - beatIndex) ?? 0;
+  return ` · ${t('pads.nextIn', { count })}`;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  pad: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: spacing.sm + 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  unassigned: { borderColor: colors.border, borderStyle: 'dashed', backgroundColor: 'transparent' },
+  selected: { borderColor: colors.accent },
+  queued: { borderColor: colors.accent, borderStyle: 'dashed' },
+  playing: { borderColor: colors.accent, backgroundColor: colors.accentTrack },
+  pressed: { backgroundColor: colors.accentTrack },
+  picture: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  name: { marginRight: spacing.lg },
+  assignButton: { position: 'absolute', right: -spacing.xs, bottom: 0 },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { assignPad } from '../../state/pads/padCommands';
+import { selectPadRhythm, selectPadRhythmId } from '../../state/pads/padSelectors';
+import { AppText } from '../controls/AppText';
+import { Button } from '../controls/Button';
+import { ScreenHeader } from '../controls/ScreenHeader';
+import { RhythmPicker } from '../rhythm/RhythmPicker';
+import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
+import { AssignBankButton } from './AssignBankButton';
+import { PadGrid } from './PadGrid';
+import { PerformanceButtons } from './PerformanceButtons';
+
+export function PadsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [midiMode] = useSetting('midiMode');
+  const [pickerPadIndex, setPickerPadIndex] = useState<number | null>(null);
+  return (
+    <>
+      <ScreenHeader title={t('common.tabs.pads')}>
+        <AppText variant="caption" color="textMuted">
+          {t(`pads.midiMode.${midiMode}`)}
+        </AppText>
+        <AssignBankButton />
+      </ScreenHeader>
+      <PadGrid onAssign={setPickerPadIndex} />
+      <PerformanceButtons />
+      {pickerPadIndex !== null && (
+        <PadPicker padIndex={pickerPadIndex} onClose={() => setPickerPadIndex(null)} />
+      )}
+    </>
+  );
+}
+
+function PadPicker({ padIndex, onClose }: { padIndex: number; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isAssigned = useAppSelector((state) => selectPadRhythmId(state, padIndex) !== undefined);
+  const rhythm = useAppSelector((state) => selectPadRhythm(state, padIndex));
+
+  function assignRhythm(rhythmId: string | null): void {
+    dispatch(assignPad(padIndex, rhythmId));
+    onClose();
+  }
+
+  return (
+    <RhythmPicker
+      title={t('pads.padTitle', { number: padIndex + 1 })}
+      currentRhythm={rhythm}
+      footer={
+        isAssigned && (
+          <Button
+            label={t('pads.clearPad')}
+            onPress={() => assignRhythm(null)}
+            style={styles.clearButton}
+          />
+        )
+      }
+      onPick={({ id }) => assignRhythm(id)}
+      onClose={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_FILL_EVERY } from '../../formats/fieldSchemas';
+import { Slider, type SliderProps } from '../controls/Slider';
+
+export function FillIntervalSlider(
+  props: Pick<SliderProps, 'value' | 'onChange' | 'style'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const valueText = props.value === 0 ? t('common.off') : t('common.bars', { count: props.value });
+  return (
+    <Slider {...props} label={t('grooves.fillEvery')} max={MAX_FILL_EVERY} valueText={valueText} />
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Rhythm } from '../../music/rhythm';
+import { TextField } from '../controls/TextField';
+import { Sheet } from '../overlay/Sheet';
+import { useSetting } from '../storeHooks';
+import { spacing } from '../theme';
+import { RhythmBrowser } from './RhythmBrowser';
+import { RhythmRow } from './RhythmRow';
+
+interface RhythmPickerProps {
+  title: string;
+  /** Highlighted. The picker opens on its bank, or without one on the Grooves tab's bank. */
+  currentRhythm?: Rhythm;
+  footer?: ReactNode;
+  onPick(rhythm: Rhythm): void;
+  onClose(): void;
+}
+
+export function RhythmPicker({
+  currentRhythm,
+  onPick,
+  ...sheetProps
+}: RhythmPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [groovesBankId] = useSetting('bankId');
+  const [bankId, setBankId] = useState(currentRhythm?.bankId ?? groovesBankId);
+  const [query, setQuery] = useState('');
+  return (
+    <Sheet isFullHeight {...sheetProps}>
+      <TextField
+        isCompact
+        label={t('grooves.searchField')}
+        inputMode="search"
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <RhythmBrowser
+        bankId={bankId}
+        onBankChange={setBankId}
+        query={query}
+        renderRow={(rhythm) => (
+          <RhythmRow
+            rhythm={rhythm}
+            highlight={rhythm.id === currentRhythm?.id ? 'current' : undefined}
+            onPress={() => onPick(rhythm)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Switch } from '../controls/Switch';
+import { useSetting } from '../storeHooks';
+
+export function TempoLockSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const [isLocked, setIsLocked] = useSetting('tempoLock');
+  return (
+    <Switch
+      label={t('transport.tempoLock')}
+      detail={t('transport.tempoLockDetail')}
+      value={isLocked}
+      onChange={setIsLocked}
+    />
+  );
+}

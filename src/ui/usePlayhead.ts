@@ -1,0 +1,18 @@
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { Playhead, PlayheadPosition } from '../playback/playhead';
+
+export const PlayheadContext = createContext<Playhead | null>(null);
+
+/**
+ * Renders the caller again when the selected value changes, so call it in a leaf component.
+ * Returns null while nothing is playing.
+ */
+export function usePlayhead<Value extends string | number | boolean | null>(
+  selectValue: (position: PlayheadPosition) => Value,
+): Value | null {
+  const playhead = useContext(PlayheadContext)!;
+  return useSyncExternalStore(playhead.subscribe, () => {
+    const position = playhead.getPosition();
+    return position && selectValue(position);
+  });
+}

@@ -1,0 +1,67 @@
+import { join } from 'node:path';
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin, type Rolldown } from 'vite';
+
+/** React Native libraries ship their browser implementations under these suffixes. */
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
+
+/** Reanimated's hooks find their dependencies through the worklets Babel plugin, in libraries too. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
+      code: /['"]worklet['"]|react-native-reanimated/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        configFile: false,
+        babelrc: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      });
+      return { code: result!.code!, map: result!.map };
+    },
+  },
+};
+
+const rolldownOptions = {
+  // react-native-audio-api's web entry re-exports a type as if it were a value.
+  shimMissingExports: true,
+  checks: { bundlerTimings: false },
+  // Any other missing export would be undefined at run time, so it fails the build.
+  onLog(level, log, handleLog) {
+    if (log.code !== 'SHIMMED_EXPORT') handleLog(level, log);
+    else if (!log.message.includes('BaseAudioContext.web')) handleLog('error', log);
+  },
+} satisfies Rolldown.InputOptions;
+
+export default defineConfig(({ mode }) => ({
+  base: './',
+  publicDir: join(import.meta.dirname, 'generated/public'),
+  plugins: [react(), workletsPlugin],
+  define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  optimizeDeps: {
+    rolldownOptions: { ...rolldownOptions, plugins: [workletsPlugin], resolve: { extensions } },
+  },
+  build: {
+    outDir: join(import.meta.dirname, 'dist'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions,
+  },
+}));

@@ -1,0 +1,4 @@
+import { createWebServices } from '../src/platform/web/webServices';
+import { mountApp } from './mountApp';
+
+mountApp(createWebServices());
