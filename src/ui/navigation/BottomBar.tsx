@@ -15,6 +15,7 @@ import { NoticeList } from '../notices/NoticeList';
 import { colors, radii, spacing } from '../theme';
 import { TransportBar } from '../transport/TransportBar';
 import { useWindowLayout } from '../useWindowLayout';
+import { useDiscardGuard } from './useDiscardGuard';
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {
   grooves: Drum,
@@ -28,6 +29,13 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useWindowLayout();
+  const { requestExit, discardDialog } = useDiscardGuard();
+
+  function openTab(tabName: TabName): void {
+    if (tabName === 'editor') navigation.navigate(tabName);
+    else requestExit(() => navigation.navigate(tabName));
+  }
+
   return (
     <>
       <NoticeList />
@@ -45,7 +53,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
                   key={route.key}
                   role="tab"
                   aria-selected={isSelected}
-                  onPress={() => navigation.navigate(tabName)}
+                  onPress={() => openTab(tabName)}
                   style={styles.tab}
                 >
                   <Icon size={22} color={colors[color]} />
@@ -58,6 +66,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
           </View>
         </View>
       </View>
+      {discardDialog}
     </>
   );
 }

@@ -1,0 +1,121 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getStep } from '../../../music/edits/phraseEdits';
+import { chooseRow } from '../../../state/editor/previewCommands';
+import { AppText } from '../../controls/AppText';
+import { Touchable } from '../../controls/Touchable';
+import { getCurrentItemProps } from '../../reactNativeWeb';
+import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
+import { useAppDispatch } from '../../storeHooks';
+import { colors, radii, spacing } from '../../theme';
+import type { BarRow } from '../barRows';
+import type { SheetOpenerProps } from '../editorProps';
+import type { GridLayout } from './gridLayout';
+import { StepCell } from './StepCell';
+
+interface GridRowProps extends BarRow, SheetOpenerProps {
+  rowIndex: number;
+  layout: GridLayout;
+  firstStepIndex: number;
+  /** Null unless this row is selected. */
+  selectedStepIndex: number | null;
+  /** True if the selected step should have the keyboard focus. */
+  hasFocus: boolean;
+  onFocusChange(hasFocus: boolean): void;
+}
+
+export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement {
+  const { soundId, phrase, rowIndex, layout, firstStepIndex, selectedStepIndex } = props;
+  return (
+    <View style={layout.sideLabelWidth > 0 && styles.row}>
+      <RowLabel {...props} />
+      <View
+        style={[
+          styles.row,
+          layout.sideLabelWidth > 0 && styles.flexible,
+          { height: layout.cellHeight },
+        ]}
+      >
+        {Array.from({ length: layout.pageLength }, (_, columnIndex) => {
+          const stepIndex = firstStepIndex + columnIndex;
+          return (
+            <StepCell
+              key={columnIndex}
+              {...getStep(phrase, stepIndex)}
+              soundId={soundId}
+              rowIndex={rowIndex}
+              stepIndex={stepIndex}
+              isOnBeat={stepIndex % layout.stepsPerBeat === 0}
+              startsGroup={columnIndex > 0 && columnIndex % layout.groupLength === 0}
+              keepsGroove={props.keepsGroove}
+              isSelected={stepIndex === selectedStepIndex}
+              hasFocus={props.hasFocus && stepIndex === selectedStepIndex}
+              onFocusChange={props.onFocusChange}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+});
+
+/** The first tap selects the row, and the second opens its sound picker. */
+function RowLabel({
+  soundId,
+  rowIndex,
+  layout,
+  selectedStepIndex,
+  onOpenSheet,
+}: GridRowProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isSelected = selectedStepIndex !== null;
+  const instrument = getInstrumentName(soundId);
+  const color = getSoundColor(soundId);
+  const sideStyle = [
+    styles.sideLabel,
+    isSelected && styles.selected,
+    { width: layout.sideLabelWidth - spacing.sm },
+  ];
+  return (
+    <Touchable
+      {...getCurrentItemProps(isSelected)}
+      aria-label={t('editor.row.label', { number: rowIndex + 1, instrument })}
+      // The arrow keys select a row, so that the whole grid is one tab stop.
+      tabIndex={-1}
+      onPress={() => (isSelected ? onOpenSheet('changeSound') : dispatch(chooseRow(rowIndex)))}
+      style={[
+        styles.label,
+        layout.sideLabelWidth > 0
+          ? sideStyle
+          : [styles.topLabel, { height: layout.topLabelHeight }],
+      ]}
+    >
+      <AppText
+        variant="label"
+        numberOfLines={layout.sideLabelWidth > 0 ? 2 : 1}
+        style={[styles.name, { color }]}
+      >
+        {instrument}
+      </AppText>
+      {isSelected && <ChevronDown size={14} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  flexible: { flex: 1 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  topLabel: { paddingTop: spacing.xs, paddingLeft: 2 },
+  sideLabel: {
+    justifyContent: 'space-between',
+    marginRight: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.md,
+  },
+  selected: { backgroundColor: colors.surface },
+  name: { flexShrink: 1, fontSize: 13 },
+});

@@ -1,0 +1,54 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findPattern, setPattern } from '../../../music/edits/patternAccess';
+import { setPatternBars } from '../../../music/edits/patternEdits';
+import { MAX_PATTERN_BARS } from '../../../music/rhythm';
+import { applyEdit } from '../../../state/editor/editCommands';
+import { Button } from '../../controls/Button';
+import { Sheet } from '../../overlay/Sheet';
+import { useAppDispatch } from '../../storeHooks';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { getPatternName } from '../editorLabels';
+import type { EditorSheetProps } from '../editorProps';
+import { Field } from './Field';
+import { GridField } from './GridField';
+
+const BAR_COUNTS = Array.from({ length: MAX_PATTERN_BARS }, (_, index) => index + 1);
+
+/** The length and grid of the selected fill, intro or ending. */
+export function PatternOptionsSheet({ document, onClose }: EditorSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { patternId } = document.selection;
+  const name = getPatternName(t, patternId);
+
+  function removePattern(): void {
+    onClose();
+    dispatch(
+      applyEdit((rhythm) => setPattern(rhythm, patternId, null), {
+        selection: { patternId: 'groove' },
+      }),
+    );
+  }
+
+  return (
+    <Sheet title={t('editor.patterns.options', { name })} onClose={onClose}>
+      <Field caption={t('editor.patterns.length')}>
+        <SegmentedControl
+          label={t('editor.patterns.length')}
+          options={BAR_COUNTS.map((count) => ({
+            value: count,
+            label: t('common.bars', { count }),
+          }))}
+          value={findPattern(document.rhythm, patternId)?.bars ?? 1}
+          onChange={(bars) =>
+            dispatch(applyEdit((rhythm) => setPatternBars(rhythm, patternId, bars)))
+          }
+        />
+      </Field>
+      <GridField rhythm={document.rhythm} patternId={patternId} />
+      <Button label={t('editor.patterns.remove', { name })} icon={Trash} onPress={removePattern} />
+    </Sheet>
+  );
+}

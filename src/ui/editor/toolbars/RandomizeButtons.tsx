@@ -1,0 +1,32 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../controls/Button';
+import { useAppDispatch } from '../../storeHooks';
+import { spacing } from '../../theme';
+import { useWindowLayout } from '../../useWindowLayout';
+import { RANDOMIZERS } from '../randomizers';
+
+export const RandomizeButtons = memo(function RandomizeButtons(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isWide } = useWindowLayout();
+  return (
+    <View style={styles.buttons}>
+      {RANDOMIZERS.map(({ labelKey, icon, command }) => (
+        <Button
+          key={labelKey}
+          label={t(labelKey)}
+          icon={icon}
+          onPress={() => dispatch(command)}
+          style={!isWide && styles.narrowButton}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  narrowButton: { flex: 1, gap: 6, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { chooseRow } from '../../../state/editor/previewCommands';
+import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
+import { useAppDispatch } from '../../storeHooks';
+import { spacing } from '../../theme';
+import { useWindowLayout } from '../../useWindowLayout';
+import { listBarRows } from '../barRows';
+import { AddRowButton } from '../controls/AddRowButton';
+import { ChipGroup } from '../controls/ChipGroup';
+import { EuclideanSlider } from '../controls/EuclideanSlider';
+import { RotateButton } from '../controls/RotateButton';
+import type { BarEditorProps } from '../editorProps';
+import { useViewSize } from '../useViewSize';
+import { Wheel } from './Wheel';
+
+/** In points. With less height the slider would shrink the wheel, and only the row sheet has it. */
+const MIN_HEIGHT_FOR_SLIDER = 420;
+
+export function PatternWheels({ rhythm, selection, onOpenSheet }: BarEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isWide, isShort } = useWindowLayout();
+  const [size, handleLayout] = useViewSize();
+  const [wheelArea, handleWheelAreaLayout] = useViewSize();
+  const rows = listBarRows(rhythm, selection);
+  const selectedRow = rows[selection.rowIndex];
+  const wheelSize = Math.floor(Math.min(wheelArea.width, wheelArea.height));
+  const hasSidePane = isWide && size.width >= size.height;
+
+  const controls = (
+    <>
+      <ChipGroup
+        label={t('editor.wheels.rings')}
+        options={rows.map(({ soundId }, value) => ({
+          value,
+          label: getInstrumentName(soundId),
+          color: getSoundColor(soundId),
+        }))}
+        value={selection.rowIndex}
+        hasDots
+        isWrapped={isWide}
+        onChange={(rowIndex) => dispatch(chooseRow(rowIndex))}
+      >
+        <AddRowButton rowCount={rows.length} onOpenSheet={onOpenSheet} />
+      </ChipGroup>
+      {selectedRow && (hasSidePane || size.height >= MIN_HEIGHT_FOR_SLIDER) && (
+        <EuclideanSlider phrase={selectedRow.phrase} />
+      )}
+    </>
+  );
+
+  return (
+    <View onLayout={handleLayout} style={[styles.container, hasSidePane && styles.columns]}>
+      <View onLayout={handleWheelAreaLayout} style={styles.wheelArea}>
+        {selectedRow && (
+          <View style={styles.centered}>
+            {wheelSize > 0 && <Wheel rows={rows} selection={selection} size={wheelSize} />}
+            <RotateButton stepCount={-1} style={styles.earlierButton} />
+            <RotateButton stepCount={1} style={styles.laterButton} />
+          </View>
+        )}
+      </View>
+      {hasSidePane ? (
+        <ScrollView
+          style={isShort ? styles.wideSidePane : styles.sidePane}
+          contentContainerStyle={styles.sideContent}
+        >
+          {controls}
+        </ScrollView>
+      ) : (
+        controls
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, rowGap: spacing.sm, columnGap: spacing.lg },
+  columns: { flexDirection: 'row' },
+  wheelArea: { flex: 1 },
+  centered: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  earlierButton: { position: 'absolute', left: 0, bottom: 0 },
+  laterButton: { position: 'absolute', right: 0, bottom: 0 },
+  sidePane: { flexGrow: 0, width: '28%' },
+  wideSidePane: { flexGrow: 0, width: '60%' },
+  sideContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+});
