@@ -27,38 +27,43 @@ feel 0 -0.02 -0.08 -0.14
 section conjunto
 
 rhythm afro-samba: Afro-samba
-  agogo            H.H. LL.H .H.H .LL.
-  rum              M..S O.O. mS.s OO.O  lead
-  primeira         m..g O... m..g O...  -2dB
+  level +5.5dB
+  agogo            H.H. LL.H .H.H .LL.  +2dB
+  rum              M..S O.O. mS.s OO.O  lead -1dB
+  primeira         m..g O... m..g O...  -3dB
   afoxe            SxxS SxxS SxxS SxxS  -1dB
 
 rhythm afro-samba-berimbau: Afro-samba com berimbau
   tempo 86 68-108
+  level +6.5dB
   ga               l.l. .h.h .h.. l.l.
   gunga            L.zz L.H. zL.z H.H.  loose +1dB
-  caxixi           X.tx X.x. tX.t X.x.  -2dB
-  rum              b... O..g b..s O.o.  lead
+  caxixi           X.tx X.x. tX.t X.x.  -3dB
+  rum              b... O..g b..s O.o.  lead -1dB
   pandeiro         mxtX oxtX mxtX oxto  -2dB
 
 rhythm afro-samba-lamento: Afro-samba de lamento
   tempo 70 56-88
+  level +9dB
   ga               l.l. l..h .h.h ..l.
-  rum              b..g O... b..g O.oo  lead
+  rum              b..g O... b..g O.oo  lead -1dB
   caxixi-grande    Xgxt Xgxt Xgxt Xgxt
 
 rhythm afro-samba-terreiro: Afro-samba de terreiro
   tempo 104 86-124
+  level +6dB
   ga               H.H. HL.H .H.H .LL.
-  rum              B.O. .O.s .s.s O.OO  lead
+  rum              B.O. .O.s .s.s O.OO  lead -1dB
   rumpi            SggS OOgS gSgS OOgg  loose -4dB
   le               V.v. Vv.V .v.V .vV.  -6dB
   xequere          X.tx B.tx X.tx B.tx  -2dB
 
 rhythm afro-samba-refrao: Afro-samba no refrão
   tempo 112 92-130
-  agogo            L.L. .H.H .H.. L.L.
+  level +5.5dB
+  agogo            L.L. .H.H .H.. L.L.  +2dB
   rumpi            SgOg gSgO gSgg OOSg  lead -1dB
-  primeira         m..o O... m..o O.o.  -1dB
+  primeira         m..o O... m..o O.o.  -2dB
   pandeiro         MxtX OxtO MxtX OxtO  loose -3dB
   afoxe            SxxS SxxS SxxS SxxS  -2dB
   palmas-roda      X..X ..X. X..X ..X.  -5dB
@@ -90,11 +95,12 @@ section kit
 
 rhythm kit-afro-samba: Afro-samba nos tons
   tacet crash
-  kick             X..x X..x X..x X..x  -3dB
-  ride             C.C. XX.C .C.C .XX.
+  level +7dB
+  kick             X..x X..x X..x X..x  -4dB
+  ride             C.C. XX.C .C.C .XX.  +2dB
   tom              ...x .... .x.x ....  loose
   floor            .... X.x. .... Xx.x  lead
-  pedal            ..x. ..x. ..x. ..x.
+  pedal            ..x. ..x. ..x. ..x.  +4dB
 
 fill atabaque
   tom              - - xXxX .

@@ -24,24 +24,27 @@ tempo 144 112-170
 section zabumba
 
 rhythm arrasta-pe: Arrasta-pé
-  zabumba          M... O... M... O...  lead
-  bacalhau         ..X. ..X. ..X. .xX.  loose
-  triangulo        M.Om M.Om M.Om M.Om
+  level +6.5dB
+  zabumba          M... O... M... O...  lead -2dB
+  bacalhau         ..X. ..X. ..X. .xX.  loose +1dB
+  triangulo        M.Om M.Om M.Om M.Om  +2dB
 
 rhythm arrasta-pe-quadrilha: Quadrilha
   tempo 152 124-176
-  zabumba          M... O... M.m. O.O.  lead
-  bacalhau         ..X. ..X. ...x ...x  loose
-  triangulo        M.Om M.Om M.Om M.Om
+  level +5dB
+  zabumba          M... O... M.m. O.O.  lead -2dB
+  bacalhau         ..X. ..X. ...x ...x  loose +1dB
+  triangulo        M.Om M.Om M.Om M.Om  +2dB
   caixa            x.Xg x.Xg x.Xg xgXg  loose -2dB
-  agogo            L... H... L.L. H...  -3dB
+  agogo            L... H... L.L. H...  -1dB
 
 rhythm arrasta-pe-marcha-junina: Marchinha junina
   tempo 128 108-150
-  zabumba          M... O.o. M... O...  lead
-  bacalhau         ..x. .... ..x. ..xx  loose
-  triangulo        MmOm MmOm MmOm MmOm
-  reco-reco        x.W. x.W. x.W. x.W.  -2dB
+  level +6dB
+  zabumba          M... O.o. M... O...  lead -2dB
+  bacalhau         ..x. .... ..x. ..xx  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
+  reco-reco        x.W. x.W. x.W. x.W.
 
 fill colcheias
   zabumba          - - O.O. O.O.
@@ -69,9 +72,10 @@ section kit
 
 rhythm kit-arrasta-pe: Arrasta-pé na bateria
   tacet tom floor crash
-  kick             X... X... X... X...
+  level +5.5dB
+  kick             X... X... X... X...  -1dB
   snare            ..X. ..Xg ..X. .gXg  lead -3dB
-  hihat            x.O. x.O. x.O. x.O.
+  hihat            x.O. x.O. x.O. x.O.  +2dB
 
 fill colcheias
   snare            - - X.X. .

@@ -27,39 +27,44 @@ feel 0 0.01 -0.05 -0.02
 section zabumba
 
 rhythm baiao: Baião
-  zabumba          M..O .... M..O ....  lead
-  bacalhau         ..x. ..X. ..x. ..X.  loose
-  triangulo        MmOm MmOm MmOm MmOm
-  agogo            ..h. ..L. ..h. ..L.  -2dB
+  level +6.5dB
+  zabumba          M..O .... M..O ....  lead -2dB
+  bacalhau         ..x. ..X. ..x. ..X.  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
+  agogo            ..h. ..L. ..h. ..L.
 
 rhythm baiao-pe-de-serra: Baião pé de serra
   tempo 108 86-132
-  zabumba          M..O ..m. M..O ..o.  lead
-  bacalhau         ..x. X..x .x.. X..x  loose
-  triangulo        MmOo MmOo MmOo MmOo
+  level +6.5dB
+  zabumba          M..O ..m. M..O ..o.  lead -2dB
+  bacalhau         ..x. X..x .x.. X..x  loose +1dB
+  triangulo        MmOo MmOo MmOo MmOo  +2dB
 
 rhythm baiao-toada: Toada
   tempo 78 64-96
-  zabumba          m..O .... m..o ....  lead
-  bacalhau         .... ..x. .... ..x.  loose
-  triangulo        m.o. m.o. m.o. m.om
-  ganza            xgxt xgxt xgxt xgxt
+  level +10.5dB
+  zabumba          m..O .... m..o ....  lead -2dB
+  bacalhau         .... ..x. .... ..x.  loose +1dB
+  triangulo        m.o. m.o. m.o. m.om  +2dB
+  ganza            xgxt xgxt xgxt xgxt  +1dB
 
 rhythm baiao-de-festa: Baião de festa
   tempo 116 96-136
-  zabumba          M..O .... M..O ..O.  lead
-  bacalhau         .xX. x.X. .xX. xX.x  loose
-  triangulo        MmOm MmOm MmOm MmOm
+  level +6dB
+  zabumba          M..O .... M..O ..O.  lead -2dB
+  bacalhau         .xX. x.X. .xX. xX.x  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
   pandeiro         mxto xtSx mxto xtSx  loose -2dB
-  agogo            L... H... L..L ..H.  -2dB
-  reco-reco        x.Wx x.Wx x.Wx x.Wx  -3dB
+  agogo            L... H... L..L ..H.
+  reco-reco        x.Wx x.Wx x.Wx x.Wx  -1dB
 
 rhythm baiao-de-pifanos: Baião de banda de pífanos
   tempo 112 92-134
-  zabumba          M..O ..m. M..O ....  loose
-  bacalhau         .... X... .... X.X.
+  level +6dB
+  zabumba          M..O ..m. M..O ....  loose -2dB
+  bacalhau         .... X... .... X.X.  +1dB
   tarol            XggX ggXg XggX gzXg  lead -1dB
-  pratos           ..m. ..O. ..m. ..O.  -3dB
+  pratos           ..m. ..O. ..m. ..O.
 
 fill virada
   zabumba          - - M..O .OO.
@@ -89,6 +94,7 @@ ending
 section pandeiro
 
 rhythm baiao-no-pandeiro: Baião no pandeiro
+  level +7.5dB
   pandeiro         MxtO xtSx MxtO xtXx  lead
 
 fill graves
@@ -111,16 +117,18 @@ section kit
   tacet tom floor crash
 
 rhythm kit-baiao: Baião na bateria
-  kick             X..X .... X..X ....
+  level +8.5dB
+  kick             X..X .... X..X ....  -1dB
   cross-stick      .... ..X. ..x. ..X.  lead
-  hihat            xxOx xxOx xxOx xxOx
+  hihat            xxOx xxOx xxOx xxOx  +2dB
 
 rhythm kit-baiao-prato: Baião no prato
   tempo 116 96-140
-  kick             X..X .... X..X ..x.
+  level +7dB
+  kick             X..X .... X..X ..x.  -1dB
   snare            .gg. g.Xg .gx. gXgg  lead -2dB
-  ride             xxC. xxC. xxC. xxC.
-  pedal            ..X. ..X. ..X. ..X.
+  ride             xxC. xxC. xxC. xxC.  +2dB
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 fill tons
   lead             - - .xX. .

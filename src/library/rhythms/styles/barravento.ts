@@ -25,22 +25,25 @@ tempo 126 104-150
 section atabaques
 
 rhythm barravento: Barravento
+  level +6.5dB
   ga               H.H .HH .H. H.H
-  rum              B.. O.o B.s OO.  lead
+  rum              B.. O.o B.s OO.  lead -1dB
   rumpi            S.s .OO S.s .OO  -3dB
   le               Sgg Sgg Sgg Sgg  -5dB
 
 rhythm barravento-cinco-toques: Barravento cadenciado
   tempo 110 92-130
+  level +6dB
   ga               L.L .L. .H. H..
-  rum              b.. ..o O.. o.o  lead
+  rum              b.. ..o O.. o.o  lead -1dB
   rumpi            S.g soo S.g soo  -2dB
   caxixi-grande    X.t X.t X.t X.t
 
 rhythm barravento-dobrado: Barravento dobrado
   tempo 138 118-160
+  level +5.5dB
   ga               H.H .LL .H. L.L
-  rum              O.O .O. Bss OOO  lead
+  rum              O.O .O. Bss OOO  lead -1dB
   rumpi            SgS gOO SgS gOO  -4dB
   le               gSg SgS gSg Soo  -6dB
   xequere          B.t X.t B.t X.t  -1dB
@@ -71,11 +74,12 @@ section kit
 rhythm kit-barravento: Barravento na bateria
   tempo 118 98-142
   tacet floor crash
-  kick             X.. x.. X.. x..  -1dB
-  ride             C.C .xC .C. C.x
+  level +7.5dB
+  kick             X.. x.. X.. x..  -2dB
+  ride             C.C .xC .C. C.x  +2dB
   cross-stick      X.x ... X.x ...  loose
   tom              ... .xx ... .xX  lead
-  pedal            ... X.. ... X..
+  pedal            ... X.. ... X..  +4dB
 
 fill três contra dois
   floor,kick        - - X.X .X.

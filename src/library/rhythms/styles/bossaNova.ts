@@ -26,34 +26,39 @@ section conjunto
 
 rhythm bossa-nova: Bossa nova
   tacet brush-floor brush-ride
-  brush-kick       X..x X..x X..x X..x  -2dB
+  level +9dB
+  brush-kick       X..x X..x X..x X..x  -4dB
   cross-stick      X..X ..X. ..X. .X..  lead -1dB
-  tamborim-couro   x.gx .gx. g.x. gx.g  -4dB
+  tamborim-couro   x.gx .gx. g.x. gx.g  -5dB
   shaker           XtxT XtxT XtxT XtxT
 
 rhythm bossa-de-apartamento: Bossa de apartamento
   tempo 64 50-90
+  level +12dB
   caixeta          l..l ..l. ..l. .l..  lead +2dB
   shaker           Xtxt Xtxt Xtxt Xtxt
-  tanta            m..g o..g m..g o..g
+  tanta            m..g o..g m..g o..g  -2dB
 
 rhythm bossa-invertida: Bossa invertida
   tacet brush-floor brush-ride
-  brush-kick       X..x X..x X..x X..x  -2dB
-  tamborim-couro   g.X. gX.g X.gX .gX.  lead -2dB
+  level +9.5dB
+  brush-kick       X..x X..x X..x X..x  -4dB
+  tamborim-couro   g.X. gX.g X.gX .gX.  lead -3dB
   cabasa           Xxxx Xxxx Xxxx Xxxx
-  pedal            ..x. ..x. ..x. ..x.
+  pedal            ..x. ..x. ..x. ..x.  +4dB
 
 rhythm bossa-com-tamborim: Bossa com tamborim
   tempo 78 60-104
+  level +8.5dB
   segunda          m..g O..g m..g O..g  -3dB
-  tamborim-couro   XgXg gXgX gXgg XgXg  lead -2dB
-  ganza            XtxT XtxT XtxT XtxT  -1dB
+  tamborim-couro   XgXg gXgX gXgg XgXg  lead -3dB
+  ganza            XtxT XtxT XtxT XtxT
 
 rhythm bossa-lenta: Bossa lenta
   tempo 56 44-72
   tacet brush-floor brush-ride
-  brush-kick       x... X..g x... X..g  -2dB
+  level +14dB
+  brush-kick       x... X..g x... X..g  -4dB
   caixeta          x.x. .x.. x.x. .x..  lead
   vassourinha      W.w. W.w. W.w. W.w.
   shaker           xgxt xgxt xgxt xgxt
@@ -61,30 +66,34 @@ rhythm bossa-lenta: Bossa lenta
 rhythm bossa-de-estudio: Bossa de estúdio
   tempo 74 58-100
   tacet brush-floor brush-ride
-  brush-kick       x..x X..x x..x X..x  -2dB
+  level +12dB
+  brush-kick       x..x X..x x..x X..x  -4dB
   vassourinha      XgxX gxXg xgXg xXgx  loose -1dB
   caixeta          x..x ..x. ..x. .x..  lead
   cabasa           xxSx xxSx xxSx xxSx  -2dB
 
 rhythm bossa-balanco: Sambalanço
   tempo 92 76-116
-  tanta            M..g O..g M..g O.og  -2dB
-  tamborim-couro   X.X. XO.X .X.X .XO.  lead -2dB
+  level +8dB
+  tanta            M..g O..g M..g O.og  -4dB
+  tamborim-couro   X.X. XO.X .X.X .XO.  lead -3dB
   pandeiro         mxtX oxtX mxtX oxto  loose
   afoxe            SxxS SxxS SxxS SxxS  -3dB
 
 rhythm bossa-do-beco: Bossa do Beco
   tempo 98 80-124
   tacet brush-floor
-  brush-kick       X..x X..x X..x X..x  -2dB
-  tamborim-couro   X.x. X..X .x.X ..x.  lead -1dB
-  brush-ride       X.xx X.xx X.xx X.xx  loose
-  pedal            ..X. ..X. ..X. ..X.
-  ganza            xtxT xtxT xtxT xtxT  -2dB
+  level +9dB
+  brush-kick       X..x X..x X..x X..x  -4dB
+  tamborim-couro   X.x. X..X .x.X ..x.  lead -2dB
+  brush-ride       X.xx X.xx X.xx X.xx  loose +2dB
+  pedal            ..X. ..X. ..X. ..X.  +4dB
+  ganza            xtxT xtxT xtxT xtxT  -1dB
 
 rhythm bossa-sem-grave: Bossa para voz e violão
   # No bass drum: the guitarist's thumb has that part.
-  tamborim-couro   x.gx .gx. g.x. gx.g  lead +2dB
+  level +11.5dB
+  tamborim-couro   x.gx .gx. g.x. gx.g  lead +1dB
   shaker           XtxT xtxT XtxT xtxT
   vassourinha      W... W... W... W...
 
@@ -116,16 +125,18 @@ section kit
   tacet tom floor ride
 
 rhythm kit-bossa-nova: Bossa nova no chimbal
-  kick             x..g x..g x..g x..g  +2dB
+  level +10.5dB
+  kick             x..g x..g x..g x..g  +1dB
   cross-stick      X..X ..X. ..X. .X..  lead -1dB
-  hihat            Xxxx Xxxx Xxxx Xxxx
+  hihat            Xxxx Xxxx Xxxx Xxxx  +2dB
 
 rhythm kit-bossa-prato: Bossa nova no prato
   tempo 80 62-108
-  kick             x..x x..x x..x x..x
+  level +9dB
+  kick             x..x x..x x..x x..x  -1dB
   cross-stick      X.X. .X.X .X.. X.X.  lead -1dB
-  ride             xXxx xXxx xXxx xXxx
-  pedal            ..x. ..x. ..x. ..x.
+  ride             xXxx xXxx xXxx xXxx  +2dB
+  pedal            ..x. ..x. ..x. ..x.  +4dB
 
 fill aro deslocado
   lead             - - .X.X .X.X
@@ -155,9 +166,10 @@ section vassourinhas
 
 rhythm kit-bossa-vassourinhas: Bossa nova com vassourinhas
   tacet brush-tom brush-floor brush-ride
-  brush-kick       X..x X..x X..x X..x  -3dB
+  level +10dB
+  brush-kick       X..x X..x X..x X..x  -5dB
   brush-snare      SwxS wxSw xwSw xSwx  lead -1dB
-  pedal            ..x. ..x. ..x. ..x.
+  pedal            ..x. ..x. ..x. ..x.  +4dB
 
 fill acentos
   brush-snare      - - xSxS xSxS

@@ -26,19 +26,22 @@ section terno
   tacet apito
 
 rhythm caboclinho-guerra: Caboclinho, toque de guerra
-  terceira         O..O ..O. O..O ..O.  lead
+  level +5dB
+  terceira         O..O ..O. O..O ..O.  lead +1dB
   maraca           X.xt X.xt X.xt X.xt  +2dB
   preaca           X... X... X... X...
 
 rhythm caboclinho-perre: Caboclinho, perré
   tempo 118 100-138
-  terceira         O... m.m. O.o. m...  lead
+  level +5dB
+  terceira         O... m.m. O.o. m...  lead +1dB
   maraca           X.x. X.xt X.x. X.xt  +2dB
   preaca           X... x... X... x...
 
 rhythm caboclinho-baiano: Caboclinho, baiano
   tempo 162 136-184
-  terceira         M..O ..o. M..O .oO.  lead
+  level +5dB
+  terceira         M..O ..o. M..O .oO.  lead +1dB
   tarol            XggX ggXg XggX ggXg  loose -2dB
   maraca           XtXt XtXt XtXt XtXt  +1dB
   preaca           X... X.x. X... X.x.

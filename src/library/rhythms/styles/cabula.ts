@@ -25,23 +25,26 @@ feel 0 -0.02 -0.08 -0.14
 section atabaques
 
 rhythm cabula: Cabula
+  level +7.5dB
   ga               H.H. HH.H .H.H .HH.
-  rum              b... O.o. .s.s O..o  lead
+  rum              b... O.o. .s.s O..o  lead -1dB
   rumpi            SggS OOgS gSgS OOgg  -3dB
   le               sggs oogg sggs oogg  -2dB
 
 rhythm cabula-samba-de-caboclo: Samba de caboclo
   tempo 122 102-140
+  level +5.5dB
   ga               L.L. HH.L .L.L .HH.
-  rum              B.sO .OO. Bs.O .OOO  lead
+  rum              B.sO .OO. Bs.O .OOO  lead -1dB
   rumpi            SgSg OOgS gSgS OOSg  -4dB
   palmas-roda      X..X ..X. X..X ..X.  -4dB
   caxixi-grande    XtxT XtxT XtxT XtxT  -1dB
 
 rhythm cabula-lenta: Cabula lenta
   tempo 90 74-108
+  level +11dB
   ga               l.l. .l.l .l.. l.l.
-  rum              b..s O... bs.. O.o.  lead
+  rum              b..s O... bs.. O.o.  lead -1dB
   le               s.gs o.gs .s.g o.o.  -1dB
 
 fill dobra

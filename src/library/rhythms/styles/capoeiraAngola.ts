@@ -24,42 +24,47 @@ tempo 60 44-80
 section bateria
 
 rhythm capoeira-angola: Capoeira Angola
+  level +9dB
   gunga            L.H. ..ZZ  +1dB
   medio            H.L. ..zz  -1dB
-  viola            l.hl h.zz  lead
-  caxixi           x.x. X.tt  -2dB
+  viola            l.hl h.zz  lead +2dB
+  caxixi           x.x. X.tt  -3dB
   pandeiro         O.S. O.xx  -5dB
-  rum              o.m. O...  -3dB
-  castanha         l.h. l...  -2dB
-  reco-reco        w.w. w.xx  -2dB
+  rum              o.m. O...  -4dB
+  castanha         l.h. l...  -3dB
+  reco-reco        w.w. w.xx
 
 rhythm capoeira-ladainha: Ladainha
   tempo 50 40-66
+  level +13dB
   gunga            L.H. ..zz  +1dB
   medio            h.l. ..zz  lead
-  caxixi           x.x. X.tt  -2dB
+  caxixi           x.x. X.tt  -3dB
   pandeiro         o.s. o.z.  -3dB
 
 rhythm capoeira-sao-bento-pequeno: São Bento Pequeno
   tempo 70 54-88
+  level +9dB
   medio            H.L. ..ZZ  +1dB
-  viola            h.lh .lzz  lead
-  caxixi           x.x. X.tt  -2dB
+  viola            h.lh .lzz  lead +2dB
+  caxixi           x.x. X.tt  -3dB
   pandeiro         OxSx O.xx  -5dB
-  rum              o.mg O..g  -3dB
+  rum              o.mg O..g  -4dB
   ga               h.l. l...  -2dB
 
 rhythm capoeira-tres-berimbaus: Angola a três berimbaus
   tempo 64 48-82
+  level +9.5dB
   gunga            L.H. ..ZZ  +1dB
   medio            H.L. ..ZZ  -1dB
-  viola            HlLh Ldzz  lead -2dB
-  caxixi           X.x. X.xt  -2dB
+  viola            HlLh Ldzz  lead
+  caxixi           X.x. X.xt  -3dB
 
 rhythm capoeira-gunga: Angola no gunga
   tempo 56 42-78
+  level +13.5dB
   gunga            L.H. ..ZZ  lead
-  caxixi           x.x. X.tt  -3dB
+  caxixi           x.x. X.tt  -4dB
 
 fill repique
   lead             L.H. zLHL

@@ -26,40 +26,45 @@ section bateria
 
 rhythm capoeira-sao-bento-grande: São Bento Grande de Angola
   tempo 88 70-116
+  level +6.5dB
   gunga            H.L. L.ZZ H.L. L.ZZ  +1dB
   medio            l.h. h.zz l.h. h.zz
-  viola            h.ll h.zz hlhl l.zz  lead
-  caxixi           x.x. X.tt x.x. X.tt  -2dB
+  viola            h.ll h.zz hlhl l.zz  lead +2dB
+  caxixi           x.x. X.tt x.x. X.tt  -3dB
   pandeiro         O.S. O.xx O.S. O.xx  -5dB
-  rum              O.m. O... O.m. O..o  -4dB
+  rum              O.m. O... O.m. O..o  -5dB
   ga               l.h. l... l.h. l...  -2dB
 
 rhythm capoeira-regional: São Bento Grande da Regional
   tempo 108 84-135
+  level +7dB
   medio            L.ZZ H.ZZ L.L. H.ZZ  lead +2dB
-  caxixi           X.tt X.tt X.x. X.tt  -2dB
+  caxixi           X.tt X.tt X.x. X.tt  -3dB
   pandeiro         O.S. O.xx O.S. O.xx  -4dB
   pandeiro-nylon   o.s. o... oxsx o.xx  loose -3dB
 
 rhythm capoeira-roda-de-rua: Roda de rua
   tempo 120 96-140
+  level +4.5dB
   gunga            L.ZZ H.ZZ L.L. H.ZZ  +2dB
-  viola            lhzz hlzz lhlh h.zz  lead
-  caxixi           X.tt X.tt X.x. X.tt  -2dB
+  viola            lhzz hlzz lhlh h.zz  lead +2dB
+  caxixi           X.tt X.tt X.x. X.tt  -3dB
   pandeiro         OxSx Oxtx OxSx Oxtx  -5dB
-  rum              O.B. O..g O.B. O.oo  loose -4dB
-  agogo            L.H. L... L.H. L...  -4dB
+  rum              O.B. O..g O.B. O.oo  loose -5dB
+  agogo            L.H. L... L.H. L...  -2dB
   palmas-roda      X.X. X... X.X. X...  -5dB
 
 rhythm capoeira-berimbau-e-palmas: Berimbau e palmas
+  level +9dB
   gunga            H.L. L.ZZ H.L. L.ZZ  lead +1dB
-  caxixi           x.x. X.tt x.x. X.tt  -2dB
+  caxixi           x.x. X.tt x.x. X.tt  -3dB
   palmas-roda      X.X. X... X.X. X...  -5dB
 
 rhythm capoeira-regional-solo: Regional no berimbau
   tempo 96 72-130
+  level +9.5dB
   gunga            L.ZZ H.ZZ L.L. H.ZZ  lead
-  caxixi           X.tt X.tt X.x. X.tt  -4dB
+  caxixi           X.tt X.tt X.x. X.tt  -5dB
 
 fill repique
   lead             - - LHLH LLH.

@@ -26,35 +26,40 @@ tempo 118 100-140
 section conjunto
 
 rhythm carimbo: Carimbó
-  curimbo          O..S O.O. O..S O.O.
+  level +6dB
+  curimbo          O..S O.O. O..S O.O.  -2dB
   curimbo-agudo    SgsS gsSg SgsS gsOo  lead -4dB
   maraca           X.xt X.xt X.xt X.xt  +1dB
 
 rhythm carimbo-pau-e-corda: Carimbó pau e corda
   tempo 124 104-144
-  curimbo          M..S ..O. M..S .oO.
+  level +6dB
+  curimbo          M..S ..O. M..S .oO.  -2dB
   curimbo-agudo    .gS. sO.g .gS. sOgO  lead -3dB
   curimbo-paus     X.xX .xX. X.xX .xX.
   maraca           XtXt XtXt XtXt XtXt
-  reco-reco        W.xx W.xx W.xx W.xx  -2dB
+  reco-reco        W.xx W.xx W.xx W.xx
 
 rhythm carimbo-praieiro: Carimbó praieiro
   tempo 134 116-152
-  curimbo          O.sS g.O. O.sS O.O.
+  level +6.5dB
+  curimbo          O.sS g.O. O.sS O.O.  -2dB
   curimbo-agudo    SgOO SgOg SgOO gSOO  lead -4dB
   maraca           XtxT XtxT XtxT XtxT
-  ganza            x.Xt x.Xt x.Xt x.Xt  -2dB
+  ganza            x.Xt x.Xt x.Xt x.Xt  -1dB
   pandeiro         mxtS xtox mxtS xtox  loose -3dB
 
 rhythm carimbo-chamegado: Carimbó chamegado
   tempo 102 86-120
-  curimbo          m..s o.O. m..s o.O.
+  level +8.5dB
+  curimbo          m..s o.O. m..s o.O.  -2dB
   curimbo-agudo    ..s. ...g ..s. .g.o  lead -1dB
   maraca           x.Xt x.Xt x.Xt x.Xt
   caixeta          x..x ..l. x..x ..l.
 
 rhythm carimbo-dois-curimbos: Dois curimbós
-  curimbo          OggS ggOg OggS OgOg
+  level +6.5dB
+  curimbo          OggS ggOg OggS OgOg  -2dB
   curimbo-agudo    .sS. Os.s .sS. sO.O  lead -2dB
 
 fill repique
@@ -85,9 +90,10 @@ section kit
 rhythm kit-carimbo: Carimbó na bateria
   tempo 124 104-144
   tacet tom floor crash
-  kick             X... X.x. X... X.x.
+  level +6dB
+  kick             X... X.x. X... X.x.  -1dB
   snare            ...X ..X. .g.X ..Xg  lead -3dB
-  hihat            X.xx X.O. X.xx X.O.
+  hihat            X.xx X.O. X.xx X.O.  +2dB
 
 fill repique
   snare            - - XXgX .

@@ -25,22 +25,25 @@ section terno
   tacet apito
 
 rhythm ciranda: Ciranda
-  bombo            O... m... m... m...
+  level +6.5dB
+  bombo            O... m... m... m...  -3dB
   caixa            XggX ggXg XgXg Xgrr  lead -1dB
-  ganza            XtxT XtxT XtxT XtxT
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm ciranda-praieira: Ciranda praieira
   tempo 88 72-108
-  zabumba          O... m... m... m.o.
+  level +7dB
+  zabumba          O... m... m... m.o.  -2dB
   tarol            X.gx .gx. x.gx .gzz  lead
-  ganza            X.xt X.xt X.xt X.xt
+  ganza            X.xt X.xt X.xt X.xt  +1dB
   pandeiro         o.xx m.xx m.xx m.xx  loose
 
 rhythm ciranda-da-mata: Ciranda da Mata Norte
   tempo 122 102-140
-  bombo            O..k M.k. M..k M.kk
+  level +8dB
+  bombo            O..k M.k. M..k M.kk  -3dB
   tarol            XxxX xxXx xXxx XzXz  lead -1dB
-  ganza            XtXt XtXt XtXt XtXt
+  ganza            XtXt XtXt XtXt XtXt  +1dB
 
 fill rufo
   lead             - - rrrr XxXX
@@ -67,10 +70,11 @@ section kit
 
 rhythm kit-ciranda: Ciranda na bateria
   tacet tom crash
-  kick             X... x... x... x...
+  level +8dB
+  kick             X... x... x... x...  -1dB
   snare            .ggX ggXg XgXg Xgzz  lead -3dB
   floor            X... .... .... ....
-  pedal            ..X. ..X. ..X. ..X.
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 fill rufo
   snare            - - rrrr XxXX

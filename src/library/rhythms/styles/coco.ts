@@ -25,31 +25,35 @@ tempo 108 80-135
 section roda
 
 rhythm coco-de-roda: Coco de roda
-  bombo            O..O ..M. O..O ..M.  lead
+  level +7dB
+  bombo            O..O ..M. O..O ..M.  lead -3dB
   pandeiro         MxtO xtSx MxtO xtSx  loose -3dB
-  ganza            XtxT XtxT XtxT XtxT
+  ganza            XtxT XtxT XtxT XtxT  +1dB
   palmas-roda      X..X ..X. X..X ..X.  -4dB
 
 rhythm coco-de-arcoverde: Coco trupé
   tempo 120 100-140
+  level +3.5dB
   segunda          O..O ..m. O..O ..o.  lead -1dB
   tamancos         XttX ttX. XttX tXX.  loose
   pandeiro         mxto xtSx mxto xtSx  -3dB
-  triangulo        MmOm MmOm MmOm MmOm  -1dB
-  ganza            XtxT XtxT XtxT XtxT  -2dB
+  triangulo        MmOm MmOm MmOm MmOm  +1dB
+  ganza            XtxT XtxT XtxT XtxT  -1dB
 
 rhythm coco-praieiro: Coco praieiro
   tempo 114 92-136
-  alfaia           O..O ..O. O..O ..M.  lead
+  level +5.5dB
+  alfaia           O..O ..O. O..O ..M.  lead -1dB
   caixa            XggX ggXg XggX gzXz  loose
-  ganza            XtXt XtXt XtXt XtXt
+  ganza            XtXt XtXt XtXt XtXt  +1dB
   palmas-roda      .... X... .... X...  -3dB
 
 rhythm coco-de-zabumba: Coco de zabumba
   tempo 96 78-118
-  zabumba          O..O ..M. O..o ..M.  lead
-  bacalhau         .x.. X..x ..x. Xx.x  loose
-  ganza            XtxT XtxT XtxT XtxT
+  level +8dB
+  zabumba          O..O ..M. O..o ..M.  lead -2dB
+  bacalhau         .x.. X..x ..x. Xx.x  loose +1dB
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 fill virada
   lead             - - O.oO .oOO
@@ -76,12 +80,14 @@ section embolada
 
 rhythm coco-de-embolada: Coco de embolada
   tempo 118 96-140
+  level +8dB
   pandeiro-nylon   MxgO xgSx OxgO xXSX  lead
 
 rhythm coco-de-ganza: Coco de ganzá
   tempo 92 76-116
+  level +7dB
   pandeiro         O.gO g.S. O.gO gxS.  lead
-  ganza            XtxT xtXt XtxT xtXt  +1dB
+  ganza            XtxT xtXt XtxT xtXt  +2dB
 
 fill tapas
   lead             - - OxSO xSSx
@@ -106,9 +112,10 @@ section kit
 
 rhythm kit-coco: Coco na bateria
   tacet tom floor crash
-  kick             X..X .... X..X ....
+  level +7.5dB
+  kick             X..X .... X..X ....  -1dB
   snare            .gg. g.X. .gg. ggXg  lead -1dB
-  hihat            XxxX XxxX XxxX XxxX
+  hihat            XxxX XxxX XxxX XxxX  +2dB
 
 fill tons
   snare            - - .xX. .

@@ -25,25 +25,28 @@ feel 0 0.01 -0.05 -0.02
 section zabumba
 
 rhythm forro: Forró
-  zabumba          O..M ...o O..M ...o  lead
-  bacalhau         ..X. x.X. ..X. x.X.  loose
-  triangulo        MmOm MmOm MmOm MmOm
+  level +7.5dB
+  zabumba          O..M ...o O..M ...o  lead -2dB
+  bacalhau         ..X. x.X. ..X. x.X.  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
 
 rhythm forro-sambado: Forró sambado
   tempo 106 88-128
-  zabumba          O..m .... O..m .o..  lead
-  bacalhau         ..x. .xX. .xX. x.Xx  loose
-  triangulo        MmOm MmOm MmOm MmOm
+  level +6.5dB
+  zabumba          O..m .... O..m .o..  lead -2dB
+  bacalhau         ..x. .xX. .xX. x.Xx  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
   pandeiro         OxtS xtxo OxtS xSto  loose -3dB
-  agogo            L.H. .H.. L.H. .H.H  -3dB
+  agogo            L.H. .H.. L.H. .H.H  -1dB
 
 rhythm forro-ligeiro: Forró ligeiro
   tempo 128 112-148
-  zabumba          O..M .... O..M ..m.  lead
-  bacalhau         .x.. X.Xx .x.. Xx.X  loose
-  triangulo        MmOo MmOo MmOo MmOo
+  level +6dB
+  zabumba          O..M .... O..M ..m.  lead -2dB
+  bacalhau         .x.. X.Xx .x.. Xx.X  loose +1dB
+  triangulo        MmOo MmOo MmOo MmOo  +2dB
   caixeta          l... x... l... x...
-  ganza            XtxT XtxT XtxT XtxT  -3dB
+  ganza            XtxT XtxT XtxT XtxT  -2dB
 
 fill bacalhau
   zabumba          - - O    ...o
@@ -71,9 +74,10 @@ section kit
 
 rhythm kit-forro: Forró na bateria
   tacet tom floor crash
-  kick             X..x ...x X..x ...x
+  level +8dB
+  kick             X..x ...x X..x ...x  -1dB
   snare            ..X. g.X. .gX. g.Xg  lead -3dB
-  hihat            xxOx xxOx xxOx xxOx
+  hihat            xxOx xxOx xxOx xxOx  +2dB
 
 fill caixa
   snare            - - .xXd XxAx

@@ -24,37 +24,42 @@ tempo 148 120-180
 section orquestra
 
 rhythm frevo-de-rua: Frevo de rua
-  primeira         m... O... m... O...
+  level +3.5dB
+  primeira         m... O... m... O...  -1dB
   caixa            XggX ggXg gXgg Xrrr  lead +1dB
   pandeiro-nylon   M.xx S.xx M.xx S.xx  loose -2dB
 
 rhythm frevo-cancao: Frevo-canção
   tempo 138 118-160
+  level +6.5dB
   segunda          m... O... m... O.o.
   caixa            XggX ggXg gXgX ggzz  lead
   pandeiro         mxXx oxXx mxXx oxXx  loose -1dB
-  ganza            XtXt XtXt XtXt XtXt  -3dB
+  ganza            XtXt XtXt XtXt XtXt  -2dB
 
 rhythm frevo-de-bloco: Frevo de bloco
   tempo 122 104-140
+  level +6.5dB
   segunda          m... O... m... O...  -1dB
   tarol            X.gX g.X. gX.g x.zz  lead -2dB
   pandeiro         M.Xx O.Xx M.Xx O.Xx  loose -1dB
-  reco-reco        x.w. x.w. x.w. x.w.
+  reco-reco        x.w. x.w. x.w. x.w.  +2dB
 
 rhythm frevo-ventania: Frevo ventania
   tempo 168 148-190
-  primeira         m... O... m... O...
+  level +5.5dB
+  primeira         m... O... m... O...  -1dB
   tarol            XxxX xxXx xXxX xxXx  lead
   pandeiro-nylon   M.X. S.X. M.X. S.X.  loose -2dB
 
 rhythm frevo-de-abafo: Frevo de abafo
   tempo 156 132-180
-  primeira         m... O... m... O...
-  bombo            M... O... M..m ..O.  loose -3dB
+  level +4dB
+  primeira         m... O... m... O...  -1dB
+  bombo            M... O... M..m ..O.  loose -6dB
   caixa            AggA XgAg gAgg Arrr  lead
   tarol            xgxg xgxg xgxg xxzz  -2dB
-  pratos           ..M. ..M. ..M. O...  -2dB
+  pratos           ..M. ..M. ..M. O...  +1dB
   pandeiro-nylon   M.xx S.xx M.xx S.xx  -3dB
 
 fill acentos dos metais
@@ -83,15 +88,17 @@ section kit
   tacet tom floor crash
 
 rhythm kit-frevo: Frevo na bateria
-  kick             x... X... x... X...
+  level +6.5dB
+  kick             x... X... x... X...  -1dB
   snare            XggX ggXg gXgg Xgzz  lead -2dB
-  pedal            ..X. ..X. ..X. ..X.
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 rhythm kit-frevo-eletrico: Frevo de trio elétrico
   tempo 158 136-184
-  kick             X... X... X... X...
+  level +5dB
+  kick             X... X... X... X...  -1dB
   snare            X..X ..X. .X.. X.xx  lead -3dB
-  hihat            x.O. x.O. x.O. x.O.
+  hihat            x.O. x.O. x.O. x.O.  +2dB
 
 fill acentos dos metais
   snare            - - AgAg gAgA

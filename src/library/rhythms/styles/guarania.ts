@@ -24,13 +24,15 @@ tempo 88 66-116
 section conjunto
 
 rhythm guarania: Guarânia
-  bombo            O. m. m.
+  level +7dB
+  bombo            O. m. m.  -3dB
   vassourinha      Xg xX xg  lead
-  ganza            xt xT xt  -1dB
+  ganza            xt xT xt
 
 rhythm guarania-rasqueado: Rasqueado
   tempo 132 108-164
-  bombo            Ok mk O.
+  level +8.5dB
+  bombo            Ok mk O.  -3dB
   caixa            Xg gX gx  lead -3dB
   pandeiro         ox tS xt  loose -2dB
 
@@ -56,9 +58,10 @@ section kit
 
 rhythm kit-guarania: Guarânia na bateria
   tacet tom floor ride
-  kick             X. x. x.  -2dB
+  level +10.5dB
+  kick             X. x. x.  -3dB
   cross-stick      .. .X ..  lead
-  hihat            Xx xO xx
+  hihat            Xx xO xx  +2dB
 
 fill tons
   tom              .  ..xx .

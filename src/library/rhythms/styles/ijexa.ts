@@ -26,24 +26,27 @@ feel 0 0.01 -0.05 -0.02
 section afoxé
 
 rhythm ijexa: Ijexá
-  agogo            HH.L .LL. H.H. L.L.  +1dB
-  rum              b... O.O. b..s O.O.  lead
+  level +6.5dB
+  agogo            HH.L .LL. H.H. L.L.  +3dB
+  rum              b... O.O. b..s O.O.  lead -1dB
   rumpi            S..g O.O. S..g O.O.  -4dB
   le               S.gS g.O. S.gS g.O.  -5dB
   xequere          X.tx X.tx X.tx X.tx  -1dB
 
 rhythm ijexa-de-terreiro: Ijexá de terreiro
   tempo 90 74-108
+  level +5.5dB
   ga               HH.H L.L. H.H. L.L.  +1dB
-  rum              O..m ..O. O.s. OO..  lead
+  rum              O..m ..O. O.s. OO..  lead -1dB
   rumpi            S..s O.o. S..s O.o.  -3dB
   le               S..s O... S..s O.o.  -4dB
 
 rhythm ijexa-afoxe: Afoxé na rua
   tempo 106 90-122
-  agogo            HH.L .LL. H.H. L.L.  +1dB
+  level +5.5dB
+  agogo            HH.L .LL. H.H. L.L.  +3dB
   ga               l... l... l... l.l.  -1dB
-  rum              B..o O.O. B.ss O.OO  lead
+  rum              B..o O.O. B.ss O.OO  lead -1dB
   rumpi            SggS OgOg SggS OgOg  loose -4dB
   xequere          B.tX B.tX B.tX BtXt  -1dB
   afoxe            SxxS xxSx SxxS xxSx  -2dB
@@ -51,21 +54,24 @@ rhythm ijexa-afoxe: Afoxé na rua
 
 rhythm ijexa-cancao: Ijexá para canção
   tempo 86 70-106
-  castanha         hh.l .ll. h.h. l.l.  +2dB
+  level +8.5dB
+  castanha         hh.l .ll. h.h. l.l.  +1dB
   rumpi            s..g O.o. s..g O.o.  lead
-  caxixi           X.tx X.tx X.tx X.tx
+  caxixi           X.tx X.tx X.tx X.tx  -1dB
 
 rhythm ijexa-de-trio: Ijexá com timbal e surdo
   tempo 112 94-128
-  agogo            HH.H L.L. H.H. L.L.
-  primeira         m... O.O. m... O.O.  -1dB
+  level +6dB
+  agogo            HH.H L.L. H.H. L.L.  +2dB
+  primeira         m... O.O. m... O.O.  -2dB
   timbal           SggS OgOg SgSS OgOO  lead -1dB
   cabasa           SxSx SxSx SxSx SxSx
 
 rhythm ijexa-invertido: Ijexá invertido
   # The bell starts on its even half, as many songs have it.
-  agogo            H.H. L.L. HH.L .LL.  +1dB
-  rum              b..s O.O. bs.s .OO.  lead
+  level +6.5dB
+  agogo            H.H. L.L. HH.L .LL.  +3dB
+  rum              b..s O.O. bs.s .OO.  lead -1dB
   le               S..g O.O. S..g O.O.  -4dB
   xequere          X.tx X.tx X.tx X.tx  -1dB
 
@@ -94,16 +100,18 @@ section kit
   tacet tom floor crash
 
 rhythm kit-ijexa: Ijexá na bateria
-  kick             .... X.X. .... X.X.  -1dB
+  level +7.5dB
+  kick             .... X.X. .... X.X.  -2dB
   cross-stick      X..x .... X..x ....  lead
-  ride             CC.X .XX. C.C. X.X.
-  pedal            X... X... X... X...
+  ride             CC.X .XX. C.C. X.X.  +2dB
+  pedal            X... X... X... X...  +4dB
 
 rhythm kit-ijexa-pop: Ijexá pop
   tempo 108 90-124
-  kick             X... X... X... X.x.  -1dB
+  level +7.5dB
+  kick             X... X... X... X.x.  -2dB
   snare            XX.x .gg. X.X. g.g.  lead -4dB
-  hihat            xxOx xxOx xxOx xxOx
+  hihat            xxOx xxOx xxOx xxOx  +2dB
 
 fill rum
   tom              . . XX.X .

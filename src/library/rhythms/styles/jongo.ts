@@ -26,23 +26,26 @@ section tambores
   # The rum plays the part of the tambu, and the lé that of the candongueiro.
 
 rhythm jongo: Jongo
-  rum              M.. O.O M.. O.O  lead
+  level +8dB
+  rum              M.. O.O M.. O.O  lead -1dB
   le               SgO SgO SgO SgO  -4dB
   palmas-roda      X.. X.. X.. X..  -4dB
 
 rhythm jongo-com-puita: Jongo com puíta
   tempo 106 90-126
-  rum              B.s O.. B.s OOo  lead
+  level +6.5dB
+  rum              B.s O.. B.s OOo  lead -1dB
   le               S.o S.o S.o Soo  -3dB
   tambor-onca      L.. l.l L.. l..  -2dB
   palmas           x.. x.. x.. x.x
 
 rhythm jongo-caxambu: Caxambu
   tempo 128 108-146
-  rum              B.O .OO B.O O.O  lead
+  level +6dB
+  rum              B.O .OO B.O O.O  lead -1dB
   rumpi            mgs mgs mgs ooo  loose -1dB
   le               SgS gSg SgS gSg  -5dB
-  ganza            Xtx Xtx Xtx Xtx  -1dB
+  ganza            Xtx Xtx Xtx Xtx
   palmas-roda      X.. X.. X.. X..  -4dB
 
 fill umbigada

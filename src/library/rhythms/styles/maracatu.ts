@@ -26,7 +26,8 @@ section nação
   tacet apito
 
 rhythm maracatu: Maracatu, baque de marcação
-  alfaia           O... .O.. gO.. gO..
+  level +5dB
+  alfaia           O... .O.. gO.. gO..  -1dB
   meiao            O..g gO.g gO.g gO.o  lead -3dB
   gongue           L.H. L.H. LH.H L.H.
   caixa            XggX ggXg gXgg gXgg  loose
@@ -34,15 +35,17 @@ rhythm maracatu: Maracatu, baque de marcação
 
 rhythm maracatu-luanda: Maracatu, baque de Luanda
   tempo 80 66-104
-  alfaia           O... .... gO.. gO..
+  level +4dB
+  alfaia           O... .... gO.. gO..  -1dB
   meiao            O... ...g gO.g gO..  lead -3dB
   gongue           L... H... LH.. LH..
   tarol            XzgX zgXg gXzg gXzg  loose
-  ganza            XtxT XtxT XtxT XtxT
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm maracatu-imale: Maracatu, baque de Imalê
   tempo 98 78-122
-  alfaia           O... g.O. gO.. gO..
+  level +4.5dB
+  alfaia           O... g.O. gO.. gO..  -1dB
   meiao            O..g o.O. gO.g oO..  lead -3dB
   gongue           L.H. L.H. LH.H L.H.
   caixa            Xggg XgXg gXgg gXgz  loose
@@ -51,21 +54,23 @@ rhythm maracatu-imale: Maracatu, baque de Imalê
 
 rhythm maracatu-arrasto: Maracatu, baque de arrasto
   tempo 84 68-106
-  alfaia           O..g gO.g gO.g gO..
+  level +5dB
+  alfaia           O..g gO.g gO.g gO..  -1dB
   meiao            oO.g oO.g oO.g oO.g  lead -4dB
   gongue           L..H .H.. LH.H .H..
   caixa            XXgz gXgz gXgz gXgz  loose
-  ganza            XtxT XtxT XtxT XtxT
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm maracatu-virado: Maracatu na virada
   # The marcante holds the baque while the meião doubles.
   tempo 106 86-126
-  alfaia           O... g.O. gO.. gO..
+  level +1.5dB
+  alfaia           O... g.O. gO.. gO..  -1dB
   meiao            OgoO goOg oOgo oOoO  lead -3dB
   gongue           L.H. L.H. LH.H LH.H
   caixa            AxxA xxAx xAxx xAzz  loose -2dB
   xequere          XtxX XtxX XtxX XtxX  -2dB
-  agogo            h.lh .lh. hl.l hl..  -1dB
+  agogo            h.lh .lh. hl.l hl..  +1dB
   timbal           B.SS ..OO .S.S .SOO  loose -4dB
 
 fill virada
@@ -99,15 +104,17 @@ section kit
   tacet tom floor crash
 
 rhythm kit-maracatu: Maracatu na bateria
-  kick             X... x.X. .X.. .X..
+  level +8dB
+  kick             X... x.X. .X.. .X..  -1dB
   snare            Xggg XgXg gXgg gXgz  lead -3dB
-  pedal            X... X... X... X...
+  pedal            X... X... X... X...  +4dB
 
 rhythm kit-maracatu-mangue: Maracatu do mangue
   tempo 100 82-120
-  kick             X..x ..X. .X.. .X..
+  level +7dB
+  kick             X..x ..X. .X.. .X..  -1dB
   snare            .... A..g ...g A..g  lead -2dB
-  ride             X.C. X.C. XC.C X.C.
+  ride             X.C. X.C. XC.C X.C.  +2dB
   floor            .... .... gx.. .x..  loose
 
 fill alfaias

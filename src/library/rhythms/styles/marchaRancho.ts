@@ -24,23 +24,26 @@ tempo 80 66-96
 section rancho
 
 rhythm marcha-rancho: Marcha-rancho
-  primeira         m... O... m... O.o.
+  level +6dB
+  primeira         m... O... m... O.o.  -1dB
   caixa            X.xx x.X. x.X. rrrr  lead
-  pratos           ..m. ..m. ..m. ..m.
+  pratos           ..m. ..m. ..m. ..m.  +3dB
 
 rhythm marcha-rancho-lirica: Marcha-rancho lírica
   tempo 72 58-88
+  level +10.5dB
   segunda          m... o... m... o.o.
   vassourinha      X.xx W.x. xX.x W.x.  lead
   pandeiro         m.x. o.x. m.x. o.z.  loose
 
 rhythm marcha-rancho-desfile: Rancho em desfile
   tempo 90 74-106
-  bombo            M... O... M..m O.O.
+  level +6.5dB
+  bombo            M... O... M..m O.O.  -3dB
   tarol            XgdX xgXg xXgx Xzrr  lead
-  pratos           ..m. ..m. ..m. O...  -2dB
+  pratos           ..m. ..m. ..m. O...  +1dB
   pandeiro         mtXt otXt mtXt otXt  loose -2dB
-  ganza            x.Xt x.Xt x.Xt x.Xt  -3dB
+  ganza            x.Xt x.Xt x.Xt x.Xt  -2dB
 
 fill rufo largo
   lead             - - rrrr rrRR

@@ -26,40 +26,45 @@ tempo 130 112-155
 section banda
 
 rhythm marchinha: Marchinha de carnaval
-  bombo            M... O... M... O...
+  level +4dB
+  bombo            M... O... M... O...  -3dB
   caixa            X..x x.X. x.X. rrrr  lead
-  pratos           ..M. ..M. ..M. ..M.  -1dB
+  pratos           ..M. ..M. ..M. ..M.  +2dB
   pandeiro         m.Xx o.Xx m.Xx o.Xx  loose -2dB
 
 rhythm marchinha-de-salao: Marchinha de salão
   tempo 122 104-144
+  level +6dB
   segunda          m... O... m... O.o.
   vassourinha      XgxX xgXg xgXg XxXx  lead +1dB
   pandeiro         mtXt otXt mtXt otXt  loose
-  ganza            x.Xt x.Xt x.Xt x.Xt  -2dB
+  ganza            x.Xt x.Xt x.Xt x.Xt  -1dB
 
 rhythm marchinha-de-bloco: Marchinha de bloco
   tempo 140 120-160
   tacet apito
-  primeira         m... O... m... O...
+  level +2.5dB
+  primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX ggXg gXgg XgXg  lead
   tamborim         X..X ..X. ..X. X...  -2dB
-  chocalho         x.Xt x.Xt x.Xt x.Xt
-  pratos           ..m. ..m. ..m. ..O.  -2dB
+  chocalho         x.Xt x.Xt x.Xt x.Xt  +2dB
+  pratos           ..m. ..m. ..m. ..O.  +1dB
 
 rhythm marchinha-de-coreto: Marchinha de coreto
   tempo 118 100-136
-  bombo            M... O... M.m. O...
+  level +7.5dB
+  bombo            M... O... M.m. O...  -3dB
   tarol            X.dx X.x. X.dx XxX.  lead
-  pratos           m... O... m... O...  -4dB
+  pratos           m... O... m... O...  -1dB
 
 rhythm marchinha-ze-pereira: Zé-pereira
   tempo 134 116-156
-  bombo            M.m. O... M.m. O.O.  loose
-  primeira         m... O... m... O...  -3dB
+  level +4dB
+  bombo            M.m. O... M.m. O.O.  loose -3dB
+  primeira         m... O... m... O...  -4dB
   caixa            XxXx X.rr XxXx X.X.  lead
-  pratos           m.m. O... m.m. O...  -3dB
+  pratos           m.m. O... m.m. O...
 
 fill rufo
   lead                    - - rrrr RRXX
@@ -87,6 +92,7 @@ ending
 section pandeiro
 
 rhythm marchinha-no-pandeiro: Marchinha no pandeiro
+  level +6.5dB
   pandeiro         MtXt OtXt MtSt OoXt  lead
 
 fill rulo
@@ -109,9 +115,10 @@ section kit
 
 rhythm kit-marchinha: Marchinha na bateria
   tacet tom floor crash
-  kick             x... X... x... X...
+  level +7dB
+  kick             x... X... x... X...  -1dB
   snare            XggX ggXg xgXg zzxx  lead -2dB
-  pedal            ..X. ..X. ..X. ..X.
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 fill rufo
   snare            - - rrrr RRXX

@@ -26,25 +26,28 @@ feel 0 -0.02 -0.08 -0.14
 section banda
 
 rhythm maxixe: Maxixe de banda
-  bombo            O..m O.o.
+  level +6.5dB
+  bombo            O..m O.o.  -3dB
   caixa            xX.x X.x.  lead
-  pratos           .... m.m.
-  reco-reco        xW.x X.x.  -2dB
+  pratos           .... m.m.  +3dB
+  reco-reco        xW.x X.x.
 
 rhythm maxixe-de-coreto: Maxixe de coreto
   tempo 108 88-126
-  bombo            O..o M.M.
+  level +5.5dB
+  bombo            O..o M.M.  -3dB
   tarol            XZgX XgZg  lead
-  pratos           ..m. ..O.  -2dB
+  pratos           ..m. ..O.  +1dB
   pandeiro         MxtX OxOx  loose -3dB
-  ganza            XtxT XtxT  -3dB
+  ganza            XtxT XtxT  -2dB
 
 rhythm maxixe-samba: Samba amaxixado
   tempo 102 84-122
+  level +4dB
   segunda          m..o O.o.
   caixa            gXgx Xgxg  lead -2dB
   pandeiro         MxtX Oxto  loose -1dB
-  prato-e-faca     xW.x XxXx
+  prato-e-faca     xW.x XxXx  +2dB
 
 fill rufo
   lead             xX.x ddddDDDD
@@ -71,11 +74,13 @@ ending
 section salão
 
 rhythm maxixe-de-salao: Maxixe de salão
+  level +6.5dB
   pandeiro         MxtX OxOx  lead
   caixeta          xX.x L.l.  -2dB
 
 rhythm maxixe-tango-brasileiro: Tango brasileiro
   tempo 80 66-120
+  level +7dB
   segunda          o..m O.m.  -2dB
   pandeiro         mx.x o.x.  lead
   vassourinha      xX.x W.x.  loose
@@ -102,9 +107,10 @@ section kit
 
 rhythm kit-maxixe: Maxixe na bateria
   tacet floor crash
-  kick             X..x X.x.  -2dB
+  level +6.5dB
+  kick             X..x X.x.  -3dB
   snare            xZgx XgXg  lead
-  pedal            ..X. ..X.
+  pedal            ..X. ..X.  +4dB
 
 fill rufo
   snare            xX.x ddddDDDD

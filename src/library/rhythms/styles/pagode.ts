@@ -27,43 +27,48 @@ feel 0 0.05 -0.16 -0.21
 section roda
 
 rhythm pagode: Pagode de mesa
-  tanta            M.kg O.kg Mk.g O.ko  loose
+  level +6dB
+  tanta            M.kg O.kg Mk.g O.ko  loose -2dB
   repique-de-mao   k.Og kgOg gO.O k.Og  lead -2dB
   pandeiro-nylon   MxtX OxtO MxtX OxtO  loose -2dB
-  tamborim-couro   XgXg XggX gXgX ggXg
-  ganza            XtxT XtxT XtxT XtxT  -2dB
+  tamborim-couro   XgXg XggX gXgX ggXg  -1dB
+  ganza            XtxT XtxT XtxT XtxT  -1dB
 
 rhythm samba-de-raiz: Samba de raiz
   tempo 90 70-120
-  primeira         m..g O..g m..g O...
+  level +3dB
+  primeira         m..g O..g m..g O...  -1dB
   pandeiro         MxtX OxtX MxtX OxtO  loose -1dB
-  tamborim-couro   XgXg gXgX gXgg XgXg
-  cuica            H.H. .L.H .H.. L.L.  lead
-  reco-reco        W.xx W.xx W.xx W.xx  -2dB
-  agogo            l.l. .h.h .l.. h.h.
+  tamborim-couro   XgXg gXgX gXgg XgXg  -1dB
+  cuica            H.H. .L.H .H.. L.L.  lead +2dB
+  reco-reco        W.xx W.xx W.xx W.xx
+  agogo            l.l. .h.h .l.. h.h.  +2dB
 
 rhythm pagode-refrao: Pagode no refrão
   tempo 108 88-128
-  primeira         m... O... m... O...
-  tanta            M.so .oS. Ms.o .oSo  loose -2dB
+  level +4dB
+  primeira         m... O... m... O...  -1dB
+  tanta            M.so .oS. Ms.o .oSo  loose -4dB
   repique-de-mao   SgOg SgOO gOgO SgOg  lead -2dB
   pandeiro-nylon   MxtS OxtX MStS OxtO  loose -2dB
   tamborim         X.X. XX.X .X.X .XX.  -2dB
-  reco-reco-mola   XxxX XxxX XxxX XxxX  -1dB
+  reco-reco-mola   XxxX XxxX XxxX XxxX  +1dB
   palmas-roda      X..X ..X. X..X ..X.  -3dB
 
 rhythm pagode-romantico: Pagode romântico
   tempo 78 64-120
-  tanta            m..g O... m..g O.o.  lead
+  level +7.5dB
+  tanta            m..g O... m..g O.o.  lead -2dB
   pandeiro-nylon   mxtx oxtx mxtx oxto  loose
   shaker           XtxT XtxT XtxT XtxT  -2dB
   repique-de-mao   ..k. ...o .k.k ..o.  loose
 
 rhythm samba-de-botequim: Samba de botequim
   tempo 100 76-124
-  tanta            M..k O.k. Mk.k O.oo  lead
-  tamborim-couro   XgXg XXgX gXgX gXXg
-  prato-e-faca     XxxW .xxX XxxW .xxX
+  level +5.5dB
+  tanta            M..k O.k. Mk.k O.oo  lead -2dB
+  tamborim-couro   XgXg XXgX gXgX gXXg  -1dB
+  prato-e-faca     XxxW .xxX XxxW .xxX  +2dB
 
 fill repique
   repique-de-mao   - - SOgS OgOO
@@ -94,12 +99,14 @@ ending
 section pandeiro
 
 rhythm samba-no-pandeiro: Samba no pandeiro
+  level +7.5dB
   pandeiro-nylon   MxtX OxtO MStX OxSo  lead
 
 rhythm samba-teleco-teco: Teleco-teco
   tempo 104 80-128
+  level +4.5dB
   pandeiro         MxtX Oxto MxtX Oxto  lead
-  tamborim-couro   XgXg XOgX gXgX gXOg
+  tamborim-couro   XgXg XOgX gXgX gXOg  -1dB
 
 fill tapas
   lead             - - SxtS xtSS
@@ -124,22 +131,25 @@ section kit
   tacet tom floor crash
 
 rhythm kit-samba: Samba no aro
-  kick             X..x X..x X..x X..x  -2dB
+  level +7.5dB
+  kick             X..x X..x X..x X..x  -3dB
   cross-stick      X.X. X..X .X.X ..X.  lead
-  hihat            XxxX XxxX XxxX XxxX
+  hihat            XxxX XxxX XxxX XxxX  +2dB
 
 rhythm kit-samba-no-prato: Samba no prato
   tempo 120 96-150
-  kick             x..x X..x x..x X..x  -2dB
+  level +7.5dB
+  kick             x..x X..x x..x X..x  -3dB
   snare            g.x. .x.X .x.g x.X.  lead -2dB
-  ride             XxX. XxXx .XxX .xX.  loose
-  pedal            ..X. ..X. ..X. ..X.
+  ride             XxX. XxXx .XxX .xX.  loose +2dB
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 rhythm kit-pagode: Pagode na bateria
   tempo 88 70-112
-  kick             x..x X... x..x X..x  -2dB
+  level +8dB
+  kick             x..x X... x..x X..x  -3dB
   cross-stick      X.X. .X.X .X.. X.X.  lead
-  hihat            XxOx XxOx XxOx XxOx
+  hihat            XxOx XxOx XxOx XxOx  +2dB
   floor            .... x... .... x.x.
 
 fill tons

@@ -28,31 +28,35 @@ section roda
   # Every part starts with the off-beat half of the timeline.
 
 rhythm partido-alto: Partido-alto
+  level +7dB
   pandeiro-nylon   gS.g O.O. O.S. gO.O
-  tanta            M..g O..g M..g O..g  loose -1dB
+  tanta            M..g O..g M..g O..g  loose -3dB
   repique-de-mao   gO.O k.Og k.Og kgOg  lead -4dB
-  tamborim-couro   gXgX ggXg XgXg XggX  -2dB
-  ganza            XtxT XtxT XtxT XtxT  -2dB
+  tamborim-couro   gXgX ggXg XgXg XggX  -3dB
+  ganza            XtxT XtxT XtxT XtxT  -1dB
 
 rhythm partido-alto-cuica: Partido-alto com cuíca
-  primeira         m..g O... m..g O...
-  cuica            .H.. L.L. L.H. .L.L  +2dB
+  level +4.5dB
+  primeira         m..g O... m..g O...  -1dB
+  cuica            .H.. L.L. L.H. .L.L  +4dB
   pandeiro         MxtX OxtX MxtX OxtO  lead -1dB
-  reco-reco        W.xx W.xx W.xx W.xx  -2dB
+  reco-reco        W.xx W.xx W.xx W.xx
 
 rhythm partido-alto-terreiro: Partido-alto de terreiro
   tempo 104 84-124
-  primeira         m... O... m... O..g
-  tanta            .s.o ..o. m.s. .o.o  lead
-  agogo            .H.. L.L. L.H. .L.L
+  level +4.5dB
+  primeira         m... O... m... O..g  -1dB
+  tanta            .s.o ..o. m.s. .o.o  lead -2dB
+  agogo            .H.. L.L. L.H. .L.L  +2dB
   pandeiro-nylon   xStx OxOx OxSx tOxO  loose -2dB
   palmas-roda      X..X ..X. X..X ..X.  -3dB
-  reco-reco-mola   XxxX XxxX XxxX XxxX  -2dB
-  cuica            .H.H ..L. L.H. ....  loose
+  reco-reco-mola   XxxX XxxX XxxX XxxX
+  cuica            .H.H ..L. L.H. ....  loose +2dB
 
 rhythm partido-alto-verso: Partido-alto no verso
   tempo 86 68-120
-  tanta            m..g O... m.k. O..g  lead
+  level +9dB
+  tanta            m..g O... m.k. O..g  lead -2dB
   pandeiro         .S.. o.o. m.S. .o.m
   shaker           xtxT xtxT xtxT xtxT
 
@@ -80,13 +84,15 @@ ending
 section pandeiro
 
 rhythm partido-alto-pandeiro: Partido-alto no pandeiro
+  level +8dB
   pandeiro-nylon   xStx OtOt OtSx tOtO  lead
 
 rhythm partido-alto-palmas: Partido-alto na palma da mão
   tempo 100 80-124
+  level +6dB
   pandeiro         gS.s O.O. M.S. gO.O  lead
   palmas-roda      X..X ..X. X..X ..X.  -3dB
-  prato-e-faca     XxxX XxxX XxxX XxxX
+  prato-e-faca     XxxX XxxX XxxX XxxX  +2dB
 
 fill tapas dobrados
   lead             - - OxSS xSSO
@@ -108,10 +114,11 @@ section invertido
 
 rhythm partido-alto-invertido: Partido-alto invertido
   # Starts with the on-beat half, to follow the samba and pagode rhythms without crossing.
+  level +7.5dB
   pandeiro-nylon   O.S. gO.O gS.g O.O.
-  tanta            M..g O..g Mk.g O.k.  lead -1dB
-  agogo            L.H. .L.L .H.. L.L.  -1dB
-  ganza            XtxT XtxT XtxT XtxT  -2dB
+  tanta            M..g O..g Mk.g O.k.  lead -3dB
+  agogo            L.H. .L.L .H.. L.L.  +1dB
+  ganza            XtxT XtxT XtxT XtxT  -1dB
 
 fill resposta
   tanta            - - .S.o SoOO
@@ -137,16 +144,18 @@ section kit
   tacet tom floor crash
 
 rhythm kit-partido-alto: Partido-alto na bateria
-  kick             .... X.X. X... .X.X  -1dB
+  level +8.5dB
+  kick             .... X.X. X... .X.X  -2dB
   snare            .A.g .... .gA. g...  lead -2dB
-  hihat            X.x. X.x. X.x. X.xo
+  hihat            X.x. X.x. X.x. X.xo  +2dB
 
 rhythm kit-partido-alto-prato: Partido-alto no prato
   tempo 108 88-132
-  kick             .... X.x. X... .x.X  -1dB
+  level +7.5dB
+  kick             .... X.x. X... .x.X  -2dB
   cross-stick      .X.x .... ..X. x...  lead
-  ride             XxxX XxCx CxxX xCxC
-  pedal            ..X. ..X. ..X. ..X.
+  ride             XxxX XxCx CxxX xCxC  +2dB
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 fill tons
   lead             - - ..Xx X...

@@ -25,38 +25,43 @@ feel 0 0.05 -0.16 -0.21
 section roda
 
 rhythm samba-de-roda: Samba de roda
-  rum              M.gS O.Og M.gS OoOg  lead
+  level +5.5dB
+  rum              M.gS O.Og M.gS OoOg  lead -1dB
   pandeiro         MxtS OxtS MxtS OxtS  loose -3dB
   palmas-roda      X..X ..X. X..X ..X.  -1dB
-  agogo            H.H. LL.H .H.H .LL.  -1dB
-  prato-e-faca     XxxX XxxX XxxX XxxX
+  agogo            H.H. LL.H .H.H .LL.  +1dB
+  prato-e-faca     XxxX XxxX XxxX XxxX  +2dB
 
 rhythm samba-chula: Samba chula
   tempo 98 84-120
+  level +5dB
   pandeiro         MxtX OxtO MxtS OxtO  lead
-  prato-e-faca     W.xX W.xX W.xX WxxX
+  prato-e-faca     W.xX W.xX W.xX WxxX  +2dB
   palmas           x..x ..x. x..x ..x.
   segunda          m... O... m... O..o  -2dB
 
 rhythm samba-corrido: Samba corrido
   tempo 126 108-144
+  level +4dB
   segunda          m... O.o. m... O.o.  -1dB
   timbal           BgSg SOgS gSgS OOSg  lead
   pandeiro-nylon   MxtS OxtS MxtS OxtO  loose -3dB
   palmas-roda      X..X ..X. X..X ..X.  -1dB
-  triangulo        mmOm mmOm mmOm mmOm  -2dB
-  reco-reco        XxxX XxxX XxxX XxxX  -2dB
+  triangulo        mmOm mmOm mmOm mmOm
+  reco-reco        XxxX XxxX XxxX XxxX
 
 rhythm samba-de-roda-atabaques: Samba de roda nos atabaques
-  rum              B..s O.O. .s.s O.OO  lead
+  level +6dB
+  rum              B..s O.O. .s.s O.OO  lead -1dB
   rumpi            SggS OOgg SggS OOgg  loose -3dB
   le               SgSg SSgS gSgS gSSg  -5dB
   palmas-roda      X..X ..X. X..X ..X.  -1dB
 
 rhythm samba-de-roda-prato: Prato, pandeiro e palmas
   tempo 106 88-128
+  level +6dB
   pandeiro         Mxts OxSo Mxts OoSo  lead
-  prato-e-faca     KxxW .xKx KxxW .xKx  +2dB
+  prato-e-faca     KxxW .xKx KxxW .xKx  +4dB
   palmas           X..X ..X. X..X ..X.  -2dB
 
 fill umbigada
@@ -84,9 +89,10 @@ section kit
 
 rhythm kit-samba-de-roda: Samba de roda na bateria
   tacet crash
-  kick             X..x X..x X..x X..x  -2dB
+  level +7dB
+  kick             X..x X..x X..x X..x  -3dB
   cross-stick      X..X ..X. X..X ..X.
-  hihat            Xxx. .x.x Xxx. ...x
+  hihat            Xxx. .x.x Xxx. ...x  +2dB
   tom              .... x... .... xx..  lead
   floor            .... .... .... ..x.  loose
 

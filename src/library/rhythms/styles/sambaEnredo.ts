@@ -27,65 +27,71 @@ feel 0 0.04 -0.26 -0.34
 section bateria
 
 rhythm batucada: Batucada
-  primeira         m... O... m... O...
+  level +0.5dB
+  primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
-  terceira         m... O.O. m... Oo.O  loose -3dB
+  terceira         m... O.O. m... Oo.O  loose -2dB
   caixa            XgxX XgxX xXgX XgXz  loose
   repinique        XtaS XtaS XtaS XtaS  lead -3dB
   tamborim         XgXg XXgX gXgX gXXg
-  agogo            L.L. L.H. .L.L .H.H
-  chocalho         XtxT XtxT XtxT XtxT
+  agogo            L.L. L.H. .L.L .H.H  +2dB
+  chocalho         XtxT XtxT XtxT XtxT  +2dB
 
 rhythm enredo-avenida: Samba-enredo na avenida
   # The refrain at parade tempo, with the tamborins in carreteiro.
   tempo 144 120-160
-  primeira         m... O... m... O...
+  level +0.5dB
+  primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
-  terceira         m... O.O. .o.o O.Oo  loose -3dB
+  terceira         m... O.O. .o.o O.Oo  loose -2dB
   caixa            XxxX XxxX XxxX XxzZ  loose
   repinique        XttS XttS XAtS XAaS  lead -3dB
   tamborim         XxtX XxtX XxtX XxtX
-  cuica            L.H. H..L .H.H ..L.  loose
-  chocalho         XtxT XtxT XtxT XtxT  +1dB
+  cuica            L.H. H..L .H.H ..L.  loose +2dB
+  chocalho         XtxT XtxT XtxT XtxT  +3dB
 
 rhythm enredo-primeira-parte: Samba-enredo, primeira parte
   # Tamborins and chocalhos rest so that the verse is heard.
-  primeira         m... O... m... O...
+  level +2.5dB
+  primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
-  terceira         .... o... .... o.o.  loose -2dB
+  terceira         .... o... .... o.o.  loose -1dB
   caixa            XggX XggX gXgX XggX  loose
   repinique        xgtS xgtS xgtS xgtS  lead -3dB
-  cuica            H.H. L..H .H.H ..L.  loose
+  cuica            H.H. L..H .H.H ..L.  loose +2dB
 
 rhythm enredo-caixa-em-cima: Batucada com caixa em cima
   # The caixas accent the tamborim timeline.
   tempo 138 116-155
-  primeira         m... O... m... O...
+  level +2.5dB
+  primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
-  terceira         m... O..o .o.o O.O.  loose -3dB
+  terceira         m... O..o .o.o O.O.  loose -2dB
   tarol            XgXg XzgX gXgX zgXg  loose +1dB
   repinique        XttS XttS XttS XttS  lead -4dB
   tamborim         X.X. .X.X .X.. X.X.
-  ganza            XtxT XtxT XtxT XtxT
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm enredo-desenho: Desenho de tamborim
   tempo 136 116-155
-  primeira         m... O... m... O...
+  level +2dB
+  primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX XggX XggX XggX  loose -1dB
   repinique        xttS xttS xttS xttS  lead -4dB
   tamborim         XxtX X.X. .X.X .XX.  loose +2dB
-  agogo            H.H. LL.H .H.H .LL.  -1dB
+  agogo            H.H. LL.H .H.H .LL.  +1dB
 
 rhythm enredo-bloco: Bloco de rua
   tempo 122 104-140
   tacet apito
-  primeira         m... O... m..o O...
+  level +1.5dB
+  primeira         m... O... m..o O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX ggXg XggX ggXz  loose
   repinique        X.aS X.aS .A.A XtaS  lead -2dB
-  agogo            H.H. L.LH .H.H L.L.
-  ganza            XtxT XtxT XtxT XtxT
+  agogo            H.H. L.LH .H.H L.L.  +2dB
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 fill virada
   terceira         - - O.oO .oOO
@@ -130,19 +136,21 @@ section velha guarda
 rhythm enredo-velha-guarda: Batucada da velha guarda
   tempo 112 96-132
   feel 0 0.05 -0.16 -0.21
-  primeira         m..g O... m..g O.o.  loose
+  level +3dB
+  primeira         m..g O... m..g O.o.  loose -1dB
   caixa            XggX XggX XggX Xgzz  -2dB
   pandeiro         MxtX OxtX MxtX OxtO  loose
-  tamborim-couro   XgXg gXgX gXgg XgXg
-  reco-reco        W.xx W.xx W.xx W.xx
-  cuica            L.L. H..H .L.L ..H.  lead
+  tamborim-couro   XgXg gXgX gXgg XgXg  -1dB
+  reco-reco        W.xx W.xx W.xx W.xx  +2dB
+  cuica            L.L. H..H .L.L ..H.  lead +2dB
 
 rhythm enredo-cuica-e-agogo: Batucada de cuíca e agogô
   tempo 124 104-144
-  primeira         m.k. O..k .k.k O...  loose
-  cuica            H.HL .H.H .H.H L.L.  lead +2dB
-  agogo            L.L. HH.L .L.L .HH.
-  ganza            XtxT XtxT XtxT XtxT
+  level +5.5dB
+  primeira         m.k. O..k .k.k O...  loose -1dB
+  cuica            H.HL .H.H .H.H L.L.  lead +4dB
+  agogo            L.L. HH.L .L.L .HH.  +2dB
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 fill cuíca
   cuica            - - HH.H HLHL
@@ -174,18 +182,20 @@ section kit
 
 rhythm kit-batucada: Batucada na bateria
   tempo 120 100-145
-  kick             X..x X..x X..x X..x  -2dB
+  level +5dB
+  kick             X..x X..x X..x X..x  -3dB
   snare            XggX gggX gXgX ggXg  lead
   floor            .... X... .... X..x
-  pedal            ..X. ..X. ..X. ..X.
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 rhythm kit-samba-cruzado: Samba cruzado
   tempo 120 92-136
-  kick             x..x X..x x..x X..x  -2dB
+  level +5dB
+  kick             x..x X..x x..x X..x  -3dB
   snare            xgXg gXgX gXgg xgXg  lead
   tom              X... .... X... ....
   floor            .... X.x. .... Xx.x  loose
-  pedal            ..X. ..X. ..X. ..X.
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 fill tons
   snare            - - XxxX .

@@ -27,31 +27,35 @@ tacet tom floor crash
 section kit
 
 rhythm kit-samba-funk: Samba-funk
-  kick             X..x ...x X..x ...x
+  level +7.5dB
+  kick             X..x ...x X..x ...x  -1dB
   snare            .... X..g .g.. X.g.  lead
-  hihat            XxxX XxxX XxxX XxOx
+  hihat            XxxX XxxX XxxX XxOx  +2dB
 
 rhythm kit-samba-rock: Samba-rock
   tempo 108 92-126
-  kick             X..x x... X.xx ....
+  level +6.5dB
+  kick             X..x x... X.xx ....  -1dB
   snare            .... X... .... X..g  lead
-  hihat            X.x. X.x. X.x. X.x.
+  hihat            X.x. X.x. X.x. X.x.  +2dB
   pandeiro-nylon   mxtX oxtX mxtX oxto  loose -2dB
   timbal           ..s. ..oo .s.s ..oo  loose -2dB
 
 rhythm kit-samba-soul: Samba-soul
   tempo 88 74-104
-  kick             X..x ..x. .x.x ...x
+  level +8.5dB
+  kick             X..x ..x. .x.x ...x  -1dB
   snare            ..g. X..g g.g. X...  lead
-  hihat            X.xx X.xx X.xx X.O.
-  cuica            h.h. ...l .h.h ..l.  loose +2dB
+  hihat            X.xx X.xx X.xx X.O.  +2dB
+  cuica            h.h. ...l .h.h ..l.  loose +4dB
 
 rhythm kit-funk-de-partido: Funk de partido-alto
   tempo 104 88-120
-  kick             X... X.x. X... .x.x
+  level +7dB
+  kick             X... X.x. X... .x.x  -1dB
   snare            .X.g ...g .gX. g...  lead
-  hihat            Xxxx XxOx Xxxx XxOx
-  agogo            .h.. l.l. l.h. .l.l  +1dB
+  hihat            Xxxx XxOx Xxxx XxOx  +2dB
+  agogo            .h.. l.l. l.h. .l.l  +3dB
 
 fill um tempo
   snare            - - - Xx..

@@ -27,44 +27,49 @@ feel 0 -0.04 -0.04 -0.05
 section bloco
 
 rhythm samba-reggae: Samba-reggae
+  level +3.5dB
   segunda          O... m... O... m...  -1dB
-  primeira         m... O... m... O...
-  terceira         .... ..O. .... OoOO  lead -2dB
+  primeira         m... O... m... O...  -1dB
+  terceira         .... ..O. .... OoOO  lead -1dB
   repique-varetas  X..X ..X. ..X. .X..  -1dB
   caixa            XggX ggXg ggXg gXgg  loose -1dB
 
 rhythm samba-reggae-contratempo: Samba-reggae no contratempo
   tempo 88 74-106
+  level +4dB
   segunda          O... .... O... ....  -1dB
-  primeira         .... O... .... O...
-  terceira         .... ..oo .... O.O.  lead -2dB
+  primeira         .... O... .... O...  -1dB
+  terceira         .... ..oo .... O.O.  lead -1dB
   repique-varetas  ..XX ..XX ..XX ..XX  -2dB
   caixa            ggXX ggXX ggXX ggXX  loose -3dB
 
 rhythm samba-reggae-timbal: Samba-reggae com timbal
   tempo 106 90-126
+  level +3dB
   segunda          O... m... O... m...  -1dB
-  primeira         m... O... m... O...
-  terceira         .... ..o. ...o O.Oo  loose -3dB
+  primeira         m... O... m... O...  -1dB
+  terceira         .... ..o. ...o O.Oo  loose -2dB
   repique-varetas  X..X ..X. ..X. X...  -2dB
   timbal           BgSS ggOO BgSg SSOO  lead
-  ganza            XtxT XtxT XtxT XtxT
+  ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm samba-reggae-ladeira: Samba-reggae na ladeira
   tempo 114 98-132
+  level +2.5dB
   segunda          O... m... O... m...  -1dB
-  primeira         m... O... m... O.o.
-  terceira         ...o ..O. .o.o OOOO  lead -3dB
+  primeira         m... O... m... O.o.  -1dB
+  terceira         ...o ..O. .o.o OOOO  lead -2dB
   repique-varetas  ..XX ..XX ..XX .XXX  loose -3dB
   caixa            AggA ggAg ggAg Aggg  -2dB
-  agogo            H..H ..H. ..L. L...  -1dB
+  agogo            H..H ..H. ..L. L...  +1dB
   timbal           B..S ..S. B.S. S.oo  loose -3dB
 
 rhythm samba-reggae-canto: Samba-reggae para o canto
   tempo 90 76-108
+  level +5.5dB
   segunda          o... .... o... ....
-  primeira         .... O... .... O...
-  terceira         .... .... .... o.o.  lead
+  primeira         .... O... .... O...  -1dB
+  terceira         .... .... .... o.o.  lead +1dB
   repique-varetas  x..x ..x. ..x. x...
 
 fill dobra
@@ -96,11 +101,12 @@ section kit
 
 rhythm kit-samba-reggae: Samba-reggae na bateria
   tacet crash
-  kick             X... X... X... X...  -1dB
+  level +6.5dB
+  kick             X... X... X... X...  -2dB
   snare            X..X ..X. ..X. .X..  -3dB
   tom              .... x.x. .... ....  loose
   floor            .... .... x... XxXX  lead -1dB
-  pedal            ..X. ..X. ..X. ..X.
+  pedal            ..X. ..X. ..X. ..X.  +4dB
 
 fill dobra
   tom              - - XxXx .

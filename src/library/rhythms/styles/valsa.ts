@@ -25,19 +25,22 @@ section seresta
 
 rhythm valsa-seresta: Valsa de seresta
   tempo 96 66-132
+  level +10dB
   pandeiro         O. Xg Xg  lead
   vassourinha      W. x. x.
   segunda          o. .. m.  -2dB
 
 rhythm valsa-choro: Valsa-choro no pandeiro
   tempo 144 108-190
+  level +9.5dB
   pandeiro         Ot Xt Xx  lead
 
 rhythm valsa-de-coreto: Valsa de coreto
   tempo 156 120-190
+  level +7.5dB
   segunda          O. .. m.
   caixa            .. Xg x.  lead -2dB
-  triangulo        O. m. m.  -2dB
+  triangulo        O. m. m.
 
 fill rulo
   lead             X xxxxxxxx xxxxxxxx
@@ -64,10 +67,11 @@ section kit
 rhythm kit-valsa: Valsa com vassourinhas
   tempo 126 84-180
   tacet brush-tom brush-floor
-  brush-kick       X. .. ..  -2dB
+  level +11dB
+  brush-kick       X. .. ..  -4dB
   brush-snare      W. xg X.  lead
-  brush-ride       X. xx x.
-  pedal            .. x. x.
+  brush-ride       X. xx x.  +2dB
+  pedal            .. x. x.  +4dB
 
 fill rulo
   brush-snare      X xxxxxxxx xxxxxxxx

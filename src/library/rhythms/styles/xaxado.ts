@@ -24,24 +24,27 @@ tempo 112 96-132
 section zabumba
 
 rhythm xaxado: Xaxado
-  zabumba          M..M ..O. M..M ..O.  lead
-  bacalhau         .xX. xX.x .xX. xX.x  loose -1dB
-  triangulo        MmOm MmOm MmOm MmOm
+  level +6.5dB
+  zabumba          M..M ..O. M..M ..O.  lead -2dB
+  bacalhau         .xX. xX.x .xX. xX.x  loose
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
 
 rhythm xaxado-de-cangaco: Xaxado de cangaço
   # The scraper stands for the sandals, and the heels for rifle butts on the ground.
   tempo 104 88-124
-  zabumba          M..m ..O. M..m ..O.  lead
-  bacalhau         .... X... .... X..x  loose
-  reco-reco        x.W. x.W. x.W. xxW.
+  level +5dB
+  zabumba          M..m ..O. M..m ..O.  lead -2dB
+  bacalhau         .... X... .... X..x  loose +1dB
+  reco-reco        x.W. x.W. x.W. xxW.  +2dB
   tamancos         T... t... T... t.t.
 
 rhythm xaxado-de-palco: Xaxado de palco
   tempo 122 104-140
-  zabumba          M..M ..O. M..M ..O.  lead
-  bacalhau         ..X. X..x .xX. dX.X  loose -1dB
-  triangulo        MmOo MmOo MmOo MmOo
-  agogo            L..L ..H. L..L ..H.  -2dB
+  level +6dB
+  zabumba          M..M ..O. M..M ..O.  lead -2dB
+  bacalhau         ..X. X..x .xX. dX.X  loose
+  triangulo        MmOo MmOo MmOo MmOo  +2dB
+  agogo            L..L ..H. L..L ..H.
   pandeiro         mxtm xtOx mxtm xtOx  loose -3dB
 
 fill pisada
@@ -70,9 +73,10 @@ section kit
 
 rhythm kit-xaxado: Xaxado na bateria
   tacet floor crash
-  kick             x..x ..X. x..x ..X.
+  level +8.5dB
+  kick             x..x ..X. x..x ..X.  -1dB
   cross-stick      .xX. xX.x .xX. xX.x  lead -1dB
-  hihat            X.O. X.O. X.O. X.O.
+  hihat            X.O. X.O. X.O. X.O.  +2dB
 
 fill pisada
   kick             - - X.X. X.X.

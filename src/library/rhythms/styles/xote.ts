@@ -25,29 +25,33 @@ feel 0 0.2 0 0.2
 section zabumba
 
 rhythm xote: Xote
-  zabumba          M... O.O. M... O.O.  lead
-  bacalhau         ..X. .... ..X. ...x  loose
-  triangulo        MmOm MmOm MmOm MmOm
-  agogo            h... l... h... l...
+  level +6.5dB
+  zabumba          M... O.O. M... O.O.  lead -2dB
+  bacalhau         ..X. .... ..X. ...x  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
+  agogo            h... l... h... l...  +2dB
 
 rhythm xote-pe-de-serra: Xote pé de serra
   tempo 84 66-104
-  zabumba          M..m O.O. M..o O.O.  lead
-  bacalhau         ..X. ...x .xX. .x.x  loose
-  triangulo        M.Om M.Om M.Om MmOm
+  level +6.5dB
+  zabumba          M..m O.O. M..o O.O.  lead -2dB
+  bacalhau         ..X. ...x .xX. .x.x  loose +1dB
+  triangulo        M.Om M.Om M.Om MmOm  +2dB
 
 rhythm xote-romantico: Xote romântico
   tempo 68 56-84
-  zabumba          m... o.O. m... o.o.  lead
-  bacalhau         ..k. .... ..k. ....  +3dB
-  triangulo        m.o. m.o. m.o. m.o.
+  level +10.5dB
+  zabumba          m... o.O. m... o.o.  lead -2dB
+  bacalhau         ..k. .... ..k. ....  +4dB
+  triangulo        m.o. m.o. m.o. m.o.  +2dB
   shaker           xtXt xtXt xtXt xtXt  -2dB
 
 rhythm xote-universitario: Xote universitário
   tempo 86 70-104
-  zabumba          M... M.O. M..m O.O.  lead
-  bacalhau         ..Xx .... ..X. ...x  loose
-  triangulo        MmOm MmOm MmOm MmOm
+  level +5.5dB
+  zabumba          M... M.O. M..m O.O.  lead -2dB
+  bacalhau         ..Xx .... ..X. ...x  loose +1dB
+  triangulo        MmOm MmOm MmOm MmOm  +2dB
   caixeta          ..xx ..xx ..xx ..xx
   pandeiro         mxSx oxox mxSx oxox  loose -3dB
   afoxe            x.S. x.S. x.S. x.Sx  -2dB
@@ -77,8 +81,9 @@ ending
 section pandeiro
 
 rhythm xote-no-pandeiro: Xote de pandeiro e triângulo
+  level +7dB
   pandeiro         MxSx OxOx MxSo OxOx  lead
-  triangulo        m.Om m.Om m.Om m.Om  -2dB
+  triangulo        m.Om m.Om m.Om m.Om
 
 fill graves
   pandeiro         - - MxSo OoSo
@@ -102,16 +107,18 @@ section kit
   tacet tom floor crash
 
 rhythm kit-xote: Xote na bateria
-  kick             X... X.X. X... X.X.  -1dB
+  level +8dB
+  kick             X... X.X. X... X.X.  -2dB
   cross-stick      ..X. .... ..X. ...x  lead
-  hihat            XxOx XxOx XxOx XxOx
+  hihat            XxOx XxOx XxOx XxOx  +2dB
 
 rhythm kit-xote-de-baile: Xote de baile
   tempo 88 72-106
-  kick             X..x X.x. X..x X.x.  -1dB
+  level +7.5dB
+  kick             X..x X.x. X..x X.x.  -2dB
   snare            ..Xg ...g ..Xg .gXg  lead -2dB
-  ride             X.Cx X.Cx X.Cx X.Cx
-  pedal            ..x. ..x. ..x. ..x.
+  ride             X.Cx X.Cx X.Cx X.Cx  +2dB
+  pedal            ..x. ..x. ..x. ..x.  +4dB
 
 fill tons
   lead             - - ..Xx .
