@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import { clamp } from '../../music/math';
+import { spacing } from '../theme';
+import { useTouchScrollLock } from './useTouchScrollLock';
+
+/** In points at a font scale of 1, including the gap below the row. */
+const ROW_HEIGHT = 78;
+/** In points. Scrolling and swiping must start first, but a lifted row must follow the finger. */
+const PAN_THRESHOLDS = { idle: 20, dragging: 1 };
+/** The list reports a move only after this spring has settled, so it is stiff. */
+const DROP_SPRING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-5 };
+
+export interface ReorderableRowProps {
+  id: string;
+  isDragging: boolean;
+  onDragStart(): void;
+}
+
+interface ReorderableListProps {
+  ids: string[];
+  /** Scrolled into view whenever it or its index changes. */
+  currentId: string | null;
+  /** Must keep its identity, or every row renders again. */
+  renderRow(props: ReorderableRowProps): ReactElement;
+  onMove(id: string, index: number): void;
+}
+
+/** A virtualized list of equally tall rows that can be dragged. */
+export function ReorderableList({
+  ids,
+  currentId,
+  renderRow,
+  onMove,
+}: ReorderableListProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [isDragging, setIsDragging] = useState(false);
+  const isDraggingRef = useRef(false);
+  const attachContainer = useTouchScrollLock(isDraggingRef);
+  const listRef = useRef<FlatList<string>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [listHeight, setListHeight] = useState(0);
+  const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, fontScale));
+  const currentIndex = currentId === null ? -1 : ids.indexOf(currentId);
+
+  useEffect(() => {
+    if (currentIndex === -1 || listHeight === 0 || isDraggingRef.current) return undefined;
+    // A phone cannot scroll to a new last row before the frame that lays it out.
+    const frameId = requestAnimationFrame(() => {
+      const rowTop = currentIndex * rowHeight;
+      const offset = clamp(scrollOffsetRef.current, rowTop + rowHeight - listHeight, rowTop);
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [currentIndex, listHeight, rowHeight]);
+
+  function changeDragging(nextIsDragging: boolean): void {
+    // The scroll lock cannot wait for a render.
+    isDraggingRef.current = nextIsDragging;
+    setIsDragging(nextIsDragging);
+  }
+
+  const renderItem = useCallback(
+    ({ item, isActive, drag }: RenderItemParams<string>) => (
+      <View style={[styles.cell, { height: rowHeight }]}>
+        {renderRow({ id: item, isDragging: isActive, onDragStart: drag })}
+      </View>
+    ),
+    [renderRow, rowHeight],
+  );
+
+  return (
+    <View ref={attachContainer} style={styles.container}>
+      <DraggableFlatList
+        ref={listRef}
+        data={ids}
+        keyExtractor={(id) => id}
+        renderItem={renderItem}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        initialNumToRender={8}
+        windowSize={3}
+        activationDistance={isDragging ? PAN_THRESHOLDS.dragging : PAN_THRESHOLDS.idle}
+        animationConfig={DROP_SPRING}
+        onContainerLayout={({ layout }) => setListHeight(layout.height)}
+        onScrollOffsetChange={(offset) => {
+          scrollOffsetRef.current = offset;
+        }}
+        onDragBegin={() => changeDragging(true)}
+        onRelease={() => changeDragging(false)}
+        onDragEnd={({ from, to }) => {
+          const id = ids[from];
+          if (id !== undefined && from !== to) onMove(id, to);
+        }}
+        containerStyle={styles.container}
+        style={styles.container}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg },
+  cell: { paddingBottom: spacing.sm },
+});

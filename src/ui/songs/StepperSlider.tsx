@@ -1,0 +1,36 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../controls/IconButton';
+import { Slider, type SliderProps } from '../controls/Slider';
+import { spacing } from '../theme';
+
+/** A slider with step buttons, for a range with more values than a finger can tell apart. */
+export function StepperSlider(props: SliderProps & { min: number; max: number }): ReactElement {
+  const { t } = useTranslation();
+  const { label, value, min, max, onChange } = props;
+  return (
+    <View style={styles.row}>
+      <Slider {...props} style={styles.slider} />
+      <IconButton
+        label={t('songs.decrease', { label })}
+        icon={Minus}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <IconButton
+        label={t('songs.increase', { label })}
+        icon={Plus}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  slider: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { TFunction } from 'i18next';
+import { MAX_NAME_LENGTH } from '../../formats/fieldSchemas';
+import type { Rhythm } from '../../music/rhythm';
+import type { Part } from '../../music/song';
+import type { SongLayout } from '../../music/songLayout';
+
+const NO_BREAK_SPACE = '\u00a0';
+const UNPAIRED_FINAL_SURROGATE = /[\ud800-\udbff]$/;
+
+/** For example "2:02". */
+export function formatDuration(seconds: number): string {
+  const wholeSeconds = Math.round(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/** For example "104 BPM · 56 bars · 2:09". */
+export function describeSong(layout: SongLayout, bpm: number | undefined, t: TFunction): string {
+  return joinFields([
+    bpm ? t('songs.bpm', { bpm }) : '',
+    t('common.bars', { count: layout.barCount }),
+    formatDuration(layout.durationSeconds),
+  ]);
+}
+
+/** For example "Verse · Batucada". A warning comes first, where a long label cannot hide it. */
+export function getPartTitle(part: Part, rhythm: Rhythm | undefined, t: TFunction): string {
+  return joinFields(rhythm ? [part.label, rhythm.name] : [t('common.missingRhythm'), part.label]);
+}
+
+/** For example "16 bars · Jam 20 · Fill every 8". A line breaks only between settings. */
+export function describePart({ bars, jamLevel, fillEvery, tempo }: Part, t: TFunction): string {
+  const settings = [
+    t('songs.part.jam', { level: jamLevel }),
+    fillEvery === 0 ? t('songs.part.noFills') : t('songs.part.fillEvery', { count: fillEvery }),
+    tempo ? t('songs.bpm', { bpm: tempo }) : '',
+  ];
+  const unbreakableSettings = settings.map((text) => text.replaceAll(' ', NO_BREAK_SPACE));
+  return joinFields([t('common.bars', { count: bars }), ...unbreakableSettings]);
+}
+
+/** Truncates `name` so that the result does not exceed `MAX_NAME_LENGTH`. */
+export function getCopyName(name: string, t: TFunction): string {
+  const maxLength = MAX_NAME_LENGTH - t('songs.copyName', { name: '' }).length;
+  const truncatedName = name.slice(0, maxLength).replace(UNPAIRED_FINAL_SURROGATE, '').trimEnd();
+  return t('songs.copyName', { name: truncatedName });
+}
+
+function joinFields(fields: (string | undefined)[]): string {
+  return fields.filter(Boolean).join(' · ');
+}

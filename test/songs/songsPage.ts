@@ -1,0 +1,56 @@
+/** Fixtures and locators for the browser tests of the Songs tab. */
+import type { Page } from '@playwright/test';
+import type { Song } from '../../src/music/song';
+import { getButton, openApp, openTab } from '../browser/support/app';
+import { createSong } from '../support/builders';
+
+/** The first and third parts share a rhythm. */
+export const THREE_PART_SONG = createSong(
+  [
+    { label: 'Verse', rhythmId: 'batucada', bars: 64 },
+    { label: 'Chorus', rhythmId: 'partido-alto', bars: 64 },
+    { label: 'Solo', rhythmId: 'batucada', bars: 64 },
+  ],
+  { tempo: 240 },
+);
+
+export function createNumberedSongs(count: number) {
+  return Array.from({ length: count }, (_, order) => ({
+    ...THREE_PART_SONG,
+    id: `song-${order}`,
+    name: `Song ${order + 1}`,
+    order,
+  }));
+}
+
+export async function openSongs(page: Page, songs: Song[]) {
+  await openApp(page, Object.fromEntries(songs.map((song) => [`songs/${song.id}`, song])));
+  await openTab(page, 'Songs');
+}
+
+export async function reloadSongs(page: Page) {
+  await page.reload();
+  await openTab(page, 'Songs');
+}
+
+export async function chooseMenuAction(page: Page, rowName: string, actionName: string) {
+  await getButton(page, `Options for ${rowName}`).click();
+  await getButton(page, actionName).click();
+}
+
+export async function openParts(page: Page, song = THREE_PART_SONG) {
+  await openSongs(page, [song]);
+  await chooseMenuAction(page, song.name, 'Open');
+}
+
+export function getSongRows(page: Page) {
+  return getButton(page, /^Song \d+ /);
+}
+
+export function getPartRows(page: Page) {
+  return getButton(page, /bars? · Jam/);
+}
+
+export function getDialog(page: Page, name: string) {
+  return page.getByRole('dialog', { name });
+}
