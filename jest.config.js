@@ -5,6 +5,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/phone/support/nativeModules.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|lucide|moti|react-redux))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|lucide|moti|react-redux))',
+  ],
   testTimeout: 120_000,
 };

@@ -21,5 +21,8 @@ export default defineConfig({
   },
   webServer: APP_URL
     ? undefined
-    : { command: 'npm run -s preview -- --host 127.0.0.1 --port 4183 --strictPort --base /drums/', url: PREVIEW_URL },
+    : {
+        command: 'npm run -s preview -- --host 127.0.0.1 --port 4183 --strictPort --base /drums/',
+        url: PREVIEW_URL,
+      },
 });

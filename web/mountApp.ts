@@ -1,10 +1,13 @@
 import '@fontsource-variable/inter/wght.css';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import type { Services } from '../src/ports/services';
 import { createApp } from '../src/ui/createApp';
 import './page.css';
 
 export function mountApp(services: Services): void {
+  // Phones enable this by default. Without it, inactive tabs stay laid out and focusable.
+  enableScreens();
   createRoot(document.getElementById('root')!).render(createElement(createApp(services)));
 }

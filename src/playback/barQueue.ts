@@ -4,6 +4,7 @@ import { planBar } from '../music/planBar';
 import { changeTempoAtTime, getBeatAtTime, getTimeAtBeat, type Timeline } from '../music/timeline';
 import { getNextBar } from '../music/transport/advance';
 import type { Bar, GrooveSettings, Repertoire } from '../music/transport/bar';
+import { findTempoChange } from '../music/transport/songOrder';
 import { resolveRowSound, type RowSound } from './rhythmSounds';
 
 /** A grace note precedes its bar line by at most this. */
@@ -31,13 +32,12 @@ export interface BarPosition {
   bpm: number;
 }
 
+/** Beats count from the start of the transport. */
 interface QueuedBar {
   bar: Bar;
-  /** Beats since the transport started. */
   startBeat: number;
   timeline: Timeline;
-  /** Computed on first use. */
-  hits?: TimedHit[];
+  hits: (Omit<TimedHit, 'time'> & { beat: number })[];
 }
 
 /** Places bars on the audio clock: the bar being heard, and those derived from it on demand. */
@@ -48,16 +48,16 @@ export class BarQueue {
   constructor(
     private readonly runIndex: number,
     firstBar: Bar,
-    timeline: Timeline,
+    bpm: number,
     private inputs: PlanInputs,
   ) {
-    this.bars = [{ bar: firstBar, startBeat: 0, timeline }];
+    this.bars = [this.createQueuedBar(firstBar, 0, { bpm, originBeat: 0, originTime: 0 })];
   }
 
   /** Drops the bars that are over at `time`. Returns null when none is left. */
   advanceTo(time: number): BarPosition | null {
     while (this.bars[0] && getEndTime(this.bars[0]) <= time) {
-      this.getBar(1);
+      if (this.bars.length === 1) this.appendNextBar(this.bars[0]);
       this.bars.shift();
     }
     if (!this.bars[0]) return null;
@@ -66,72 +66,62 @@ export class BarQueue {
     return { bar, beat: clamp(beat, 0, getBeatsPerBar(bar.rhythm.timeSig)), bpm: timeline.bpm };
   }
 
-  setInputs(inputs: PlanInputs): void {
+  setCurrentBar(bar: Bar, inputs: PlanInputs = this.inputs): void {
     this.inputs = inputs;
-    this.updateCurrentBar({});
+    const [current] = this.bars;
+    if (current) this.bars = [this.createQueuedBar(bar, current.startBeat, current.timeline)];
   }
 
-  setCurrentBar(bar: Bar): void {
-    this.updateCurrentBar({ bar });
+  setStartTime(originTime: number): void {
+    this.updateTimeline(({ bpm }) => ({ bpm, originBeat: 0, originTime }));
   }
 
   setTempo(bpm: number, time: number): void {
-    const [current] = this.bars;
-    if (current)
-      this.updateCurrentBar({ timeline: changeTempoAtTime(current.timeline, bpm, time) });
+    this.updateTimeline((timeline) => changeTempoAtTime(timeline, bpm, time));
   }
 
   /** Lists the hits from the start of the current bar until `endTime`, in time order. */
   listHits(endTime: number): TimedHit[] {
-    const hits: TimedHit[] = [];
-    for (let index = 0; ; index++) {
-      const queued = this.getBar(index);
-      if (!queued) break;
-      queued.hits ??= this.planHits(queued);
-      hits.push(...queued.hits.filter((hit) => hit.time <= endTime));
+    const timedHits: TimedHit[] = [];
+    // The loop also visits the bars that it appends.
+    for (const queued of this.bars) {
+      for (const { key, beat, midiVelocity, rowSound } of queued.hits) {
+        const time = getTimeAtBeat(queued.timeline, beat);
+        if (time <= endTime) timedHits.push({ key, time, midiVelocity, rowSound });
+      }
       if (getEndTime(queued) > endTime + MAX_ANTICIPATION_SECONDS) break;
+      if (queued === this.bars.at(-1)) this.appendNextBar(queued);
     }
-    return hits.sort((a, b) => a.time - b.time);
+    return timedHits.sort((a, b) => a.time - b.time);
   }
 
-  /** Discards everything derived from the current bar. */
-  private updateCurrentBar(changes: Partial<QueuedBar>): void {
+  private updateTimeline(update: (timeline: Timeline) => Timeline): void {
     const [current] = this.bars;
-    if (current) this.bars = [{ ...current, ...changes, hits: undefined }];
+    if (current) this.bars = [{ ...current, timeline: update(current.timeline) }];
   }
 
-  /** `index` may be one past the end, which derives that bar. */
-  private getBar(index: number): QueuedBar | undefined {
-    const previous = this.bars[index - 1];
-    if (index === this.bars.length && previous) {
-      const bar = getNextBar(previous.bar, this.inputs.repertoire, this.inputs.settings);
-      if (bar) this.bars.push(queueAfter(previous, bar));
-    }
-    return this.bars[index];
-  }
-
-  private planHits({ bar, startBeat, timeline }: QueuedBar): TimedHit[] {
-    // Each run of the transport jams differently.
-    const seed = this.inputs.seed + this.runIndex;
-    return planBar(bar, this.inputs.settings, seed).flatMap((hit) => {
-      const rowSound = resolveRowSound(bar.rhythm.tracks[hit.rowIndex]!, hit.rowIndex, hit.stroke);
-      if (!rowSound) return [];
-      const time = getTimeAtBeat(timeline, startBeat + hit.beat);
-      const key = `${this.runIndex}:${startBeat}:${hit.id}`;
-      return { key, time, midiVelocity: hit.midiVelocity, rowSound };
-    });
-  }
-}
-
-/** The tempo changes only where the song's does, so a manual tempo lasts across equal parts. */
-function queueAfter(previous: QueuedBar, bar: Bar): QueuedBar {
-  const startBeat = getEndBeat(previous);
-  const bpm = bar.song?.tempo;
-  const timeline =
-    bpm && bpm !== previous.bar.song?.tempo
+  private appendNextBar(previous: QueuedBar): void {
+    const bar = getNextBar(previous.bar, this.inputs.repertoire, this.inputs.settings);
+    if (!bar) return;
+    const startBeat = getEndBeat(previous);
+    const bpm = findTempoChange(previous.bar, bar);
+    const timeline = bpm
       ? { bpm, originBeat: startBeat, originTime: getEndTime(previous) }
       : previous.timeline;
-  return { bar, startBeat, timeline };
+    this.bars.push(this.createQueuedBar(bar, startBeat, timeline));
+  }
+
+  private createQueuedBar(bar: Bar, startBeat: number, timeline: Timeline): QueuedBar {
+    // Each run of the transport jams differently.
+    const seed = this.inputs.seed + this.runIndex;
+    const hits = planBar(bar, this.inputs.settings, seed).flatMap((hit) => {
+      const rowSound = resolveRowSound(bar.rhythm.tracks[hit.rowIndex]!, hit.rowIndex, hit.stroke);
+      if (!rowSound) return [];
+      const key = `${this.runIndex}:${startBeat}:${hit.id}`;
+      return { key, beat: startBeat + hit.beat, midiVelocity: hit.midiVelocity, rowSound };
+    });
+    return { bar, startBeat, timeline, hits };
+  }
 }
 
 function getEndBeat({ bar, startBeat }: QueuedBar): number {

@@ -127,7 +127,7 @@ export class Player {
 
   /** Loads the rhythms in the background. `activeRhythms` has priority in the cache. */
   preloadRhythms(activeRhythms: Rhythm[], standbyRhythms: Rhythm[]): void {
-    this.loader.preloadSounds(listSounds(activeRhythms), listSounds(standbyRhythms));
+    this.loader.preloadSounds([listSounds(activeRhythms), listSounds(standbyRhythms)]);
   }
 
   /** Resolves when every layer and round robin of `rhythm` has loaded or failed. */
@@ -153,6 +153,7 @@ export class Player {
     if (!this.output.isActive()) this.scheduler.stop();
     this.scheduler.refillVoices();
     this.sampler.releaseEndedVoices();
+    this.loader.enableFullPreloading();
     this.publishStatus();
 
     const isIdle = !this.scheduler.getPosition() && !this.sampler.hasVoices();

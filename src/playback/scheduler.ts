@@ -2,14 +2,13 @@ import { clamp } from '../music/math';
 import { refreshBar } from '../music/transport/advance';
 import type { Bar } from '../music/transport/bar';
 import { applyCommand, type TransportCommand } from '../music/transport/commands';
+import { findTempoChange } from '../music/transport/songOrder';
 import type { AudioOutput } from '../ports/audioOutput';
 import { BarQueue, type BarPosition, type PlanInputs } from './barQueue';
 import type { Sampler } from './sampler';
 
-/** Time from a start to its downbeat. */
-export const START_DELAY_SECONDS = 0.012;
-/** A change leaves voices that start within this time alone: the audio thread may have them. */
-export const COMMIT_MARGIN_SECONDS = 0.02;
+/** Time allowed for replacing the nearest voices after a change. */
+const REPLACEMENT_BUDGET_SECONDS = 0.004;
 
 /** Voices due within this time are replaced in a pass of their own, before all the others. */
 const URGENT_WINDOW_SECONDS = 0.12;
@@ -47,9 +46,12 @@ export class Scheduler {
   start(firstBar: Bar, defaultBpm: number, inputs: PlanInputs): void {
     this.stop();
     const bpm = firstBar.song?.tempo ?? defaultBpm;
-    const originTime = this.getTime() + START_DELAY_SECONDS;
-    this.bars = new BarQueue(this.runCount++, firstBar, { bpm, originBeat: 0, originTime }, inputs);
-    this.replaceVoices(() => originTime);
+    this.bars = new BarQueue(this.runCount++, firstBar, bpm, inputs);
+    // The clock is read after planning. One that has not started cannot pass the downbeat.
+    const now = this.getTime();
+    const startTime = now === 0 ? 0 : now + this.output.limits.minLeadSeconds;
+    this.bars.setStartTime(startTime);
+    this.replaceVoices(() => startTime);
   }
 
   stop(): void {
@@ -67,8 +69,10 @@ export class Scheduler {
   setInputs(inputs: PlanInputs): void {
     const position = this.getPosition();
     if (!position) return;
-    this.bars?.setInputs(inputs);
-    this.bars?.setCurrentBar(refreshBar(position.bar, inputs.repertoire));
+    const bar = refreshBar(position.bar, inputs.repertoire);
+    this.bars?.setCurrentBar(bar, inputs);
+    const editedBpm = findTempoChange(position.bar, bar);
+    if (editedBpm) this.bars?.setTempo(editedBpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
   }
 
@@ -123,7 +127,9 @@ export class Scheduler {
     return now + Math.min(regrown, this.output.limits.lookaheadSeconds);
   }
 
-  private readonly getCommitTime = (): number => this.getTime() + COMMIT_MARGIN_SECONDS;
+  /** A change leaves the voices that start before this time alone. */
+  private readonly getCommitTime = (): number =>
+    this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS;
 
   private getTime(): number {
     return this.output.context.currentTime;

@@ -17,7 +17,9 @@ interface LoadRequest {
 /** Decides which samples the cache holds, and in which order they load. */
 export class SoundLoader {
   readonly cache: SampleCache;
-  private preloadPaths: string[] = [];
+  private primaryPaths: string[] = [];
+  private allPaths: string[] = [];
+  private isFullPreloadingEnabled = false;
   private readonly requests = new Set<LoadRequest>();
 
   constructor(output: AudioOutput, listeners: SoundLoaderListeners) {
@@ -32,13 +34,17 @@ export class SoundLoader {
     });
   }
 
-  /** Loads one sample of every sound, then the remaining samples as far as the cache has room. */
-  preloadSounds(activeSounds: Sound[], standbySounds: Sound[]): void {
-    this.preloadPaths = [
-      ...[...activeSounds, ...standbySounds].map(getPrimarySamplePath),
-      ...listSamplePaths(activeSounds),
-      ...listSamplePaths(standbySounds),
-    ];
+  /** `soundGroups` is in descending priority. Every primary sample loads before any other. */
+  preloadSounds(soundGroups: Sound[][]): void {
+    this.primaryPaths = soundGroups.flat().map(getPrimarySamplePath);
+    this.allPaths = soundGroups.flatMap(listSamplePaths);
+    this.updateCache();
+  }
+
+  /** Until this is called, preloading stops at the primary samples, which keeps start-up short. */
+  enableFullPreloading(): void {
+    if (this.isFullPreloadingEnabled) return;
+    this.isFullPreloadingEnabled = true;
     this.updateCache();
   }
 
@@ -65,7 +71,8 @@ export class SoundLoader {
 
   private updateCache(): void {
     const requestedPaths = [...this.requests].flatMap(({ paths }) => paths);
-    this.cache.requestSamples([...requestedPaths, ...this.preloadPaths]);
+    const otherPaths = this.isFullPreloadingEnabled ? this.allPaths : [];
+    this.cache.requestSamples([...requestedPaths, ...this.primaryPaths, ...otherPaths]);
   }
 
   private resolveRequests(): void {

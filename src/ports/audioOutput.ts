@@ -3,6 +3,8 @@ import type { AudioBuffer, AudioContext, BufferSourceNode, BusNode } from './aud
 export interface AudioLimits {
   /** How far ahead voices are queued. Playback survives a JavaScript stall almost this long. */
   lookaheadSeconds: number;
+  /** A voice is on time if it is scheduled this far ahead: at least one device buffer. */
+  minLeadSeconds: number;
   maxQueuedVoiceCount: number;
   sampleCacheBytes: number;
 }

@@ -4,18 +4,30 @@ import type { GrooveSettings, Repertoire } from '../../src/music/transport/bar';
 
 const TIMESTAMP = '2027-01-01T00:00:00.000Z';
 
-export const PLAIN_SETTINGS: GrooveSettings = { swing: 0, feel: 100, jamLevel: 0, fillEvery: 0, tripletFills: false };
+export const PLAIN_SETTINGS: GrooveSettings = {
+  swing: 0,
+  feel: 100,
+  jamLevel: 0,
+  fillEvery: 0,
+  tripletFills: false,
+};
 
 /** `steps` has one velocity digit or `.` per step. Spaces are ignored. */
 export function createTrack(steps: string, overrides: Partial<Track> = {}): Track {
-  const velocities = [...steps.replaceAll(' ', '')].map((step) => (step === '.' ? 0 : Number(step)));
+  const velocities = [...steps.replaceAll(' ', '')].map((step) =>
+    step === '.' ? 0 : Number(step),
+  );
   return { soundId: 'caixa-hit', steps: velocities, jamProbability: 0, ...overrides };
 }
 
 /** A pattern for row 0. Each element of `bars` is in the format of `createTrack`. */
 export function createPattern(...bars: string[]): Pattern {
   const track = { ...createTrack(bars.join('')), row: 0 };
-  return { tracks: [track], bars: bars.length, stepsPerBar: (track.steps.length / bars.length) as 16 | 24 };
+  return {
+    tracks: [track],
+    bars: bars.length,
+    stepsPerBar: (track.steps.length / bars.length) as 16 | 24,
+  };
 }
 
 /** By default, one row of quarter notes in 4/4. */
@@ -42,7 +54,15 @@ export function createSong(parts: Partial<Part>[], overrides: Partial<Song> = {}
     id: 'song-a',
     name: 'Song A',
     order: 0,
-    parts: parts.map((part, order) => ({ id: `part-${order}`, rhythmId: 'rhythm-a', bars: 1, jamLevel: 0, fillEvery: 0, order, ...part })),
+    parts: parts.map((part, order) => ({
+      id: `part-${order}`,
+      rhythmId: 'rhythm-a',
+      bars: 1,
+      jamLevel: 0,
+      fillEvery: 0,
+      order,
+      ...part,
+    })),
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     ...overrides,

@@ -6,7 +6,9 @@ import { SAMPLE_RATE } from '../../tools/render/sampleFiles';
 
 export const SAMPLE_SECONDS = 1;
 
-const SOUNDS_BY_PATH = new Map(SOUNDS.flatMap((sound) => sound.samples.map((path) => [path, sound])));
+const SOUNDS_BY_PATH = new Map(
+  SOUNDS.flatMap((sound) => sound.samples.map((path) => [path, sound])),
+);
 
 export interface ImpulseSample extends DecodedSample {
   path: string;
@@ -82,7 +84,12 @@ export class SimulatedOutput extends OfflineOutput {
     return this.playedVoices
       .map((voice) => {
         const { path, sound } = voice.sample as ImpulseSample;
-        return { time: voice.startTime - voice.offsetSeconds + sound.leadInSeconds, soundId: sound.id, path, voice };
+        return {
+          time: voice.startTime - voice.offsetSeconds + sound.leadInSeconds,
+          soundId: sound.id,
+          path,
+          voice,
+        };
       })
       .sort((a, b) => a.time - b.time);
   }

@@ -34,6 +34,11 @@ export class MemoryStorage implements KeyValueStorage {
 /** The app's real store and player. Passing the same `storage` again simulates a restart. */
 export function createTestApp(storage = new MemoryStorage()) {
   const output = new SimulatedOutput();
-  const { store, playhead } = createAppStore({ audio: output, ticker: output, storage, keyboard: null });
+  const { store, playhead } = createAppStore({
+    audio: output,
+    ticker: output,
+    storage,
+    keyboard: null,
+  });
   return { store, playhead, output, storage };
 }

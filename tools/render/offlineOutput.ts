@@ -19,6 +19,7 @@ export class OfflineOutput implements AudioOutput, Ticker {
   readonly context: AudioContext & { currentTime: number };
   readonly limits: AudioLimits = {
     lookaheadSeconds: 4,
+    minLeadSeconds: 0.012,
     maxQueuedVoiceCount: Infinity,
     sampleCacheBytes: Infinity,
   };

@@ -9,7 +9,6 @@ import type { GrooveSettings, Repertoire } from '../../src/music/transport/bar';
 import { getFirstBar, type StartRequest } from '../../src/music/transport/start';
 import type { MixerLevels } from '../../src/playback/mixer';
 import { Player, type PlayerError } from '../../src/playback/player';
-import { START_DELAY_SECONDS } from '../../src/playback/scheduler';
 import { DEFAULT_SETTINGS } from '../../src/state/settings/settingsSchema';
 import type { StereoChannels } from './mixVoices';
 import { OfflineOutput } from './offlineOutput';
@@ -64,10 +63,9 @@ export async function renderRhythm(
   output.advanceClock(barsSeconds + MAX_TAIL_SECONDS);
 
   const [left, right] = await output.renderAudio();
-  const startFrame = Math.round(START_DELAY_SECONDS * SAMPLE_RATE);
-  const barsEndFrame = startFrame + Math.round(barsSeconds * SAMPLE_RATE);
+  const barsEndFrame = Math.round(barsSeconds * SAMPLE_RATE);
   const endFrame = Math.max(barsEndFrame, findSilenceStart(left), findSilenceStart(right));
-  return [left.subarray(startFrame, endFrame), right.subarray(startFrame, endFrame)];
+  return [left.subarray(0, endFrame), right.subarray(0, endFrame)];
 }
 
 export function renderRhythmToMidi(

@@ -1,6 +1,6 @@
 import type { Rhythm } from '../rhythm';
 import { getOrderedParts, type Part, type Song } from '../song';
-import type { Repertoire, SongCursor } from './bar';
+import type { Bar, Repertoire, SongCursor } from './bar';
 
 export interface PlayablePart {
   rhythm: Rhythm;
@@ -35,6 +35,12 @@ export function refreshCursor(cursor: SongCursor, repertoire: Repertoire): SongC
   const part = song?.parts.find(({ id }) => id === cursor.part.id);
   if (!song || !part) return { ...cursor, part: { ...cursor.part, bars: 1 }, isLooping: false };
   return { ...createCursor(song, part, findPartIndex(song, part.id)), isLooping: cursor.isLooping };
+}
+
+/** Returns null where the song's tempo stays the same, so that a manual tempo lasts until it changes. */
+export function findTempoChange(previous: Bar, next: Bar): number | null {
+  const tempo = next.song?.tempo ?? null;
+  return tempo === previous.song?.tempo ? null : tempo;
 }
 
 export function findPartIndex(song: Song, partId: string): number {

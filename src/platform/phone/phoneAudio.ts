@@ -1,6 +1,15 @@
 import { AudioContext, AudioManager, GainNode } from 'react-native-audio-api';
-import type { AudioOutput } from '../../ports/audioOutput';
+import type { AudioLimits, AudioOutput } from '../../ports/audioOutput';
 import { loadBundledSample } from './bundledSamples';
+
+const PHONE_LIMITS: AudioLimits = {
+  // Each native voice copies its sample, and the native event queues hold 1,024 entries.
+  lookaheadSeconds: 1,
+  maxQueuedVoiceCount: 200,
+  // The default iOS buffer is 1,024 frames.
+  minLeadSeconds: 0.024,
+  sampleCacheBytes: 64_000_000,
+};
 
 export function createPhoneAudio(): AudioOutput {
   // The playback category sounds even while the mute switch is on.
@@ -32,8 +41,7 @@ export function createPhoneAudio(): AudioOutput {
 
   return {
     context,
-    // Each native voice copies its sample, and the native event queues hold 1,024 entries.
-    limits: { lookaheadSeconds: 1, maxQueuedVoiceCount: 200, sampleCacheBytes: 64_000_000 },
+    limits: PHONE_LIMITS,
     createBus,
     releaseSource(source) {
       source.stop();

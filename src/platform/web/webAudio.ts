@@ -2,6 +2,9 @@ import { AudioContext } from 'react-native-audio-api';
 import type { AudioOutput } from '../../ports/audioOutput';
 
 const SAMPLE_TIMEOUT_MS = 20_000;
+const RENDER_QUANTUM_FRAMES = 128;
+/** Firefox reports a latency of 0. */
+const MIN_DEVICE_BUFFER_SECONDS = 0.01;
 
 export function createWebAudio(): AudioOutput {
   const context = new AudioContext();
@@ -13,7 +16,12 @@ export function createWebAudio(): AudioOutput {
 
   return {
     context,
-    limits: { lookaheadSeconds: 4, maxQueuedVoiceCount: 1200, sampleCacheBytes: 40_000_000 },
+    limits: {
+      lookaheadSeconds: 4,
+      minLeadSeconds: getDeviceBufferSeconds(context),
+      maxQueuedVoiceCount: 1200,
+      sampleCacheBytes: 40_000_000,
+    },
     createBus: () => context.createGain(),
     releaseSource(source) {
       source.stop();
@@ -24,6 +32,17 @@ export function createWebAudio(): AudioOutput {
         signal: AbortSignal.timeout(SAMPLE_TIMEOUT_MS),
       }),
     activate: () => context.resume(),
-    isActive: () => context.state === 'running',
+    // A context that has never run starts by itself when a user gesture starts a source.
+    isActive: () => context.state === 'running' || context.currentTime === 0,
   };
+}
+
+/** The largest step by which the audio clock advances. */
+function getDeviceBufferSeconds(context: AudioContext): number {
+  // The library's types describe its native class. On the web, `context` is the browser's own.
+  const { baseLatency, sampleRate } = context.context as unknown as globalThis.AudioContext;
+  const quantumSeconds = RENDER_QUANTUM_FRAMES / sampleRate;
+  return (
+    Math.ceil(Math.max(baseLatency, MIN_DEVICE_BUFFER_SECONDS) / quantumSeconds) * quantumSeconds
+  );
 }

@@ -8,11 +8,14 @@ const MAX_FONT_SCALE = 1.4;
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
+  /** Gives digits equal widths, so that a changing number does not shift. */
+  isNumeric?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
+  isNumeric,
   style,
   ...props
 }: AppTextProps): ReactElement {
@@ -20,12 +23,19 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.base, styles[variant], { color: colors[color] }, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        isNumeric && styles.numeric,
+        { color: colors[color] },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  base: { fontFamily, fontVariant: ['tabular-nums'] },
+  base: { fontFamily },
+  numeric: { fontVariant: ['tabular-nums'] },
   ...typography,
 });

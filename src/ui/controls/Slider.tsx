@@ -39,7 +39,9 @@ export function Slider({ min = 0, max = 100, style, ...props }: SliderProps): Re
       <AppText variant="caption" numberOfLines={1} style={styles.label}>
         {props.label}
       </AppText>
-      <AppText variant="label">{props.valueText ?? props.value}</AppText>
+      <AppText variant="label" isNumeric>
+        {props.valueText ?? props.value}
+      </AppText>
     </View>
   );
 }

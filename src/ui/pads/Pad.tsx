@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import { MotiView } from 'moti';
 import { useState, type ReactElement } from 'react';
@@ -6,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getBeatsPerBar } from '../../music/meter';
 import { pressPad } from '../../state/pads/padCommands';
-import { selectPadRhythm, selectPadRhythmId, selectPadStatus } from '../../state/pads/padSelectors';
+import { selectPadRhythm, selectPadStatus } from '../../state/pads/padSelectors';
 import { AppText } from '../controls/AppText';
-import { IconButton } from '../controls/IconButton';
 import { getCurrentItemProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
+import { selectPadName } from './selectPadName';
 
 const PRESS_TRANSITION = { scale: { type: 'timing', duration: 70 } } as const;
 
@@ -29,11 +28,10 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPressed, setIsPressed] = useState(false);
-  const isEmpty = useAppSelector((state) => selectPadRhythmId(state, padIndex) === undefined);
+  const name = useAppSelector((state) => selectPadName(state, padIndex, t));
   const rhythm = useAppSelector((state) => selectPadRhythm(state, padIndex));
   const status = useAppSelector((state) => selectPadStatus(state, padIndex));
   const number = padIndex + 1;
-  const name = rhythm?.name ?? (isEmpty ? t('pads.empty') : t('common.missingRhythm'));
 
   return (
     <MotiView
@@ -52,6 +50,7 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
         onLongPress={onAssign}
         style={[
           styles.pad,
+          wheelSize === null && styles.compact,
           !rhythm && styles.unassigned,
           status && styles[status],
           isPressed && styles.pressed,
@@ -71,22 +70,11 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
         <AppText
           variant={wheelSize === null ? 'label' : 'strong'}
           color={rhythm ? 'text' : 'textMuted'}
-          numberOfLines={wheelSize === null ? 2 : 1}
-          style={styles.name}
+          numberOfLines={2}
         >
           {name}
         </AppText>
       </Pressable>
-      {rhythm && (
-        <IconButton
-          label={t('pads.assignPad', { number })}
-          icon={Ellipsis}
-          color="textMuted"
-          hasBackground={false}
-          onPress={onAssign}
-          style={styles.assignButton}
-        />
-      )}
     </MotiView>
   );
 }
@@ -109,12 +97,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
+  compact: { paddingVertical: 2 },
   unassigned: { borderColor: colors.border, borderStyle: 'dashed', backgroundColor: 'transparent' },
   selected: { borderColor: colors.accent },
   queued: { borderColor: colors.accent, borderStyle: 'dashed' },
   playing: { borderColor: colors.accent, backgroundColor: colors.accentTrack },
   pressed: { backgroundColor: colors.accentTrack },
   picture: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  name: { marginRight: spacing.lg },
-  assignButton: { position: 'absolute', right: -spacing.xs, bottom: 0 },
 });

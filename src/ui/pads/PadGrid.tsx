@@ -7,7 +7,7 @@ import { Pad } from './Pad';
 
 /** Space that a pad's text needs beside and below its wheel, in points. */
 const TEXT_WIDTH = 112;
-const TEXT_HEIGHT = 56;
+const TEXT_HEIGHT = 68;
 const MIN_WHEEL_SIZE = 32;
 
 export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): ReactElement {
@@ -44,5 +44,5 @@ export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): Rea
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  row: { flex: 1, minHeight: 60, flexDirection: 'row', gap: spacing.sm },
+  row: { flex: 1, minHeight: 58, flexDirection: 'row', gap: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { ScreenHeader } from '../controls/ScreenHeader';
 import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
 import { AssignBankButton } from './AssignBankButton';
+import { AssignPadButton } from './AssignPadButton';
 import { PadGrid } from './PadGrid';
 import { PerformanceButtons } from './PerformanceButtons';
 
@@ -22,6 +23,7 @@ export function PadsScreen(): ReactElement {
         <AppText variant="caption" color="textMuted">
           {t(`pads.midiMode.${midiMode}`)}
         </AppText>
+        <AssignPadButton onSelect={setPickerPadIndex} />
         <AssignBankButton />
       </ScreenHeader>
       <PadGrid onAssign={setPickerPadIndex} />

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { ACCENT, GHOST, NORMAL, type Rhythm } from '../../music/rhythm';
+import { ACCENT, GHOST, NORMAL, REST, type Rhythm } from '../../music/rhythm';
 import { colors, velocityOpacities } from '../theme';
 import { usePlayhead } from '../usePlayhead';
 import { getSoundColor } from './soundDisplay';
@@ -9,6 +9,7 @@ import { createSegmentPath, WHEEL_RADIUS, WHEEL_VIEW_BOX } from './wheelGeometry
 
 const HUB_RADIUS = 20;
 const MAX_RING_WIDTH = 24;
+const REST_OPACITY = 0.07;
 
 interface RhythmWheelProps {
   rhythm: Rhythm;
@@ -38,7 +39,7 @@ const WheelRings = memo(function WheelRings({ rhythm, size }: RhythmWheelProps):
         const outerRadius = WHEEL_RADIUS - rowIndex * ringWidth;
         const ring = { outerRadius, innerRadius: outerRadius - ringWidth };
         // One path for each velocity, because every SVG element is a native view on a phone.
-        return [GHOST, NORMAL, ACCENT]
+        return [REST, GHOST, NORMAL, ACCENT]
           .filter((velocity) => steps.includes(velocity))
           .map((velocity) => (
             <Path
@@ -48,8 +49,8 @@ const WheelRings = memo(function WheelRings({ rhythm, size }: RhythmWheelProps):
                   step === velocity ? createSegmentPath(ring, index, steps.length, gap) : '',
                 )
                 .join('')}
-              fill={getSoundColor(soundId)}
-              fillOpacity={velocityOpacities[velocity]}
+              fill={velocity === REST ? colors.text : getSoundColor(soundId)}
+              fillOpacity={velocity === REST ? REST_OPACITY : velocityOpacities[velocity]}
             />
           ));
       })}

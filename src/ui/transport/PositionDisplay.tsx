@@ -36,7 +36,12 @@ function BarCounter(): ReactElement {
   }
 
   return (
-    <AppText variant="caption" color={isFill ? 'accent' : 'textMuted'} style={styles.counter}>
+    <AppText
+      variant="caption"
+      isNumeric
+      color={isFill ? 'accent' : 'textMuted'}
+      style={styles.counter}
+    >
       {getLabel()}
     </AppText>
   );

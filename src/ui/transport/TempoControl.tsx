@@ -47,7 +47,9 @@ function TempoDisplay({ onTap }: { onTap(): void }): ReactElement {
   });
   return (
     <View {...adjustableProps} style={[styles.display, freeDragStyle]}>
-      <AppText variant="heading">{bpm}</AppText>
+      <AppText variant="heading" isNumeric>
+        {bpm}
+      </AppText>
       <View style={styles.unit}>
         {isLocked && <Lock size={10} color={colors.accent} />}
         <AppText variant="small" color="textMuted">

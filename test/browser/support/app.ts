@@ -21,7 +21,10 @@ export const test = base.extend<{ pageErrors: string[] }>({
 
 /** Opens the app with `records`, such as `{ 'settings/bpm': 90 }`. A reload does not store them again. */
 export async function openApp(page: Page, records: Record<string, unknown> = {}) {
-  const entries = Object.entries(records).map(([key, value]) => [STORAGE_PREFIX + key, JSON.stringify({ version: 1, value })]);
+  const entries = Object.entries(records).map(([key, value]) => [
+    STORAGE_PREFIX + key,
+    JSON.stringify({ version: 1, value }),
+  ]);
   await page.addInitScript((entries) => {
     if (entries.length === 0 || sessionStorage.isSeeded) return;
     sessionStorage.isSeeded = true;

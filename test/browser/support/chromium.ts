@@ -3,7 +3,9 @@ import which from 'which';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const path = process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const path =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return path;
 }
@@ -11,5 +13,8 @@ function findChromium() {
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   // The browser can reach nothing but loopback.
-  args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+  args: [
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
 };

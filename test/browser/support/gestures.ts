@@ -27,21 +27,30 @@ export async function createPointer(page: Page, pointerType: PointerType) {
   }
   const session = await page.context().newCDPSession(page);
   return {
-    down: (point: Point) => session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] }),
-    move: (point: Point) => session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] }),
+    down: (point: Point) =>
+      session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] }),
+    move: (point: Point) =>
+      session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] }),
     up: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
   };
 }
 
 /** Presses the centre of `locator`, holds for `holdMs`, moves by the deltas and releases. */
-export async function performGesture(locator: Locator, pointerType: PointerType, { holdMs = 0, deltaX = 0, deltaY = 0 }) {
+export async function performGesture(
+  locator: Locator,
+  pointerType: PointerType,
+  { holdMs = 0, deltaX = 0, deltaY = 0 },
+) {
   const start = await getCenter(locator);
   const pointer = await createPointer(locator.page(), pointerType);
   await pointer.down(start);
   await locator.page().waitForTimeout(holdMs);
   const stepCount = deltaX === 0 && deltaY === 0 ? 0 : MOVE_STEP_COUNT;
   for (let step = 1; step <= stepCount; step++) {
-    await pointer.move({ x: start.x + (deltaX * step) / stepCount, y: start.y + (deltaY * step) / stepCount });
+    await pointer.move({
+      x: start.x + (deltaX * step) / stepCount,
+      y: start.y + (deltaY * step) / stepCount,
+    });
   }
   await pointer.up();
 }

@@ -9,7 +9,8 @@ afterEach(() => jest.clearAllTimers());
 /** Mounts a new app on the phone's services. `records` maps storage keys to values. */
 export async function mountApp(records: Record<string, unknown> = {}) {
   const services = createPhoneServices();
-  for (const [key, value] of Object.entries(records)) services.storage.set(key, encodeRecord(value));
+  for (const [key, value] of Object.entries(records))
+    services.storage.set(key, encodeRecord(value));
   const App = createApp(services);
   await render(<App />);
   return services;

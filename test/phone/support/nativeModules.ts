@@ -14,7 +14,10 @@ jest.mock('react-native-audio-api', () => ({
 // MMKV uses its own in-memory implementation under Jest, but still imports this.
 jest.mock('react-native-nitro-modules', () => ({}));
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   MainBundlePath: '/bundle',

@@ -53,7 +53,7 @@ export const common = {
     },
     sampleLoadFailed: {
       title: 'Could not load {{instrument}}',
-      detail: 'The other sounds play on. It is tried again when you press Play or pick a rhythm.',
+      detail: 'The other sounds play on. Play tries again.',
     },
     audioUnavailable: {
       title: 'No sound output',

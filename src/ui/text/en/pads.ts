@@ -1,7 +1,7 @@
 export const pads = {
   padLabel: 'Pad {{number}}: {{name}}',
   padTitle: 'Pad {{number}}',
-  assignPad: 'Assign pad {{number}}',
+  assignPad: 'Assign a pad',
   empty: 'Empty',
   playing: 'Playing',
   nextIn: 'Next in {{count}}',

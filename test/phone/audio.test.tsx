@@ -1,0 +1,68 @@
+import { copyFileAssets, unlink } from '@dr.pogodin/react-native-fs';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
+import { loadBundledSample } from '../../src/platform/phone/bundledSamples';
+import { createPhoneAudio } from '../../src/platform/phone/phoneAudio';
+import { mountApp, pressByRole } from './support/mountApp';
+
+afterEach(() => jest.clearAllMocks());
+
+function sendSystemEvent(name: string, event: object) {
+  const [, listener] = jest
+    .mocked(AudioManager.addSystemEventListener)
+    .mock.calls.find(([type]) => type === name)!;
+  return act(() => listener(event as any));
+}
+
+test.each([
+  ['interruption', { type: 'began' }],
+  ['routeChange', { reason: 'OldDeviceUnavailable' }],
+])('the %s event stops the transport', async (name, event) => {
+  await mountApp();
+  await pressByRole('button', 'Play');
+  await screen.findByRole('button', { name: 'Stop' });
+  await sendSystemEvent(name, event);
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('Play activates the audio session again after an interruption', async () => {
+  await mountApp();
+  await pressByRole('button', 'Play');
+  await sendSystemEvent('interruption', { type: 'began' });
+  await pressByRole('button', 'Play');
+  expect(AudioManager.setAudioSessionActivity).toHaveBeenCalledTimes(2);
+});
+
+test('a released source moves to a muted bus, where the native graph can free it', () => {
+  const source = {
+    buffer: null,
+    start: jest.fn(),
+    stop: jest.fn(),
+    connect: jest.fn(),
+    disconnect: jest.fn(),
+  };
+  createPhoneAudio().releaseSource(source);
+  expect(source.stop).toHaveBeenCalled();
+  expect(source.connect.mock.calls[0][0].gain.value).toBe(0);
+});
+
+test('iOS decodes a sample in place in the app bundle', async () => {
+  const context = { decodeAudioData: jest.fn() };
+  await loadBundledSample(context as any, 'caixa-hit/v1_rr1.flac');
+  expect(context.decodeAudioData).toHaveBeenCalledWith(
+    'file:///bundle/samples/caixa-hit/v1_rr1.flac',
+  );
+});
+
+test('Android decodes a temporary copy of the asset', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const context = { decodeAudioData: jest.fn() };
+  await loadBundledSample(context as any, 'caixa-hit/v1_rr1.flac');
+  platform.restore();
+
+  const copyPath = '/caches/caixa-hit_v1_rr1.flac';
+  expect(copyFileAssets).toHaveBeenCalledWith('samples/caixa-hit/v1_rr1.flac', copyPath);
+  expect(context.decodeAudioData).toHaveBeenCalledWith(`file://${copyPath}`);
+  expect(unlink).toHaveBeenCalledWith(copyPath);
+});
