@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BrazilianDrumMachine</string>
+    <string name="app_name">Brazilian Drums</string>
 </resources>
