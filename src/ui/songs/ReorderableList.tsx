@@ -4,7 +4,7 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import type { FlatList } from 'react-native-gesture-handler';
 import { clamp } from '../../music/math';
 import { spacing } from '../theme';
-import { useTouchScrollLock } from './useTouchScrollLock';
+import { useWebEventFilter } from './useWebEventFilter';
 
 /** In points at a font scale of 1, including the gap below the row. */
 const ROW_HEIGHT = 78;
@@ -38,7 +38,8 @@ export function ReorderableList({
   const { fontScale } = useWindowDimensions();
   const [isDragging, setIsDragging] = useState(false);
   const isDraggingRef = useRef(false);
-  const attachContainer = useTouchScrollLock(isDraggingRef);
+  // A browser would otherwise start to scroll, and cancel the drag, once the touch moves.
+  const attachContainer = useWebEventFilter('touchmove', 'preventDefault', isDraggingRef);
   const listRef = useRef<FlatList<string>>(null);
   const scrollOffsetRef = useRef(0);
   const [listHeight, setListHeight] = useState(0);
@@ -57,7 +58,7 @@ export function ReorderableList({
   }, [currentIndex, listHeight, rowHeight]);
 
   function changeDragging(nextIsDragging: boolean): void {
-    // The scroll lock cannot wait for a render.
+    // The event filter cannot wait for a render.
     isDraggingRef.current = nextIsDragging;
     setIsDragging(nextIsDragging);
   }

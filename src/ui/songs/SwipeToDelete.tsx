@@ -3,6 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radii, spacing } from '../theme';
+import { useWebEventFilter } from './useWebEventFilter';
 
 interface SwipeToDeleteProps {
   isEnabled: boolean;
@@ -13,8 +14,19 @@ interface SwipeToDeleteProps {
 
 export function SwipeToDelete({ isEnabled, onSwipe, children }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isClickSuppressedRef = useRef(false);
+  const attachContent = useWebEventFilter('click', 'stopPropagation', isClickSuppressedRef);
+
+  /** A browser follows the release of a mouse swipe with a click, in the same task. */
+  function suppressClick(): void {
+    isClickSuppressedRef.current = true;
+    setTimeout(() => {
+      isClickSuppressedRef.current = false;
+    }, 0);
+  }
 
   function finishSwipe(): void {
+    suppressClick();
     swipeableRef.current?.close();
     onSwipe();
   }
@@ -26,10 +38,13 @@ export function SwipeToDelete({ isEnabled, onSwipe, children }: SwipeToDeletePro
       overshootFriction={4}
       renderRightActions={renderDeleteIcon}
       onSwipeableWillOpen={finishSwipe}
+      onSwipeableWillClose={suppressClick}
       containerStyle={styles.container}
       childrenContainerStyle={styles.container}
     >
-      {children}
+      <View ref={attachContent} style={styles.container}>
+        {children}
+      </View>
     </Swipeable>
   );
 }
