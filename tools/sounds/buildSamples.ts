@@ -1,8 +1,6 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { SingleBar } from 'cli-progress';
-import { Piscina } from 'piscina';
 import { lock } from 'proper-lockfile';
 import { SOUNDS } from '../../src/library/sounds/catalog';
 import { hashInputs, isCacheValid, removeStaleFiles, SAMPLE_CACHE } from './sampleCache';
@@ -13,6 +11,9 @@ const MAX_THREAD_COUNT = 8;
 const LOCK_RETRIES = { retries: 1200, factor: 1, minTimeout: 500 };
 
 async function renderAllSounds(sampleDirectory: string): Promise<void> {
+  // Loaded on demand, because nearly every run finds the cache valid.
+  const { Piscina } = await import('piscina');
+  const { SingleBar } = await import('cli-progress');
   const pool = new Piscina<WriteSoundTask, void>({
     filename: path.join(__dirname, 'worker.cjs'),
     maxThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
@@ -34,7 +35,7 @@ async function renderAllSounds(sampleDirectory: string): Promise<void> {
     );
   } finally {
     progressBar.stop();
-    await pool.destroy();
+    await pool.close({ force: true });
   }
 }
 

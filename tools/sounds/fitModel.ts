@@ -12,6 +12,7 @@ const USAGE = `Usage: tsx tools/sounds/fitModel.ts --out MODEL.json --credit TEX
 
 Each RECORDING (WAV, or mono 16-bit FLAC) is the same stroke at a different strength.
   --modes N        number of modes (default 48; 0 for a shaker)
+  --max-t60 S      longest decay time of a mode (seconds, default 9)
   --pitch MIN-MAX  fit a harmonic tone with its fundamental in this range (Hz), in place of modes
   --bounce         keep the fast level changes of a buzz, clap or jingle
   --low-cut HZ     high-pass the recording first (default 25)
@@ -59,6 +60,7 @@ async function main(): Promise<void> {
       out: { type: 'string' },
       credit: { type: 'string' },
       modes: { type: 'string' },
+      'max-t60': { type: 'string' },
       pitch: { type: 'string' },
       bounce: { type: 'boolean' },
       'low-cut': { type: 'string' },
@@ -69,6 +71,7 @@ async function main(): Promise<void> {
   if (!values.out || !values.credit || positionals.length === 0) throw new Error(USAGE);
   const strokes = fitStrokes(await Promise.all(positionals.map(readRecording)), {
     modeCount: parseNumber('modes', values.modes) ?? 48,
+    maxT60Seconds: parseNumber('max-t60', values['max-t60']),
     pitchRange: parsePitchRange(values.pitch),
     hasBounce: values.bounce,
     lowCutHz: parseNumber('low-cut', values['low-cut']),

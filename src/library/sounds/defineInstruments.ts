@@ -4,6 +4,7 @@ import type { Instrument, Sound } from './types';
 const DEFAULT_DAMP_SECONDS = 0.02;
 
 interface StrokeDefinition {
+  /** Set from measured loudness: see Levels in docs/sounds.md. */
   gainDb: number;
   /** General MIDI percussion note. */
   note: number;

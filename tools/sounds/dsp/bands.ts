@@ -1,4 +1,5 @@
-import { filterSpectrum, type Spectrum } from './spectrum';
+import { clamp } from './signal';
+import { filterSpectrum, getBinPower, type Spectrum } from './spectrum';
 
 export const BAND_COUNT = 40;
 
@@ -31,4 +32,17 @@ export function extractBand(
       ? Math.cos((Math.PI / 2) * (getBandPosition(frequencyHz) - bandIndex))
       : 0,
   );
+}
+
+export function findNearestBand(frequencyHz: number): number {
+  return clamp(Math.round(getBandPosition(frequencyHz)), 0, BAND_COUNT - 1);
+}
+
+export function measureBandEnergies(spectrum: Spectrum, sampleRate: number): number[] {
+  const size = spectrum.length / 2;
+  const energies = Array.from({ length: BAND_COUNT }, () => 0);
+  for (let bin = 0; bin < size / 2; bin++) {
+    energies[findNearestBand((bin * sampleRate) / size)]! += getBinPower(spectrum, bin);
+  }
+  return energies;
 }

@@ -41,6 +41,9 @@ export async function encodeFlac(samples: Float32Array): Promise<Buffer> {
 
 /** Decodes mono 16-bit FLAC. */
 export async function decodeFlac(bytes: Uint8Array): Promise<Recording> {
+  if (String.fromCharCode(...bytes.subarray(0, 4)) !== 'fLaC') {
+    throw new Error('Input does not start with the FLAC signature');
+  }
   await libFlacReady;
   const decoder = new Decoder(libFlac, { verify: true });
   try {

@@ -1,4 +1,4 @@
-import { BAND_COUNT, getBandPosition } from '../dsp/bands';
+import { findNearestBand, measureBandEnergies } from '../dsp/bands';
 import {
   applyEnvelope,
   countFrames,
@@ -44,13 +44,8 @@ function computeFrameWeights({ samples, sampleRate }: Recording): Float32Array {
 
 /** Weights quiet bands up, since a faint overtone is heard beside a loud fundamental. */
 function computeBandWeights({ samples, sampleRate }: Recording): number[] {
-  const size = getTransformSize(samples.length);
-  const spectrum = computeSpectrum(samples, size);
-  const energies = Array.from({ length: BAND_COUNT }, () => 0);
-  for (let bin = 0; bin < size / 2; bin++) {
-    const band = Math.round(getBandPosition((bin * sampleRate) / size));
-    if (band >= 0 && band < BAND_COUNT) energies[band]! += getBinPower(spectrum, bin);
-  }
+  const spectrum = computeSpectrum(samples, getTransformSize(samples.length));
+  const energies = measureBandEnergies(spectrum, sampleRate);
   const floor = Math.max(...energies) * 1e-4;
   return smoothValues(energies, 2).map((energy) => (energy + floor) ** -WHITENING_EXPONENT);
 }
@@ -68,7 +63,7 @@ function createProbe(target: WeightedRecording, bandWeights: number[], t60Second
   const binWeights = Float32Array.from({ length: transformSize / 2 }, (_, bin) => {
     const frequencyHz = (bin * sampleRate) / transformSize;
     if (frequencyHz < MIN_FREQUENCY_HZ || frequencyHz > MAX_FREQUENCY_HZ) return 0;
-    return bandWeights[Math.max(0, Math.round(getBandPosition(frequencyHz)))]!;
+    return bandWeights[findNearestBand(frequencyHz)]!;
   });
   return { t60Seconds, window, transformSize, binWeights };
 }
@@ -109,6 +104,7 @@ function subtractMode(residual: Recording, mode: Mode): void {
 export function fitModes(
   recording: Recording,
   modeCount: number,
+  maxT60Seconds: number,
 ): { modes: Mode[]; residual: Float32Array } {
   const residual: WeightedRecording = {
     samples: recording.samples.slice(),
@@ -121,7 +117,7 @@ export function fitModes(
   );
 
   function extractMode(initial: ModeShape): Mode {
-    const mode = refineMode(residual, initial);
+    const mode = refineMode(residual, initial, maxT60Seconds);
     subtractMode(residual, mode);
     return mode;
   }

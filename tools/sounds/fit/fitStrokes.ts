@@ -23,6 +23,8 @@ const TAIL_POWER_RATIO = 1e-6;
 
 export interface FitOptions {
   modeCount: number;
+  /** Where a recording is cut short, this stops hum from being fitted as an endless ring. */
+  maxT60Seconds?: number;
   /** Fit a harmonic tone with its fundamental in this range, in place of modes. */
   pitchRange?: PitchRange;
   /** Keep the fast level changes of a buzz, clap or jingle. */
@@ -60,10 +62,10 @@ function isolateStroke({ samples, sampleRate }: Recording, options: FitOptions):
 
 function fitStroke(stroke: Recording, strengthDb: number, options: FitOptions): StrokeModel {
   applyGain(stroke.samples, 1 / measurePeak(stroke.samples));
-  const { pitchRange, modeCount, hasBounce = false } = options;
+  const { pitchRange, modeCount, maxT60Seconds = 9, hasBounce = false } = options;
   const { residual, ...partials } = pitchRange
     ? fitTone(stroke, pitchRange)
-    : fitModes(stroke, modeCount);
+    : fitModes(stroke, modeCount, maxT60Seconds);
   return { strengthDb, modes: [], ...partials, noise: fitNoise(stroke, residual, hasBounce) };
 }
 

@@ -2,6 +2,7 @@ import {
   clamp,
   convertPowerToDb,
   countFrames,
+  findMaximumIndex,
   NEPERS_PER_60_DB,
   type Recording,
 } from '../dsp/signal';
@@ -10,11 +11,15 @@ import { addMode, getPhaseAdvance, type ModeShape } from '../synth/modes';
 import { maximizeScore } from './maximize';
 
 const MIN_T60_SECONDS = 0.015;
-const MAX_T60_SECONDS = 9;
+
 const MAX_RISE_SECONDS = 0.04;
 const MAX_BLOCK_SECONDS = 0.012;
 /** Larger glides would let a high mode sweep through noise, which is heard as a chirp. */
 const MAX_GLIDE_HZ = 60;
+
+/** The score has many local maxima over the glide, so the search starts from the best of a grid. */
+const START_GLIDE_RATIOS = [0.01, 0.02, 0.04, 0.07, 0.11, 0.16, 0.24];
+const START_GLIDE_SECONDS = [0.015, 0.03, 0.06, 0.12];
 
 /** A recording with the least-squares weight of each frame. */
 export interface WeightedRecording extends Recording {
@@ -96,9 +101,9 @@ function encodeShape(shape: ModeShape): number[] {
   ];
 }
 
-function decodeShape(parameters: number[]): ModeShape {
+function decodeShape(parameters: number[], maxT60Seconds: number): ModeShape {
   const frequencyHz = Math.max(35, parameters[0]!);
-  const t60Seconds = clamp(Math.exp(parameters[1]!), MIN_T60_SECONDS, MAX_T60_SECONDS);
+  const t60Seconds = clamp(Math.exp(parameters[1]!), MIN_T60_SECONDS, maxT60Seconds);
   const maxGlideRatio = Math.min(0.35, MAX_GLIDE_HZ / frequencyHz);
   // A rise much shorter than one period would add a click that the recording does not have.
   const minRiseSeconds = 0.15 / frequencyHz;
@@ -152,14 +157,26 @@ function solveAmplitude(target: WeightedRecording, shape: ModeShape): Mode {
 }
 
 /** Returns the mode near `initial` that best explains `target`. */
-export function refineMode(target: WeightedRecording, initial: ModeShape): Mode {
+export function refineMode(
+  target: WeightedRecording,
+  initial: ModeShape,
+  maxT60Seconds: number,
+): Mode {
   const carrierHz = initial.frequencyHz;
   const blocks = demodulateSignal(target, carrierHz, 8 * initial.t60Seconds);
   const stepHz = 1 / initial.t60Seconds;
-  const parameters = maximizeScore(
-    (trial) => measureExplainedEnergy(blocks, carrierHz, decodeShape(trial)),
-    encodeShape(initial),
-    [stepHz, 0.4, 0.8, Math.min(0.04, (4 * stepHz) / carrierHz), 0.5],
+  const getScore = (trial: number[]): number =>
+    measureExplainedEnergy(blocks, carrierHz, decodeShape(trial, maxT60Seconds));
+  const glidingShapes = START_GLIDE_RATIOS.flatMap((glideRatio) =>
+    START_GLIDE_SECONDS.map((glideSeconds) => ({ ...initial, glideRatio, glideSeconds })),
   );
-  return solveAmplitude(target, decodeShape(parameters));
+  const starts = [initial, ...glidingShapes].map(encodeShape);
+  const parameters = maximizeScore(getScore, starts[findMaximumIndex(starts.map(getScore))]!, [
+    stepHz,
+    0.4,
+    0.8,
+    Math.min(0.04, (4 * stepHz) / carrierHz),
+    0.5,
+  ]);
+  return solveAmplitude(target, decodeShape(parameters, maxT60Seconds));
 }

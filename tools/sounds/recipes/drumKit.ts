@@ -5,7 +5,15 @@ import { brushWires, sweepBrush } from './brushes';
 /** Light wires barely move a cymbal's low modes, and raise more wash than ping. */
 function brushCymbal(name: string, decayScale: number): Voice {
   return mixVoices(
-    [playModel(name, { decayScale, equalizer: shelveBelow(3500, -9), noiseDb: 4 }), 0],
+    [
+      playModel(name, {
+        decayScale,
+        dampingSeconds: 6,
+        equalizer: shelveBelow(3500, -9),
+        noiseDb: 2,
+      }),
+      0,
+    ],
     [brushWires, -5],
   );
 }

@@ -1,6 +1,12 @@
 import { keepAbove, shelveAbove, shelveBelow, tiltSpectrum } from '../model/equalizers';
 import { createMembrane } from '../model/physicalModels';
+import { saturateVoice } from '../synth/saturation';
 import { mixVoices, playModel, type Recipes, type Voice } from '../synth/voice';
+
+/** A phone's speaker starts near 300 Hz, so the deepest drums get a lift in their overtones. */
+function playDeepDrum(name: string, liftDb: number): Voice {
+  return saturateVoice(playModel(name, { equalizer: shelveAbove(180, liftDb) }));
+}
 
 /** A stick on a wooden hoop: a dry knock that faintly sets the head ringing. */
 function strikeWoodenHoop(pitchRatio: number, head: Voice): Voice {
@@ -23,20 +29,25 @@ const zabumbaPressedHead = playModel(
 const bomboHead = playModel(
   createMembrane({ fundamentalHz: 58, t60Seconds: 1.3, dbPerOctave: -8, glideRatio: 0.15 }),
 );
-const alfaiaHead = playModel('alfaia');
+const alfaiaHead = playDeepDrum('alfaia', 4);
 
 export const LOW_DRUM_RECIPES: Recipes = {
-  // A phone's speaker starts near 300 Hz, so the lowest drums get a lift in their overtones.
-  'surdo-primeira-open': playModel('surdo-low-open', { equalizer: shelveAbove(180, 2) }),
-  'surdo-primeira-muted': playModel('surdo-low-muted', { equalizer: shelveAbove(180, 1.5) }),
+  'surdo-primeira-open': playDeepDrum('surdo-low-open', 4),
+  'surdo-primeira-muted': playDeepDrum('surdo-low-muted', 1.5),
   'surdo-primeira-rim': mixVoices(
-    [playModel('repinique-rim', { pitchRatio: 0.62, equalizer: shelveBelow(400, -14) }), 0],
+    [
+      playModel('repinique-rim', {
+        pitchRatio: 0.62,
+        equalizer: [...shelveBelow(400, -14), ...shelveAbove(5000, -12)],
+      }),
+      0,
+    ],
     [playModel('surdo-low-open', { dampingSeconds: 0.9, glideScale: 0 }), -12],
   ),
-  'surdo-segunda-open': playModel('surdo-mid-open', { equalizer: shelveAbove(180, 2) }),
-  'surdo-segunda-muted': playModel('surdo-mid-muted', { equalizer: shelveAbove(180, 2) }),
-  'surdo-terceira-open': playModel('surdo-high-open'),
-  'surdo-terceira-muted': playModel('surdo-high-muted'),
+  'surdo-segunda-open': playDeepDrum('surdo-mid-open', 5),
+  'surdo-segunda-muted': playDeepDrum('surdo-mid-muted', 4.5),
+  'surdo-terceira-open': playDeepDrum('surdo-high-open', 3.5),
+  'surdo-terceira-muted': playDeepDrum('surdo-high-muted', 1.5),
 
   // A long single-headed shell. Its soft napa head has few overtones.
   'tanta-open': mixVoices(
@@ -91,11 +102,9 @@ export const LOW_DRUM_RECIPES: Recipes = {
   'zabumba-rim': strikeWoodenHoop(1.15, zabumbaHead),
 
   'alfaia-hit': alfaiaHead,
-  'alfaia-muted': playModel('alfaia', {
-    pitchRatio: 1.08,
-    dampingSeconds: 0.24,
-    equalizer: shelveAbove(200, 4),
-  }),
+  'alfaia-muted': saturateVoice(
+    playModel('alfaia', { pitchRatio: 1.08, dampingSeconds: 0.24, equalizer: shelveAbove(200, 4) }),
+  ),
   'alfaia-rim': strikeWoodenHoop(0.85, alfaiaHead),
   'alfaia-meiao-hit': playModel('large-drum-stick', {
     pitchRatio: 1.12,
@@ -112,12 +121,20 @@ export const LOW_DRUM_RECIPES: Recipes = {
     [bomboHead, 0],
     [playModel('kick', { pitchRatio: 1.1, equalizer: keepAbove(300) }), -11],
   ),
-  'bombo-muted': playModel('large-drum-mallet', {
-    pitchRatio: 0.58,
-    dampingSeconds: 0.35,
-    equalizer: shelveAbove(200, 7),
-  }),
-  'bombo-rim': strikeWoodenHoop(0.62, bomboHead),
+  'bombo-muted': mixVoices(
+    [
+      playModel(
+        createMembrane({ fundamentalHz: 64, t60Seconds: 0.26, dbPerOctave: -8, glideRatio: 0.15 }),
+      ),
+      0,
+    ],
+    [playModel('kick', { pitchRatio: 1.15, dampingSeconds: 0.25, equalizer: keepAbove(300) }), -7],
+  ),
+  'bombo-rim': mixVoices(
+    [playModel('woodblock', { pitchRatio: 0.62, dampingSeconds: 0.15 }), 0],
+    [playModel('snare-cross-stick', { pitchRatio: 0.6, dampingSeconds: 0.3 }), -3],
+    [bomboHead, -14],
+  ),
 
   // A 20-inch frame drum without jingles, tightened over a fire.
   'pandeirao-open': mixVoices(

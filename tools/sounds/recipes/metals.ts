@@ -53,7 +53,7 @@ export const METAL_RECIPES: Recipes = {
 
   // The hand closes round the same bar, so the modes stay and only their decay changes.
   'triangulo-closed': mixVoices(
-    [playModel('triangle-open', { ...FORRO_TRIANGLE, dampingSeconds: 0.13 }), 0],
+    [playModel('triangle-open', { ...FORRO_TRIANGLE, dampingSeconds: 0.17 }), 0],
     [beaterClick, -5],
   ),
   'triangulo-open': mixVoices(
@@ -91,6 +91,7 @@ export const METAL_RECIPES: Recipes = {
   }),
   'prato-e-faca-hit': mixVoices([playModel(plate), 0], [knifeClick, -7]),
 
+  // The recordings swell slowly. Their models start partway up, so that a call sounds on the beat.
   'apito-short': playModel('whistle-short'),
   'apito-long': playModel('whistle-long'),
   // Covering the side holes lowers the chamber's resonance and muffles it.

@@ -1,12 +1,24 @@
 import { keepAbove, keepBelow, shelveAbove, shelveBelow, tiltSpectrum } from '../model/equalizers';
 import { createResonator } from '../model/physicalModels';
-import { mixVoices, playModel, type Recipes } from '../synth/voice';
+import { mixVoices, playModel, type Recipes, type Voice } from '../synth/voice';
 
 /** The head sounds below this frequency and the platinelas (jingles) above it. */
 const CROSSOVER_HZ = 2200;
 
-const leatherJingles = playModel('pandeiro-fingertips', { equalizer: keepAbove(CROSSOVER_HZ) });
-const leatherHeelJingles = playModel('pandeiro-heel', { equalizer: keepAbove(CROSSOVER_HZ) });
+/**
+ * The platinelas clash some milliseconds after the hand lands. They are fitted apart from the head,
+ * above 1.5 kHz and from their own onset, so that the clash stays sharp.
+ */
+const leatherJingles = playModel('platinelas');
+const leatherHeelJingles = playModel('platinelas-heel');
+const leatherContact = playModel('platinelas', {
+  dampingSeconds: 0.12,
+  equalizer: tiltSpectrum(-2),
+});
+
+function playLeatherHead(name: string): Voice {
+  return playModel(name, { equalizer: shelveAbove(1300, -25) });
+}
 
 /** The thinner, brighter platinelas of the nylon pandeiro ring near 10 kHz for 0.3 s. */
 const nylonJingles = playModel('pandeiro-slap', {
@@ -34,19 +46,22 @@ const nylonContact = playModel('pandeiro-slap', {
 });
 
 export const PANDEIRO_RECIPES: Recipes = {
-  // In these two recordings the previous bass note is still ringing, so the bass is reduced.
-  'pandeiro-couro-jingles': playModel('pandeiro-fingertips', {
-    dampingSeconds: 1.2,
-    equalizer: shelveBelow(300, -8),
-  }),
-  'pandeiro-couro-heel': playModel('pandeiro-heel', {
-    dampingSeconds: 1.2,
-    equalizer: shelveBelow(300, -8),
-  }),
-  'pandeiro-couro-thumb': playModel('pandeiro-thumb', {
-    dampingSeconds: 2,
-    equalizer: shelveAbove(150, 2),
-  }),
+  // The lead-in of these two puts the clash on the beat.
+  'pandeiro-couro-jingles': mixVoices(
+    [leatherJingles, 0, 0.01],
+    [playLeatherHead('pandeiro-fingertips'), -10],
+    [leatherContact, -27],
+  ),
+  'pandeiro-couro-heel': mixVoices(
+    [leatherHeelJingles, 0, 0.012],
+    [playLeatherHead('pandeiro-heel'), -7],
+    [leatherContact, -18],
+  ),
+  'pandeiro-couro-thumb': mixVoices(
+    [playLeatherHead('pandeiro-thumb'), 0],
+    [playModel('platinelas-thumb'), -10, 0.0055],
+    [leatherContact, -32],
+  ),
   // A finger of the holding hand presses the head from below.
   'pandeiro-couro-muted': mixVoices(
     [
@@ -68,9 +83,9 @@ export const PANDEIRO_RECIPES: Recipes = {
   ),
   // A turn of the wrist throws the platinelas against one side of the slot and then the other.
   'pandeiro-couro-shake': mixVoices(
-    [leatherHeelJingles, -10],
-    [leatherJingles, 0, 0.014],
-    [leatherHeelJingles, -6, 0.058],
+    [leatherJingles, 0, 0.015],
+    [leatherJingles, -14],
+    [leatherJingles, -6, 0.058],
   ),
 
   'pandeiro-nylon-jingles': mixVoices([nylonJingles, 0], [nylonContact, -13]),

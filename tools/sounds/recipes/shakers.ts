@@ -20,16 +20,13 @@ const gourdAir = playModel(
 export const SHAKER_RECIPES: Recipes = {
   // The recorded shaker was swung slowly. A ganzá plays sixteenths, and its metal tube is brighter.
   'ganza-shake': shakeModel('large-shaker-down', {
-    collisionsPerSecond: 3500,
+    collisionsPerSecond: 5000,
     pitchRatio: 1.2,
-    decayScale: 0.5,
-    equalizer: tiltSpectrum(1),
+    decayScale: 0.6,
+    dampingSeconds: 0.45,
+    equalizer: tiltSpectrum(1.5),
   }),
-  'ganza-back': shakeModel('large-shaker-up', {
-    collisionsPerSecond: 2800,
-    pitchRatio: 1.1,
-    decayScale: 0.35,
-  }),
+  'ganza-back': shakeModel('large-shaker-up', { collisionsPerSecond: 4500, decayScale: 0.3 }),
   'shaker-shake': shakeModel('egg-shaker-accent', { collisionsPerSecond: 8000 }),
   'shaker-back': shakeModel('egg-shaker-soft', { collisionsPerSecond: 6000 }),
 
@@ -40,7 +37,7 @@ export const SHAKER_RECIPES: Recipes = {
   'caxixi-shake': mixVoices(
     [
       shakeModel('maracas-high', {
-        collisionsPerSecond: 1500,
+        collisionsPerSecond: 4000,
         pitchRatio: 0.85,
         dampingSeconds: 0.3,
       }),
@@ -49,7 +46,7 @@ export const SHAKER_RECIPES: Recipes = {
     [knockGourd(1.6), -9, 0.008],
   ),
   'caxixi-back': shakeModel('egg-shaker-soft', {
-    collisionsPerSecond: 900,
+    collisionsPerSecond: 2400,
     pitchRatio: 0.5,
     decayScale: 0.8,
   }),
@@ -112,7 +109,7 @@ export const SHAKER_RECIPES: Recipes = {
     [playModel('tambourine', { pitchRatio: 0.7, dampingSeconds: 0.15 }), -8, 0.01],
   ),
   'maraca-back': shakeModel('maracas-high', {
-    collisionsPerSecond: 1400,
+    collisionsPerSecond: 2600,
     decayScale: 1.3,
     dampingSeconds: 0.35,
   }),

@@ -1,19 +1,36 @@
+import type { Curve } from '../dsp/signal';
 import { keepAbove, shelveAbove, shelveBelow, tiltSpectrum } from '../model/equalizers';
 import { bounceVoice } from '../synth/impacts';
 import { mixVoices, playModel, type Recipes, type Voice } from '../synth/voice';
 import { brushWires, sweepBrush } from './brushes';
 
+/** `[seconds, dB]` of each rebound, measured on the recordings whose first impact the models hold. */
+const CAIXA_BOUNCES: Curve = [
+  [0.055, -6],
+  [0.074, -7],
+  [0.099, -10],
+  [0.126, -9],
+  [0.177, -12],
+  [0.219, -13],
+  [0.259, -15],
+  [0.294, -19],
+  [0.33, -21],
+  [0.362, -24],
+];
+const REPINIQUE_BOUNCES: Curve = [
+  [0.077, -1],
+  [0.133, -7],
+  [0.188, -11],
+  [0.239, -14],
+  [0.282, -17],
+];
+/** The tarol's tighter head returns the stick sooner. */
+const TAROL_BOUNCES: Curve = CAIXA_BOUNCES.map(([seconds, levelDb]) => [0.55 * seconds, levelDb]);
+
 /** A slap on thick hide: the overtones of a slapped head, the fingers' crack, a trace of the tone. */
-function slapHide(pitchRatio: number, openTone: Voice): Voice {
+function slapHide(overtones: Voice, pitchRatio: number, openTone: Voice): Voice {
   return mixVoices(
-    [
-      playModel('timbal-slap', {
-        pitchRatio,
-        dampingSeconds: 0.6,
-        equalizer: shelveAbove(2000, -4),
-      }),
-      0,
-    ],
+    [overtones, 0],
     [playModel('clap-flat', { pitchRatio, dampingSeconds: 0.1 }), -6],
     [openTone, -9],
   );
@@ -28,15 +45,17 @@ function strikeWithAguidavi(pitchRatio: number, openTone: Voice): Voice {
 }
 
 // An atabaque's thinner hide and narrower foot give more overtones and less sustain than a conga's.
-const rum = playModel('tumba-open', {
-  pitchRatio: 0.92,
-  decayScale: 0.9,
-  equalizer: shelveAbove(170, 7),
-});
+const rum = mixVoices(
+  [
+    playModel('tumba-open', { pitchRatio: 0.92, decayScale: 0.9, equalizer: shelveAbove(170, 7) }),
+    0,
+  ],
+  [playModel('hand-drum-bass', { equalizer: keepAbove(300) }), -12],
+);
 const rumpi = playModel('conga-open', {
   pitchRatio: 1.08,
-  decayScale: 0.8,
-  equalizer: shelveAbove(230, 9),
+  dampingSeconds: 2.5,
+  equalizer: shelveAbove(210, 12),
 });
 const le = mixVoices(
   [
@@ -61,7 +80,7 @@ export const SKIN_RECIPES: Recipes = {
   // A single head on a metal shell, played with the thumb and fingers.
   'repique-de-mao-open': mixVoices(
     [playModel('repinique-hand', { pitchRatio: 0.8, decayScale: 1.2 }), 0],
-    [playModel('timbal-open', { pitchRatio: 1.15, equalizer: keepAbove(450) }), -7],
+    [playModel('timbal-open', { pitchRatio: 1.15, equalizer: keepAbove(450) }), -3],
   ),
   'repique-de-mao-muted': playModel('repinique-hand', {
     pitchRatio: 0.88,
@@ -85,15 +104,15 @@ export const SKIN_RECIPES: Recipes = {
   'repinique-rim': playModel('repinique-rim'),
   'repinique-hand': playModel('repinique-hand'),
   'repinique-slap': playModel('repinique-slap'),
-  'repinique-buzz': playModel('repinique-buzz'),
+  'repinique-buzz': bounceVoice(playModel('repinique-buzz'), REPINIQUE_BOUNCES),
   'repinique-whip': playModel('repinique-whip'),
 
   'caixa-hit': playModel('caixa-hit'),
   'caixa-rimshot': playModel('caixa-rimshot'),
-  'caixa-buzz': playModel('caixa-buzz'),
+  'caixa-buzz': bounceVoice(playModel('caixa-buzz'), CAIXA_BOUNCES),
   'tarol-hit': tarol,
   'tarol-rim': playModel('tarol-rim'),
-  'tarol-buzz': bounceVoice(tarol, { count: 7, firstGapSeconds: 0.032, restitution: 0.85 }),
+  'tarol-buzz': bounceVoice(tarol, TAROL_BOUNCES),
   'caixa-vassourinha-brush-tap': mixVoices(
     [playModel('caixa-hit', { decayScale: 1.3, equalizer: tiltSpectrum(-2.5) }), 0],
     [brushWires, 0],
@@ -127,7 +146,17 @@ export const SKIN_RECIPES: Recipes = {
     dampingSeconds: 0.13,
     equalizer: shelveAbove(170, 9),
   }),
-  'atabaque-rum-slap': slapHide(0.8, rum),
+  'atabaque-rum-slap': slapHide(
+    playModel('conga-muted', {
+      dampingSeconds: 0.4,
+      equalizer: [
+        [150, -12],
+        [600, 6],
+      ],
+    }),
+    0.8,
+    rum,
+  ),
   'atabaque-rum-bass': playModel('hand-drum-bass'),
   'atabaque-rumpi-open': rumpi,
   'atabaque-rumpi-muted': playModel('conga-muted', {
@@ -135,7 +164,11 @@ export const SKIN_RECIPES: Recipes = {
     dampingSeconds: 0.25,
     equalizer: shelveBelow(260, -9),
   }),
-  'atabaque-rumpi-slap': slapHide(1.02, rumpi),
+  'atabaque-rumpi-slap': slapHide(
+    playModel('timbal-slap', { dampingSeconds: 0.6, equalizer: shelveAbove(2000, -4) }),
+    1,
+    rumpi,
+  ),
   'atabaque-rumpi-stick': strikeWithAguidavi(0.68, rumpi),
   'atabaque-le-open': le,
   'atabaque-le-muted': playModel('conga-muted', {
@@ -143,7 +176,11 @@ export const SKIN_RECIPES: Recipes = {
     dampingSeconds: 0.15,
     equalizer: shelveBelow(300, -12),
   }),
-  'atabaque-le-slap': slapHide(1.3, le),
+  'atabaque-le-slap': slapHide(
+    playModel('repinique-slap', { pitchRatio: 1.25, equalizer: shelveAbove(700, 5) }),
+    1.3,
+    le,
+  ),
   'atabaque-le-stick': strikeWithAguidavi(0.92, le),
 
   'timbal-open': playModel('timbal-open'),

@@ -38,7 +38,7 @@ function strikeNutPod(cavityHz: number, t60Seconds: number): Voice {
       ),
       0,
     ],
-    [playModel('clave', { pitchRatio: 1.1, decayScale: 0.5, noiseDb: 9 }), -7],
+    [playModel('clave', { pitchRatio: 1.1, decayScale: 0.5, noiseDb: 9 }), -5],
   );
 }
 
@@ -62,9 +62,9 @@ export const WOOD_RECIPES: Recipes = {
   'cuica-high': playModel('cuica-high', { decayScale: 0.75, noiseDb: -4 }),
   'cuica-low': playModel('cuica-low', { decayScale: 0.65, noiseDb: -4 }),
   'tambor-onca-low': playModel('cuica-low', {
-    pitchRatio: 0.48,
-    decayScale: 1.1,
-    equalizer: shelveAbove(200, 12),
+    pitchRatio: 0.55,
+    dampingSeconds: 2,
+    equalizer: shelveAbove(200, 15),
     noiseDb: 2,
   }),
 
@@ -130,7 +130,13 @@ export const WOOD_RECIPES: Recipes = {
   'matraca-low': mixVoices([clashWood(870, 0.11, -2), 0], [crackAir(0.85), -4]),
   // The arrow snaps against the bow, chatters, and leaves the string humming.
   'preaca-hit': mixVoices(
-    [bounceVoice(crackAir(1.7), { count: 3, firstGapSeconds: 0.009, restitution: 0.45 }), 0],
+    [
+      bounceVoice(crackAir(1.7), [
+        [0.009, -7],
+        [0.013, -14],
+      ]),
+      0,
+    ],
     [clashWood(1150, 0.05, 0), -1],
     [playModel('gunga-open', { pitchRatio: 0.8, dampingSeconds: 0.2 }), -14],
   ),

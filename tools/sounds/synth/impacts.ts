@@ -67,25 +67,18 @@ export function scrapeRidges(ridge: Voice, scrape: Scrape): Voice {
   });
 }
 
-interface Bounce {
-  count: number;
-  firstGapSeconds: number;
-  /** Coefficient of restitution: each gap and each amplitude is this fraction of the last. */
-  restitution: number;
-}
-
-/** A stick or a loose part that rebounds after the stroke. */
-export function bounceVoice(voice: Voice, { count, firstGapSeconds, restitution }: Bounce): Voice {
-  return repeatVoice(voice, ({ variation }) =>
-    Array.from({ length: count }, (_, index) => ({
-      delaySeconds:
-        (variation.decayScale * firstGapSeconds * (1 - restitution ** index)) / (1 - restitution),
-      levelDb: 20 * index * Math.log10(restitution),
+/** A stick or a loose part that rebounds. `bounces` lists `[seconds, dB]` for each later impact. */
+export function bounceVoice(voice: Voice, bounces: Curve): Voice {
+  return repeatVoice(voice, ({ variation }) => [
+    { delaySeconds: 0, levelDb: 0 },
+    ...bounces.map(([seconds, levelDb]) => ({
+      delaySeconds: seconds * variation.decayScale,
+      levelDb,
     })),
-  );
+  ]);
 }
 
-/** Several players at once. The first is on the beat and loudest; the rest follow within `spreadSeconds`. */
+/** Several players at once. The first is on the beat, and the rest follow within `spreadSeconds`. */
 export function playInUnison(players: Voice[], spreadSeconds: number): Voice {
   return (take) =>
     mixSignals(

@@ -16,7 +16,10 @@ const LOOP_SIZE = 2 ** 17;
 /** After its last knot the noise falls by 60 dB in this time. */
 const RELEASE_SECONDS = 0.2;
 /** Standard deviation of the speed of a bounce between takes. */
-const BOUNCE_SPEED_DEVIATION = 0.03;
+const BOUNCE_SPEED_DEVIATION = 0.015;
+
+/** Noise that lasts longer than this has close to its nominal energy without correction. */
+const CORRECTION_FRAME_COUNT = countFrames(0.15);
 
 let bandLoops: Float32Array[] | undefined;
 
@@ -70,11 +73,9 @@ function getEnergyCorrection(segments: Segment[], loop: Float32Array, offset: nu
   let expectedEnergy = 0;
   let actualEnergy = 0;
   for (const { startFrame, endFrame, startGain, gainPerFrame } of segments) {
-    for (
-      let frame = startFrame, gain = startGain;
-      frame < endFrame;
-      frame++, gain *= gainPerFrame
-    ) {
+    const lastFrame = Math.min(endFrame, CORRECTION_FRAME_COUNT);
+    let gain = startGain;
+    for (let frame = startFrame; frame < lastFrame; frame++, gain *= gainPerFrame) {
       const sample = gain * loop[(offset + frame) & (LOOP_SIZE - 1)]!;
       expectedEnergy += gain * gain;
       actualEnergy += sample * sample;

@@ -30,8 +30,9 @@ const FADE_OUT_RATIO = 0.3;
 /** The highest level allowed at each distance in milliseconds from the beat, in dB below it. */
 const LEAD_IN_CEILING: Curve = [
   [0, 0],
-  [10, -2],
-  [100, -3],
+  [8, -1.5],
+  [40, -4],
+  [100, -5],
 ];
 
 /** Attenuates any random swell that would be louder than the moment on the beat. */

@@ -1,3 +1,4 @@
+import { findNearestBand, measureBandEnergies } from '../dsp/bands';
 import type { Random } from '../dsp/random';
 import {
   applyEnvelope,
@@ -9,6 +10,7 @@ import {
   SAMPLE_RATE,
   smoothValues,
 } from '../dsp/signal';
+import { computeSpectrum, filterSpectrum, getTransformSize } from '../dsp/spectrum';
 import type { ModelChange } from '../model/changeModel';
 import { loadModel } from '../model/modelFile';
 import type { Noise } from '../model/types';
@@ -17,8 +19,9 @@ import { adaptToTake, renderModel, type Voice } from './voice';
 /** Time constant of the power of one collision. */
 const COLLISION_SECONDS = 0.0004;
 /** Power between collisions, from seeds that slide, relative to the mean power of a collision. */
-const SLIDING_POWER = 0.02;
-const NORMALIZATION_BLOCK_SECONDS = 0.002;
+const SLIDING_POWER = 0.05;
+const NORMALIZATION_BLOCK_SECONDS = 0.001;
+const FILTER_RING_SECONDS = 0.05;
 
 interface ShakerOptions extends ModelChange {
   /** At full strength. A few large seeds give hundreds, and fine shot thousands. */
@@ -66,6 +69,23 @@ function createCollisionGains(
   return gains;
 }
 
+/** Collisions are broadband. This filters them back to the spectrum of `shell`. */
+function matchSpectrum(grains: Float32Array, shell: Float32Array): Float32Array {
+  const size = getTransformSize(grains.length);
+  const spectrum = computeSpectrum(grains, size);
+  const grainEnergies = measureBandEnergies(spectrum, SAMPLE_RATE);
+  const gains = measureBandEnergies(computeSpectrum(shell, size), SAMPLE_RATE).map((energy, band) =>
+    Math.sqrt(energy / grainEnergies[band]!),
+  );
+  const filtered = filterSpectrum(
+    spectrum,
+    SAMPLE_RATE,
+    (frequencyHz) => gains[findNearestBand(frequencyHz)]!,
+  );
+  // The filter is circular, so its ringing before the onset lies at the very end.
+  return filtered.subarray(0, grains.length - countFrames(FILTER_RING_SECONDS));
+}
+
 /** Seeds or beads: the model gives the shell's spectrum and the swell, collisions give the grain. */
 export function shakeModel(name: string, { collisionsPerSecond, ...change }: ShakerOptions): Voice {
   const strokes = loadModel(name);
@@ -78,6 +98,7 @@ export function shakeModel(name: string, { collisionsPerSecond, ...change }: Sha
     // A gentler shake lifts fewer seeds.
     const rate = collisionsPerSecond * convertDbToGain(take.strengthDb / 3);
     const gains = createCollisionGains(samples.length, rate, take.random);
-    return samples.map((sample, frame) => sample * gains[frame]!);
+    const grains = samples.map((sample, frame) => sample * gains[frame]!);
+    return matchSpectrum(grains, samples);
   };
 }

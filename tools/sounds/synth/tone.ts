@@ -2,7 +2,7 @@ import { drawNormal, type Random } from '../dsp/random';
 import { convertDbToGain, countFrames, SAMPLE_RATE } from '../dsp/signal';
 import type { Tone } from '../model/types';
 
-const ATTACK_SECONDS = 0.003;
+const ATTACK_SECONDS = 0.002;
 /** Standard deviation of each period: stick-slip friction and breath never repeat exactly. */
 const PERIOD_JITTER = 0.004;
 /** Standard deviation of the pitch drift over a whole stroke, as the player's pressure varies. */

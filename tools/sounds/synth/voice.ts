@@ -22,9 +22,10 @@ const MAX_MODE_HZ = 20_000;
 /** A mode stops at this level. Models peak near 0 dB. */
 const MODE_FLOOR_DB = -92;
 /** A softer stroke stays in contact longer, which darkens it. Per dB of strength. */
-const TILT_DB_PER_OCTAVE = 0.09;
+const TILT_DB_PER_OCTAVE = 0.1;
 /** Contact noise and rattles fade faster than the ring. Per dB of strength. */
 const NOISE_DB = 0.1;
+const SECONDARY_PART_DB = 0.2;
 
 /** Renders one take of a stroke, or of one part of a stroke, at any level. */
 export type Voice = (take: Take) => Float32Array;
@@ -71,13 +72,17 @@ export function playModel(model: string | StrokeModel[], change: ModelChange = {
 
 type Part = [voice: Voice, levelDb: number, delaySeconds?: number];
 
-/** Sums the parts, each brought to its `levelDb` over its first 200 ms. */
+/**
+ * Sums the parts, each brought to its `levelDb` over its first 200 ms. The first part is the body
+ * of the sound. The others recede behind it as the stroke softens.
+ */
 export function mixVoices(...parts: Part[]): Voice {
   return (take) =>
     mixSignals(
-      parts.map(([voice, levelDb, delaySeconds = 0]) => {
+      parts.map(([voice, levelDb, delaySeconds = 0], index) => {
         const samples = voice(take);
-        return { samples, gain: convertDbToGain(levelDb - measureLevelDb(samples)), delaySeconds };
+        const targetDb = index === 0 ? levelDb : levelDb + SECONDARY_PART_DB * take.strengthDb;
+        return { samples, gain: convertDbToGain(targetDb - measureLevelDb(samples)), delaySeconds };
       }),
     );
 }

@@ -7,7 +7,7 @@ export const DRUM_KIT = defineInstruments([
     family: 'lowDrum',
     role: 'bass',
     pan: 0,
-    strokes: { hit: { gainDb: -5.5, note: 36 } },
+    strokes: { hit: { gainDb: -4.5, note: 36 } },
   },
   {
     id: 'snare',
@@ -17,9 +17,9 @@ export const DRUM_KIT = defineInstruments([
     pan: -0.1,
     strokes: {
       hit: { gainDb: -3, note: 38 },
-      rimshot: { gainDb: -3, note: 40 },
-      'cross-stick': { gainDb: -5.5, note: 37 },
-      buzz: { gainDb: -11.5, note: 38 },
+      rimshot: { gainDb: -2, note: 40 },
+      'cross-stick': { gainDb: -6, note: 37 },
+      buzz: { gainDb: -10, note: 38 },
     },
   },
   {
@@ -29,9 +29,9 @@ export const DRUM_KIT = defineInstruments([
     role: 'subdivision',
     pan: -0.35,
     strokes: {
-      closed: { gainDb: -17, note: 42 },
-      open: { gainDb: -19, note: 46 },
-      pedal: { gainDb: -14.5, note: 44 },
+      closed: { gainDb: -16.5, note: 42 },
+      open: { gainDb: -18, note: 46 },
+      pedal: { gainDb: -15.5, note: 44 },
     },
   },
   {
@@ -43,7 +43,7 @@ export const DRUM_KIT = defineInstruments([
     overlaps: true,
     strokes: {
       bow: { gainDb: -17, note: 51 },
-      bell: { gainDb: -20, note: 53 },
+      bell: { gainDb: -19, note: 53 },
     },
   },
   {
@@ -62,7 +62,7 @@ export const DRUM_KIT = defineInstruments([
     family: 'skin',
     role: 'lead',
     pan: -0.15,
-    strokes: { high: { gainDb: -5.5, note: 48 } },
+    strokes: { high: { gainDb: -6.5, note: 48 } },
   },
   {
     id: 'floor-tom',
@@ -81,7 +81,7 @@ export const DRUM_KIT = defineInstruments([
     family: 'lowDrum',
     role: 'bass',
     pan: 0,
-    strokes: { hit: { gainDb: -4, note: 35 } },
+    strokes: { hit: { gainDb: -3.5, note: 35 } },
   },
   {
     id: 'brush-snare',
@@ -91,9 +91,9 @@ export const DRUM_KIT = defineInstruments([
     role: 'subdivision',
     pan: -0.1,
     strokes: {
-      'brush-tap': { gainDb: -7, note: 38 },
-      'brush-sweep': { gainDb: -21, note: 40, part: 'sweep', leadInSeconds: 0.025 },
-      slap: { gainDb: -4.5, note: 39 },
+      'brush-tap': { gainDb: -7.5, note: 38 },
+      'brush-sweep': { gainDb: -20, note: 40, part: 'sweep', leadInSeconds: 0.025 },
+      slap: { gainDb: -5, note: 39 },
     },
   },
   {
@@ -104,8 +104,8 @@ export const DRUM_KIT = defineInstruments([
     role: 'subdivision',
     pan: -0.35,
     strokes: {
-      closed: { gainDb: -18.5, note: 42 },
-      open: { gainDb: -19, note: 46 },
+      closed: { gainDb: -19.5, note: 42 },
+      open: { gainDb: -19.5, note: 46 },
     },
   },
   {
@@ -116,7 +116,7 @@ export const DRUM_KIT = defineInstruments([
     role: 'subdivision',
     pan: 0.35,
     overlaps: true,
-    strokes: { bow: { gainDb: -15, note: 51 } },
+    strokes: { bow: { gainDb: -15.5, note: 51 } },
   },
   {
     id: 'brush-rack-tom',
@@ -125,7 +125,7 @@ export const DRUM_KIT = defineInstruments([
     family: 'skin',
     role: 'lead',
     pan: -0.15,
-    strokes: { high: { gainDb: -8.5, note: 48 } },
+    strokes: { high: { gainDb: -7, note: 48 } },
   },
   {
     id: 'brush-floor-tom',
@@ -135,6 +135,6 @@ export const DRUM_KIT = defineInstruments([
     role: 'bass',
     pan: 0.25,
     dampSeconds: 0.03,
-    strokes: { low: { gainDb: -5, note: 43 } },
+    strokes: { low: { gainDb: -7, note: 43 } },
   },
 ]);

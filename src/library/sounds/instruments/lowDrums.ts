@@ -10,8 +10,8 @@ export const LOW_DRUMS = defineInstruments([
     pan: -0.15,
     dampSeconds: 0.03,
     strokes: {
-      open: { gainDb: 0, note: 41 },
-      muted: { gainDb: -0.5, note: 43 },
+      open: { gainDb: -0.5, note: 41 },
+      muted: { gainDb: -3.5, note: 43 },
       rim: { gainDb: -9, note: 37, part: 'rim' },
     },
   },
@@ -24,8 +24,8 @@ export const LOW_DRUMS = defineInstruments([
     pan: 0.15,
     dampSeconds: 0.03,
     strokes: {
-      open: { gainDb: -3, note: 45 },
-      muted: { gainDb: -5.5, note: 47 },
+      open: { gainDb: -5.5, note: 45 },
+      muted: { gainDb: -7, note: 47 },
     },
   },
   {
@@ -37,8 +37,8 @@ export const LOW_DRUMS = defineInstruments([
     pan: 0,
     dampSeconds: 0.03,
     strokes: {
-      open: { gainDb: -6.5, note: 48 },
-      muted: { gainDb: -4, note: 50 },
+      open: { gainDb: -8.5, note: 48 },
+      muted: { gainDb: -6, note: 50 },
     },
   },
   {
@@ -51,7 +51,7 @@ export const LOW_DRUMS = defineInstruments([
     strokes: {
       open: { gainDb: -2, note: 41 },
       muted: { gainDb: -3, note: 43 },
-      slap: { gainDb: -2, note: 62 },
+      slap: { gainDb: -2.5, note: 62 },
       shell: { gainDb: -7.5, note: 37, part: 'shell' },
     },
   },
@@ -63,10 +63,10 @@ export const LOW_DRUMS = defineInstruments([
     pan: 0,
     dampSeconds: 0.03,
     strokes: {
-      open: { gainDb: -1.5, note: 36 },
+      open: { gainDb: -2, note: 36 },
       muted: { gainDb: -0.5, note: 35 },
       bacalhau: { gainDb: -4, note: 37, part: 'lowerHead' },
-      rim: { gainDb: -7.5, note: 31, part: 'rim' },
+      rim: { gainDb: -7, note: 31, part: 'rim' },
     },
   },
   {
@@ -77,9 +77,9 @@ export const LOW_DRUMS = defineInstruments([
     pan: -0.1,
     dampSeconds: 0.03,
     strokes: {
-      hit: { gainDb: -1, note: 41 },
+      hit: { gainDb: -2.5, note: 41 },
       muted: { gainDb: 0, note: 43 },
-      rim: { gainDb: -8, note: 37, part: 'rim' },
+      rim: { gainDb: -7.5, note: 37, part: 'rim' },
     },
   },
   {
@@ -91,7 +91,7 @@ export const LOW_DRUMS = defineInstruments([
     pan: 0.2,
     dampSeconds: 0.03,
     strokes: {
-      hit: { gainDb: -2, note: 45 },
+      hit: { gainDb: -1.5, note: 45 },
       muted: { gainDb: -1.5, note: 47 },
     },
   },
@@ -103,8 +103,8 @@ export const LOW_DRUMS = defineInstruments([
     pan: 0,
     dampSeconds: 0.03,
     strokes: {
-      open: { gainDb: -2.5, note: 36 },
-      muted: { gainDb: -2, note: 35 },
+      open: { gainDb: -4, note: 36 },
+      muted: { gainDb: -1, note: 35 },
       rim: { gainDb: -8.5, note: 37, part: 'rim' },
     },
   },
@@ -116,7 +116,7 @@ export const LOW_DRUMS = defineInstruments([
     pan: -0.15,
     strokes: {
       open: { gainDb: -3.5, note: 45 },
-      slap: { gainDb: -4.5, note: 62 },
+      slap: { gainDb: -4, note: 62 },
     },
   },
   {
@@ -127,9 +127,9 @@ export const LOW_DRUMS = defineInstruments([
     role: 'bass',
     pan: -0.15,
     strokes: {
-      open: { gainDb: -3, note: 64 },
+      open: { gainDb: -2.5, note: 64 },
       muted: { gainDb: -3, note: 61 },
-      slap: { gainDb: 0, note: 62 },
+      slap: { gainDb: -0.5, note: 62 },
     },
   },
 ]);

@@ -20,8 +20,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: -0.4,
     strokes: {
-      low: { gainDb: -12.5, note: 68, part: 'lowBell' },
-      high: { gainDb: -8, note: 67, part: 'highBell' },
+      low: { gainDb: -12, note: 68, part: 'lowBell' },
+      high: { gainDb: -8.5, note: 67, part: 'highBell' },
     },
   },
   {
@@ -31,8 +31,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: -0.35,
     strokes: {
-      low: { gainDb: -11.5, note: 56 },
-      high: { gainDb: -7.5, note: 67 },
+      low: { gainDb: -11, note: 56 },
+      high: { gainDb: -7, note: 67 },
     },
   },
   {
@@ -44,8 +44,8 @@ export const METALS = defineInstruments([
     pan: 0.35,
     dampSeconds: 0.012,
     strokes: {
-      closed: { gainDb: -9, note: 80 },
-      open: { gainDb: -15.5, note: 81 },
+      closed: { gainDb: -7.5, note: 80 },
+      open: { gainDb: -11, note: 81 },
     },
   },
   {
@@ -55,8 +55,8 @@ export const METALS = defineInstruments([
     role: 'timeline',
     pan: 0.35,
     strokes: {
-      closed: { gainDb: -12, note: 44 },
-      open: { gainDb: -14.5, note: 57 },
+      closed: { gainDb: -12.5, note: 44 },
+      open: { gainDb: -15, note: 57 },
     },
   },
   {
@@ -68,7 +68,7 @@ export const METALS = defineInstruments([
     strokes: {
       short: { gainDb: -14.5, note: 73, leadInSeconds: 0.015 },
       long: { gainDb: -17.5, note: 74, leadInSeconds: 0.015 },
-      hit: { gainDb: -10, note: 53 },
+      hit: { gainDb: -10.5, note: 53 },
     },
   },
   {
@@ -79,8 +79,8 @@ export const METALS = defineInstruments([
     pan: 0.1,
     strokes: {
       short: { gainDb: -24, note: 71 },
-      long: { gainDb: -26, note: 72 },
-      low: { gainDb: -25.5, note: 72 },
+      long: { gainDb: -26.5, note: 72 },
+      low: { gainDb: -25, note: 72 },
     },
   },
 ]);

@@ -9,8 +9,8 @@ export const SHAKERS = defineInstruments([
     pan: -0.4,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -12, note: 82, leadInSeconds: 0.025 },
-      back: { gainDb: -12, note: 82, leadInSeconds: 0.025 },
+      shake: { gainDb: -13, note: 82, leadInSeconds: 0.025 },
+      back: { gainDb: -15.5, note: 82, leadInSeconds: 0.025 },
     },
   },
   {
@@ -22,8 +22,8 @@ export const SHAKERS = defineInstruments([
     pan: -0.35,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -10, note: 82, leadInSeconds: 0.02 },
-      back: { gainDb: -10, note: 82, leadInSeconds: 0.025 },
+      shake: { gainDb: -11.5, note: 82, leadInSeconds: 0.02 },
+      back: { gainDb: -12.5, note: 82, leadInSeconds: 0.025 },
     },
   },
   {
@@ -35,7 +35,7 @@ export const SHAKERS = defineInstruments([
     overlaps: true,
     strokes: {
       shake: { gainDb: -11, note: 54, leadInSeconds: 0.012 },
-      back: { gainDb: -15, note: 54, leadInSeconds: 0.02 },
+      back: { gainDb: -14.5, note: 54, leadInSeconds: 0.02 },
     },
   },
   {
@@ -47,7 +47,7 @@ export const SHAKERS = defineInstruments([
     overlaps: true,
     strokes: {
       shake: { gainDb: -5, note: 70, leadInSeconds: 0.01 },
-      back: { gainDb: -10.5, note: 70, leadInSeconds: 0.02 },
+      back: { gainDb: -14, note: 70, leadInSeconds: 0.02 },
     },
   },
   {
@@ -59,8 +59,8 @@ export const SHAKERS = defineInstruments([
     pan: -0.3,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -10, note: 70, leadInSeconds: 0.015 },
-      back: { gainDb: -13.5, note: 70, leadInSeconds: 0.025 },
+      shake: { gainDb: -9.5, note: 70, leadInSeconds: 0.015 },
+      back: { gainDb: -15.5, note: 70, leadInSeconds: 0.025 },
     },
   },
   {
@@ -72,7 +72,7 @@ export const SHAKERS = defineInstruments([
     overlaps: true,
     strokes: {
       rub: { gainDb: -15, note: 69, leadInSeconds: 0.04 },
-      hit: { gainDb: -9.5, note: 69, leadInSeconds: 0.005 },
+      hit: { gainDb: -10, note: 69, leadInSeconds: 0.005 },
     },
   },
   {
@@ -84,8 +84,8 @@ export const SHAKERS = defineInstruments([
     pan: 0.45,
     overlaps: true,
     strokes: {
-      rub: { gainDb: -14.5, note: 69, leadInSeconds: 0.04 },
-      hit: { gainDb: -7.5, note: 69, leadInSeconds: 0.008 },
+      rub: { gainDb: -16, note: 69, leadInSeconds: 0.04 },
+      hit: { gainDb: -10, note: 69, leadInSeconds: 0.008 },
     },
   },
   {
@@ -96,9 +96,9 @@ export const SHAKERS = defineInstruments([
     pan: 0.5,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -7, note: 69, leadInSeconds: 0.015 },
-      back: { gainDb: -11.5, note: 82, leadInSeconds: 0.02 },
-      bass: { gainDb: -7.5, note: 64 },
+      shake: { gainDb: -8.5, note: 69, leadInSeconds: 0.015 },
+      back: { gainDb: -12.5, note: 82, leadInSeconds: 0.02 },
+      bass: { gainDb: -6.5, note: 64 },
     },
   },
   {
@@ -109,7 +109,7 @@ export const SHAKERS = defineInstruments([
     pan: 0.4,
     overlaps: true,
     strokes: {
-      shake: { gainDb: -12.5, note: 70, leadInSeconds: 0.015 },
+      shake: { gainDb: -13, note: 70, leadInSeconds: 0.015 },
       back: { gainDb: -8.5, note: 70, leadInSeconds: 0.02 },
     },
   },

@@ -9,12 +9,12 @@ export const SKINS = defineInstruments([
     role: 'subdivision',
     pan: 0.2,
     strokes: {
-      jingles: { gainDb: -10, note: 54, part: 'jingles' },
-      heel: { gainDb: -11.5, note: 54, part: 'jingles' },
-      thumb: { gainDb: -4.5, note: 64 },
-      muted: { gainDb: -2.5, note: 61 },
-      slap: { gainDb: -1, note: 62 },
-      shake: { gainDb: -14, note: 54, part: 'jingles', leadInSeconds: 0.02 },
+      jingles: { gainDb: -9.5, note: 54, part: 'jingles', leadInSeconds: 0.013 },
+      heel: { gainDb: -11, note: 54, part: 'jingles', leadInSeconds: 0.014 },
+      thumb: { gainDb: -8.5, note: 64 },
+      muted: { gainDb: -3.5, note: 61 },
+      slap: { gainDb: -2, note: 62 },
+      shake: { gainDb: -13.5, note: 54, part: 'jingles', leadInSeconds: 0.02 },
     },
   },
   {
@@ -26,10 +26,10 @@ export const SKINS = defineInstruments([
     pan: 0.25,
     strokes: {
       jingles: { gainDb: -13, note: 54, part: 'jingles' },
-      heel: { gainDb: -13, note: 54, part: 'jingles' },
-      thumb: { gainDb: -7, note: 64 },
-      muted: { gainDb: -6, note: 61 },
-      slap: { gainDb: -2.5, note: 62 },
+      heel: { gainDb: -13.5, note: 54, part: 'jingles' },
+      thumb: { gainDb: -6, note: 64 },
+      muted: { gainDb: -5.5, note: 61 },
+      slap: { gainDb: -3.5, note: 62 },
     },
   },
   {
@@ -41,7 +41,7 @@ export const SKINS = defineInstruments([
     strokes: {
       open: { gainDb: -1.5, note: 63 },
       muted: { gainDb: -3.5, note: 61 },
-      slap: { gainDb: -2, note: 62 },
+      slap: { gainDb: -1.5, note: 62 },
       shell: { gainDb: -8, note: 37, part: 'shell' },
     },
   },
@@ -54,10 +54,10 @@ export const SKINS = defineInstruments([
     strokes: {
       hit: { gainDb: -5, note: 65 },
       edge: { gainDb: -6, note: 66 },
-      rimshot: { gainDb: -1.5, note: 40 },
+      rimshot: { gainDb: -2, note: 40 },
       rim: { gainDb: -8.5, note: 37, part: 'rim' },
       hand: { gainDb: -3, note: 63 },
-      slap: { gainDb: -2.5, note: 62 },
+      slap: { gainDb: -2, note: 62 },
       buzz: { gainDb: -11.5, note: 38 },
       whip: { gainDb: -4, note: 65 },
     },
@@ -69,7 +69,7 @@ export const SKINS = defineInstruments([
     role: 'subdivision',
     pan: -0.25,
     strokes: {
-      hit: { gainDb: -4.5, note: 38 },
+      hit: { gainDb: -6, note: 38 },
       rimshot: { gainDb: -0.5, note: 40 },
       buzz: { gainDb: -9, note: 38 },
     },
@@ -82,9 +82,9 @@ export const SKINS = defineInstruments([
     role: 'subdivision',
     pan: -0.35,
     strokes: {
-      hit: { gainDb: -5.5, note: 38 },
-      rim: { gainDb: -5.5, note: 40 },
-      buzz: { gainDb: -13, note: 38 },
+      hit: { gainDb: -5, note: 38 },
+      rim: { gainDb: -5, note: 40 },
+      buzz: { gainDb: -11, note: 38 },
     },
   },
   {
@@ -95,8 +95,8 @@ export const SKINS = defineInstruments([
     role: 'subdivision',
     pan: -0.2,
     strokes: {
-      'brush-tap': { gainDb: -7, note: 38 },
-      'brush-sweep': { gainDb: -17.5, note: 40, part: 'sweep', leadInSeconds: 0.025 },
+      'brush-tap': { gainDb: -7.5, note: 38 },
+      'brush-sweep': { gainDb: -19, note: 40, part: 'sweep', leadInSeconds: 0.025 },
     },
   },
   {
@@ -107,9 +107,9 @@ export const SKINS = defineInstruments([
     role: 'timeline',
     pan: 0.45,
     strokes: {
-      hit: { gainDb: -3, note: 60 },
+      hit: { gainDb: -2.5, note: 60 },
       muted: { gainDb: -3.5, note: 61 },
-      back: { gainDb: -6.5, note: 60 },
+      back: { gainDb: -7, note: 60 },
       finger: { gainDb: -11, note: 61 },
     },
   },
@@ -121,9 +121,9 @@ export const SKINS = defineInstruments([
     role: 'timeline',
     pan: 0.4,
     strokes: {
-      hit: { gainDb: -3.5, note: 60 },
-      open: { gainDb: -5.5, note: 60 },
-      finger: { gainDb: -15, note: 61 },
+      hit: { gainDb: -2, note: 60 },
+      open: { gainDb: -6, note: 60 },
+      finger: { gainDb: -15.5, note: 61 },
     },
   },
   {
@@ -134,10 +134,10 @@ export const SKINS = defineInstruments([
     role: 'bass',
     pan: 0,
     strokes: {
-      open: { gainDb: -6, note: 64 },
+      open: { gainDb: -5, note: 64 },
       muted: { gainDb: -7, note: 61 },
-      slap: { gainDb: -1.5, note: 62 },
-      bass: { gainDb: -3, note: 41 },
+      slap: { gainDb: 0, note: 62 },
+      bass: { gainDb: -3.5, note: 41 },
     },
   },
   {
@@ -148,10 +148,10 @@ export const SKINS = defineInstruments([
     role: 'lead',
     pan: -0.3,
     strokes: {
-      open: { gainDb: -8.5, note: 63 },
-      muted: { gainDb: -3.5, note: 61 },
-      slap: { gainDb: -3, note: 62 },
-      stick: { gainDb: -3, note: 66 },
+      open: { gainDb: -7, note: 63 },
+      muted: { gainDb: -3, note: 61 },
+      slap: { gainDb: -2, note: 62 },
+      stick: { gainDb: -3.5, note: 66 },
     },
   },
   {
@@ -163,9 +163,9 @@ export const SKINS = defineInstruments([
     pan: 0.3,
     strokes: {
       open: { gainDb: -6, note: 63 },
-      muted: { gainDb: -4.5, note: 61 },
-      slap: { gainDb: -3, note: 62 },
-      stick: { gainDb: -3.5, note: 65 },
+      muted: { gainDb: -4, note: 61 },
+      slap: { gainDb: -1.5, note: 62 },
+      stick: { gainDb: -4.5, note: 65 },
     },
   },
   {
@@ -175,10 +175,10 @@ export const SKINS = defineInstruments([
     role: 'lead',
     pan: -0.2,
     strokes: {
-      open: { gainDb: -4, note: 63 },
+      open: { gainDb: -3.5, note: 63 },
       slap: { gainDb: -3, note: 62 },
-      bass: { gainDb: -0.5, note: 64 },
-      muted: { gainDb: -10.5, note: 61 },
+      bass: { gainDb: 0, note: 64 },
+      muted: { gainDb: -11, note: 61 },
     },
   },
   {
@@ -190,7 +190,7 @@ export const SKINS = defineInstruments([
     pan: 0.25,
     strokes: {
       open: { gainDb: -3, note: 63 },
-      slap: { gainDb: 0, note: 62 },
+      slap: { gainDb: -1.5, note: 62 },
       shell: { gainDb: -4, note: 37, part: 'shell' },
     },
   },

@@ -8,8 +8,8 @@ export const WOODS = defineInstruments([
     role: 'effect',
     pan: -0.35,
     strokes: {
-      high: { gainDb: -21, note: 78 },
-      low: { gainDb: -21, note: 79 },
+      high: { gainDb: -20.5, note: 78 },
+      low: { gainDb: -20.5, note: 79 },
     },
   },
   {
@@ -30,8 +30,8 @@ export const WOODS = defineInstruments([
     pan: -0.2,
     strokes: {
       open: { gainDb: -12.5, note: 77 },
-      stopped: { gainDb: -10.5, note: 76 },
-      buzz: { gainDb: -10.5, note: 73 },
+      stopped: { gainDb: -9, note: 76 },
+      buzz: { gainDb: -10, note: 73 },
     },
   },
   {
@@ -44,7 +44,7 @@ export const WOODS = defineInstruments([
     strokes: {
       open: { gainDb: -16, note: 77 },
       stopped: { gainDb: -13.5, note: 76 },
-      buzz: { gainDb: -12.5, note: 73 },
+      buzz: { gainDb: -12, note: 73 },
     },
   },
   {
@@ -55,9 +55,9 @@ export const WOODS = defineInstruments([
     role: 'lead',
     pan: 0.35,
     strokes: {
-      open: { gainDb: -14.5, note: 77 },
-      stopped: { gainDb: -13.5, note: 76 },
-      buzz: { gainDb: -15, note: 73 },
+      open: { gainDb: -14, note: 77 },
+      stopped: { gainDb: -11, note: 76 },
+      buzz: { gainDb: -13.5, note: 73 },
     },
   },
   {
@@ -67,8 +67,8 @@ export const WOODS = defineInstruments([
     role: 'subdivision',
     pan: 0.5,
     strokes: {
-      short: { gainDb: -12.5, note: 73, leadInSeconds: 0.02 },
-      long: { gainDb: -15.5, note: 74, leadInSeconds: 0.02 },
+      short: { gainDb: -13, note: 73, leadInSeconds: 0.02 },
+      long: { gainDb: -14.5, note: 74, leadInSeconds: 0.02 },
     },
   },
   {
@@ -79,7 +79,7 @@ export const WOODS = defineInstruments([
     role: 'subdivision',
     pan: 0.55,
     strokes: {
-      short: { gainDb: -16, note: 73, leadInSeconds: 0.015 },
+      short: { gainDb: -15, note: 73, leadInSeconds: 0.015 },
       long: { gainDb: -17, note: 74, leadInSeconds: 0.015 },
     },
   },
@@ -104,7 +104,7 @@ export const WOODS = defineInstruments([
     role: 'timeline',
     pan: 0.15,
     overlaps: true,
-    strokes: { hit: { gainDb: -7.5, note: 39 } },
+    strokes: { hit: { gainDb: -6, note: 39 } },
   },
   {
     id: 'agogo-castanha',
@@ -113,8 +113,8 @@ export const WOODS = defineInstruments([
     role: 'timeline',
     pan: -0.45,
     strokes: {
-      low: { gainDb: -4, note: 77, part: 'lowShell' },
-      high: { gainDb: -1, note: 76, part: 'highShell' },
+      low: { gainDb: -2, note: 77, part: 'lowShell' },
+      high: { gainDb: -0.5, note: 76, part: 'highShell' },
     },
   },
   {
@@ -126,7 +126,7 @@ export const WOODS = defineInstruments([
     pan: -0.4,
     strokes: {
       hit: { gainDb: -11, note: 76 },
-      low: { gainDb: -6.5, note: 77 },
+      low: { gainDb: -7.5, note: 77 },
     },
   },
   {
@@ -135,7 +135,7 @@ export const WOODS = defineInstruments([
     family: 'wood',
     role: 'timeline',
     pan: -0.3,
-    strokes: { hit: { gainDb: -5, note: 75 } },
+    strokes: { hit: { gainDb: -4.5, note: 75 } },
   },
   {
     id: 'grimas',
@@ -145,8 +145,8 @@ export const WOODS = defineInstruments([
     pan: 0.3,
     overlaps: true,
     strokes: {
-      hit: { gainDb: -3, note: 75 },
-      low: { gainDb: -6.5, note: 77 },
+      hit: { gainDb: -2, note: 75 },
+      low: { gainDb: -6, note: 77 },
     },
   },
   {
@@ -158,7 +158,7 @@ export const WOODS = defineInstruments([
     overlaps: true,
     strokes: {
       hit: { gainDb: -1.5, note: 77 },
-      heel: { gainDb: -6.5, note: 77 },
+      heel: { gainDb: -6, note: 77 },
     },
   },
   {
@@ -169,8 +169,8 @@ export const WOODS = defineInstruments([
     pan: 0.35,
     overlaps: true,
     strokes: {
-      hit: { gainDb: -4.5, note: 75 },
-      low: { gainDb: -2, note: 77 },
+      hit: { gainDb: -4, note: 75 },
+      low: { gainDb: -2.5, note: 77 },
     },
   },
   {
@@ -180,6 +180,6 @@ export const WOODS = defineInstruments([
     role: 'timeline',
     pan: -0.35,
     overlaps: true,
-    strokes: { hit: { gainDb: -2, note: 75 } },
+    strokes: { hit: { gainDb: -2.5, note: 75 } },
   },
 ]);
