@@ -31,12 +31,8 @@ function trackHighestBar(page: Page) {
     });
 }
 
-/** The screens of other tabs are hidden, and are not checked. */
 async function listAxeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .exclude('[aria-hidden=true]:has(main)')
-    .setLegacyMode()
-    .analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 

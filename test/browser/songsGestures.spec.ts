@@ -139,3 +139,13 @@ test('a touch that moves at once scrolls a long list, which renders only the row
   await expect(getButton(page, /^Song 1 /)).not.toBeInViewport();
   expect(await getSongRows(page).count()).toBeLessThan(50);
 });
+
+test('a song can be dragged in a list that has been scrolled', async ({ page }) => {
+  const rows = getButton(page, /^Song (28|29|30) /);
+  await openSongs(page, createNumberedSongs(30));
+  await getSongRows(page).first().hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(rows.nth(2)).toBeInViewport({ ratio: 1 });
+  await dragRow(rows.nth(2), 'touch', -2 * (await getRowHeight(rows)));
+  await expect(rows).toHaveText([/^Song 30/, /^Song 28/, /^Song 29/]);
+});

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Rhythm } from '../../music/rhythm';
-import type { Song } from '../../music/song';
+import { getOrderedParts, type Song } from '../../music/song';
 import { chooseTempo } from '../../music/tempo';
 import type { RootState } from '../rootReducer';
 
@@ -22,6 +22,12 @@ export const selectOrderedSongs = createSelector(
 export const selectOrderedSongIds = createSelector([selectOrderedSongs], (songs) =>
   songs.map(({ id }) => id),
 );
+
+/** Returns a new array each time. */
+export function selectOrderedPartIds(state: RootState, songId: string): string[] {
+  const song = selectSong(state, songId);
+  return song ? getOrderedParts(song).map(({ id }) => id) : [];
+}
 
 /** Returns undefined unless the song with `songId` is playing. */
 export function selectPlayingPartId(state: RootState, songId: string): string | undefined {

@@ -1,7 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { getOrderedParts, type Song } from '../../music/song';
+import { shallowEqual } from 'react-redux';
+import type { Song } from '../../music/song';
 import { movePart } from '../../state/songs/partCommands';
-import { useAppDispatch } from '../storeHooks';
+import { selectOrderedPartIds } from '../../state/songs/songSelectors';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { PartDialogs, type PartDialog } from './PartDialogs';
 import { PartRow } from './PartRow';
 import { ReorderableList, type ReorderableRowProps } from './ReorderableList';
@@ -17,6 +19,12 @@ export function PartList({ song, selectedPartId, onSelectPart }: PartListProps):
   const dispatch = useAppDispatch();
   const [dialog, setDialog] = useState<PartDialog | null>(null);
   const songId = song.id;
+  const partIds = useAppSelector((state) => selectOrderedPartIds(state, songId), shallowEqual);
+
+  const moveRow = useCallback(
+    (partId: string, index: number) => dispatch(movePart(songId, partId, index)),
+    [dispatch, songId],
+  );
 
   const renderRow = useCallback(
     (props: ReorderableRowProps) => (
@@ -34,10 +42,10 @@ export function PartList({ song, selectedPartId, onSelectPart }: PartListProps):
   return (
     <>
       <ReorderableList
-        ids={getOrderedParts(song).map(({ id }) => id)}
+        ids={partIds}
         currentId={selectedPartId}
         renderRow={renderRow}
-        onMove={(partId, index) => dispatch(movePart(songId, partId, index))}
+        onMove={moveRow}
       />
       {dialog && <PartDialogs song={song} dialog={dialog} onDialogChange={setDialog} />}
     </>

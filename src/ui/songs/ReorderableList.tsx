@@ -1,6 +1,9 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { clamp } from '../../music/math';
 import { spacing } from '../theme';
@@ -10,6 +13,8 @@ import { useWebEventFilter } from './useWebEventFilter';
 const ROW_HEIGHT = 78;
 /** In points. Scrolling and swiping must start first, but a lifted row must follow the finger. */
 const PAN_THRESHOLDS = { idle: 20, dragging: 1 };
+/** Rows are rendered for this many list heights around the scroll position. */
+const WINDOW_SIZE = 3;
 /** The list reports a move only after this spring has settled, so it is stiff. */
 const DROP_SPRING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-5 };
 
@@ -29,7 +34,7 @@ interface ReorderableListProps {
 }
 
 /** A virtualized list of equally tall rows that can be dragged. */
-export function ReorderableList({
+export const ReorderableList = memo(function ReorderableList({
   ids,
   currentId,
   renderRow,
@@ -42,6 +47,8 @@ export function ReorderableList({
   const attachContainer = useWebEventFilter('touchmove', 'preventDefault', isDraggingRef);
   const listRef = useRef<FlatList<string>>(null);
   const scrollOffsetRef = useRef(0);
+  const dragStartOffsetRef = useRef(0);
+  const [draggedViewportCount, setDraggedViewportCount] = useState(0);
   const [listHeight, setListHeight] = useState(0);
   const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, fontScale));
   const currentIndex = currentId === null ? -1 : ids.indexOf(currentId);
@@ -60,7 +67,21 @@ export function ReorderableList({
   function changeDragging(nextIsDragging: boolean): void {
     // The event filter cannot wait for a render.
     isDraggingRef.current = nextIsDragging;
+    dragStartOffsetRef.current = scrollOffsetRef.current;
     setIsDragging(nextIsDragging);
+  }
+
+  /** Widens the render window as a drag scrolls, because the lifted row keeps its original cell. */
+  function handleScroll(offset: number): void {
+    scrollOffsetRef.current = offset;
+    if (!isDraggingRef.current) return;
+    setDraggedViewportCount(Math.ceil(Math.abs(offset - dragStartOffsetRef.current) / listHeight));
+  }
+
+  function handleDrop({ from, to }: DragEndParams<string>): void {
+    const id = ids[from];
+    if (id !== undefined && from !== to) onMove(id, to);
+    setDraggedViewportCount(0);
   }
 
   const renderItem = useCallback(
@@ -81,26 +102,21 @@ export function ReorderableList({
         renderItem={renderItem}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         initialNumToRender={8}
-        windowSize={3}
+        windowSize={WINDOW_SIZE + 2 * draggedViewportCount}
         activationDistance={isDragging ? PAN_THRESHOLDS.dragging : PAN_THRESHOLDS.idle}
         animationConfig={DROP_SPRING}
         onContainerLayout={({ layout }) => setListHeight(layout.height)}
-        onScrollOffsetChange={(offset) => {
-          scrollOffsetRef.current = offset;
-        }}
+        onScrollOffsetChange={handleScroll}
         onDragBegin={() => changeDragging(true)}
         onRelease={() => changeDragging(false)}
-        onDragEnd={({ from, to }) => {
-          const id = ids[from];
-          if (id !== undefined && from !== to) onMove(id, to);
-        }}
+        onDragEnd={handleDrop}
         containerStyle={styles.container}
         style={styles.container}
         contentContainerStyle={styles.content}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
