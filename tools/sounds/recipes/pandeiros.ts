@@ -1,4 +1,4 @@
-import { keepAbove, keepBelow, shelveAbove, shelveBelow, tiltSpectrum } from '../model/equalizers';
+import { keepAbove, keepBelow, shelveAbove, tiltSpectrum } from '../model/equalizers';
 import { createResonator } from '../model/physicalModels';
 import { mixVoices, playModel, type Recipes, type Voice } from '../synth/voice';
 
