@@ -1,10 +1,13 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { closeDocument, restoreLatestDraft } from '../../state/editor/documentCommands';
+import type { Command } from '../../state/rootReducer';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
+import { useBackButton } from '../songs/useBackButton';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { colors } from '../theme';
+import { EditorWelcome } from './EditorWelcome';
 import { RhythmEditor } from './RhythmEditor';
 import { UserRhythmList } from './UserRhythmList';
 
@@ -15,31 +18,26 @@ const MIN_TWO_PANE_WIDTH = 1170;
 export function EditorScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { width } = useWindowDimensions();
-  const isFocused = useIsFocused();
   const openRhythmId = useAppSelector((state) => state.editor.draft?.id);
   const { requestExit, discardDialog } = useDiscardGuard();
   const isOpen = openRhythmId !== undefined;
+  const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH;
+  const openRhythm = (command: Command): void => requestExit(() => dispatch(command));
   const closeEditor = (): void => requestExit(() => dispatch(closeDocument()));
 
   useFocusEffect(useCallback(() => dispatch(restoreLatestDraft()), [dispatch]));
 
-  useEffect(() => {
-    if (!isFocused || !isOpen || Platform.OS === 'web') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeEditor();
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  useBackButton(isOpen ? closeEditor : undefined);
 
   return (
     <View style={styles.panes}>
-      {(!isOpen || width >= MIN_TWO_PANE_WIDTH) && (
-        <View style={isOpen ? styles.sidePane : styles.mainPane}>
-          <UserRhythmList onOpen={(command) => requestExit(() => dispatch(command))} />
+      {(!isOpen || hasTwoPanes) && (
+        <View style={hasTwoPanes ? styles.sidePane : styles.mainPane}>
+          <UserRhythmList isSidePane={hasTwoPanes} onOpen={openRhythm} />
         </View>
       )}
       {isOpen && <RhythmEditor key={openRhythmId} onBack={closeEditor} />}
+      {!isOpen && hasTwoPanes && <EditorWelcome onOpen={openRhythm} />}
       {discardDialog}
     </View>
   );

@@ -62,7 +62,7 @@ export function RhythmEditor({ onBack }: { onBack(): void }): ReactElement | nul
         <EditorBanners />
         {selection.patternId !== 'groove' && <PatternToolbar document={document} />}
         <BarEditor rhythm={rhythm} selection={selection} onOpenSheet={setSheetName} />
-        <View style={isWide ? styles.row : styles.column}>
+        <View style={isWide && isShort ? styles.row : styles.column}>
           {soundId && (
             <RowToolbar soundId={soundId} stroke={selection.stroke} onOpenSheet={setSheetName} />
           )}

@@ -9,7 +9,6 @@ import type { Rhythm } from '../../music/rhythm';
 import { editCopy, editNewRhythm, editRhythm } from '../../state/editor/documentCommands';
 import { selectNeverSavedDrafts } from '../../state/editor/editorSelectors';
 import { selectUserRhythms } from '../../state/rhythms/rhythmSelectors';
-import type { Command } from '../../state/rootReducer';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
@@ -19,13 +18,14 @@ import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { RhythmRow } from '../rhythm/RhythmRow';
 import { useAppSelector } from '../storeHooks';
 import { spacing } from '../theme';
+import type { RhythmOpenerProps } from './editorProps';
+import { EditorWelcome } from './EditorWelcome';
 
-interface UserRhythmListProps {
-  /** Receives the command that opens the chosen rhythm. */
-  onOpen(command: Command): void;
+interface UserRhythmListProps extends RhythmOpenerProps {
+  isSidePane: boolean;
 }
 
-export function UserRhythmList({ onOpen }: UserRhythmListProps): ReactElement {
+export function UserRhythmList({ isSidePane, onOpen }: UserRhythmListProps): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const drafts = useAppSelector(selectNeverSavedDrafts, shallowEqual);
@@ -51,7 +51,13 @@ export function UserRhythmList({ onOpen }: UserRhythmListProps): ReactElement {
       <RhythmList
         rhythms={rhythms}
         renderRow={(rhythm) => <UserRhythmRow rhythm={rhythm} onOpen={onOpen} />}
-        emptyState={<EmptyState icon={Disc3} message={t('editor.empty')} />}
+        emptyState={
+          isSidePane ? (
+            <EmptyState icon={Disc3} message={t('editor.empty')} />
+          ) : (
+            <EditorWelcome onOpen={onOpen} />
+          )
+        }
       />
       <View style={styles.footer}>
         <Button
@@ -71,7 +77,7 @@ export function UserRhythmList({ onOpen }: UserRhythmListProps): ReactElement {
   );
 }
 
-function UserRhythmRow({ rhythm, onOpen }: UserRhythmListProps & { rhythm: Rhythm }): ReactElement {
+function UserRhythmRow({ rhythm, onOpen }: RhythmOpenerProps & { rhythm: Rhythm }): ReactElement {
   const { t } = useTranslation();
   const isOpen = useAppSelector((state) => state.editor.draft?.id === rhythm.id);
   const hasDraft = useAppSelector((state) => state.records.drafts[rhythm.id] !== undefined);

@@ -1,5 +1,6 @@
 import type { EditorSnapshot } from '../../state/editor/editorSelection';
 import type { EditorDocument } from '../../state/editor/editorSlice';
+import type { Command } from '../../state/rootReducer';
 
 export type SheetName =
   | 'menu'
@@ -12,6 +13,11 @@ export type SheetName =
   | 'row'
   | 'changeSound'
   | 'addRow';
+
+export interface RhythmOpenerProps {
+  /** Receives the command that opens the chosen rhythm. */
+  onOpen(command: Command): void;
+}
 
 export interface SheetOpenerProps {
   onOpenSheet(name: SheetName): void;

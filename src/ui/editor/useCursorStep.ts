@@ -4,8 +4,6 @@ import type { EditorDocument } from '../../state/editor/editorSlice';
 import { useAppSelector } from '../storeHooks';
 import { usePlayhead } from '../usePlayhead';
 
-export const CURSOR_TIMING = { type: 'timing', duration: 30 } as const;
-
 /**
  * The step of the selected bar that is being heard, or null while that bar is not playing. The
  * caller renders on every step, so it must be a leaf component.

@@ -2,13 +2,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_ROW_COUNT } from '../../../music/rhythm';
-import { Button } from '../../controls/Button';
+import { Button, type ButtonProps } from '../../controls/Button';
 import type { SheetOpenerProps } from '../editorProps';
+
+interface AddRowButtonProps extends SheetOpenerProps, Pick<ButtonProps, 'style'> {
+  rowCount: number;
+}
 
 export function AddRowButton({
   rowCount,
   onOpenSheet,
-}: SheetOpenerProps & { rowCount: number }): ReactElement | null {
+  style,
+}: AddRowButtonProps): ReactElement | null {
   const { t } = useTranslation();
   if (rowCount >= MAX_ROW_COUNT) return null;
   return (
@@ -17,6 +22,7 @@ export function AddRowButton({
       icon={Plus}
       shape="pill"
       onPress={() => onOpenSheet('addRow')}
+      style={style}
     />
   );
 }

@@ -1,11 +1,9 @@
-import { MotiView } from 'moti';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme';
-import { CURSOR_TIMING, useCursorStep } from '../useCursorStep';
+import { StepCursor } from '../controls/StepCursor';
+import { useCursorStep } from '../useCursorStep';
 import { CELL_INSET, getColumnOffset, type GridLayout } from './gridLayout';
-
-const TRANSITION = { translateX: CURSOR_TIMING };
 
 interface GridCursorProps {
   layout: GridLayout;
@@ -23,14 +21,13 @@ export function GridCursor({
   const columnIndex = stepIndex - firstStepIndex;
   if (columnIndex < 0 || columnIndex >= layout.pageLength) return null;
   return (
-    <MotiView
-      testID="step-cursor"
-      animate={{ translateX: getColumnOffset(layout, columnIndex) }}
-      transition={TRANSITION}
+    <StepCursor
+      position={{ translateX: getColumnOffset(layout, columnIndex) }}
+
       style={[styles.column, { left: layout.sideLabelWidth, width: layout.cellWidth }]}
     >
       <CellOutlines layout={layout} rowCount={rowCount} />
-    </MotiView>
+    </StepCursor>
   );
 }
 

@@ -15,6 +15,9 @@ import type { SheetOpenerProps } from '../editorProps';
 import type { GridLayout } from './gridLayout';
 import { StepCell } from './StepCell';
 
+/** In points. A narrower cell has no room for a stroke's name. */
+const MIN_NAMED_CELL_WIDTH = 39;
+
 interface GridRowProps extends BarRow, SheetOpenerProps {
   rowIndex: number;
   layout: GridLayout;
@@ -50,6 +53,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
               isOnBeat={stepIndex % layout.stepsPerBeat === 0}
               startsGroup={columnIndex > 0 && columnIndex % layout.groupLength === 0}
               keepsGroove={props.keepsGroove}
+              isNarrow={layout.cellWidth < MIN_NAMED_CELL_WIDTH}
               isSelected={stepIndex === selectedStepIndex}
               hasFocus={props.hasFocus && stepIndex === selectedStepIndex}
               onFocusChange={props.onFocusChange}
@@ -100,7 +104,7 @@ function RowLabel({
       >
         {instrument}
       </AppText>
-      {isSelected && <ChevronDown size={14} color={color} />}
+      {isSelected && <ChevronDown size={14} color={color} style={styles.chevron} />}
     </Touchable>
   );
 }
@@ -117,5 +121,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.surface },
+  chevron: { flexShrink: 0 },
   name: { flexShrink: 1, fontSize: 13 },
 });

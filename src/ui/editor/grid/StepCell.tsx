@@ -21,6 +21,8 @@ interface StepCellProps extends Step {
   isOnBeat: boolean;
   startsGroup: boolean;
   keepsGroove: boolean;
+  /** Shortens the stroke name to its first letters. */
+  isNarrow: boolean;
   isSelected: boolean;
   hasFocus: boolean;
   onFocusChange(hasFocus: boolean): void;
@@ -32,6 +34,12 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const cellRef = useRef<ComponentRef<typeof View>>(null);
+
+  const label = getStepLabel(t, soundId, stepIndex, { velocity, stroke });
+  const strokeName = stroke === null || keepsGroove ? '' : getShortStrokeName(t, stroke);
+  const abbreviation = props.isNarrow ? strokeName.slice(0, 2) : strokeName;
+  // Voice control finds a button by its visible text, so the name must contain it.
+  const isNamedInLabel = label.endsWith(abbreviation);
 
   useEffect(() => {
     if (hasFocus) cellRef.current?.focus();
@@ -48,7 +56,9 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
       {...NO_PRESS_DELAY_PROPS}
       ref={cellRef}
       role="button"
-      aria-label={getStepLabel(t, soundId, stepIndex, { velocity, stroke })}
+      aria-label={
+        isNamedInLabel ? label : t('editor.step.labelWithAbbreviation', { label, abbreviation })
+      }
       tabIndex={props.isSelected ? 0 : -1}
       onPress={() => dispatch(tapStep(rowIndex, stepIndex))}
       onLongPress={() => dispatch(clearStep(rowIndex, stepIndex))}
@@ -65,18 +75,19 @@ export const StepCell = memo(function StepCell(props: StepCellProps): ReactEleme
         <View
           style={[
             styles.level,
+            velocity !== ACCENT && styles.partialLevel,
             keepsGroove && styles.faded,
             { height: `${(100 * velocity) / ACCENT}%`, backgroundColor: getSoundColor(soundId) },
           ]}
         >
-          {stroke !== null && !keepsGroove && (
+          {abbreviation !== '' && (
             <AppText
               color="onAccent"
-              numberOfLines={1}
+
               allowFontScaling={false}
               style={styles.stroke}
             >
-              {getShortStrokeName(t, stroke)}
+              {abbreviation}
             </AppText>
           )}
         </View>
@@ -94,12 +105,13 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     borderRadius: radii.sm + CELL_INSET,
     backgroundColor: colors.surface,
-    overflow: 'hidden',
   },
   onBeat: { backgroundColor: colors.surfaceRaised },
   groupStart: { marginLeft: GROUP_GAP },
   pressed: { backgroundColor: colors.border, opacity: 0.7 },
-  level: { justifyContent: 'flex-end' },
+  // The level has its own corners, because a clip on every cell would slow each frame of the cursor.
+  level: { justifyContent: 'flex-end', borderRadius: radii.sm },
+  partialLevel: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   faded: { opacity: KEPT_GROOVE_OPACITY },
   stroke: {
     fontSize: 10,

@@ -53,9 +53,7 @@ export function StepGrid({ rhythm, selection, onOpenSheet }: BarEditorProps): Re
           ))}
           <GridCursor layout={layout} rowCount={rows.length} firstStepIndex={firstStepIndex} />
         </View>
-        <View style={styles.footer}>
-          <AddRowButton rowCount={rows.length} onOpenSheet={onOpenSheet} />
-        </View>
+        <AddRowButton rowCount={rows.length} onOpenSheet={onOpenSheet} style={styles.addButton} />
       </ScrollView>
     </View>
   );
@@ -63,5 +61,5 @@ export function StepGrid({ rhythm, selection, onOpenSheet }: BarEditorProps): Re
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  footer: { alignItems: 'flex-start', paddingTop: spacing.sm },
+  addButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -11,7 +11,7 @@ export const GROUP_GAP = 6;
 export const CELL_INSET = 2;
 const TOP_LABEL_HEIGHT = 24;
 const SIDE_LABEL_WIDTH = 132;
-const MAX_CELL_HEIGHT = 72;
+const MAX_CELL_HEIGHT = 64;
 
 export interface GridLayout {
   /** The number of steps in view. */

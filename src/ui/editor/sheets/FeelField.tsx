@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BUILT_IN_RHYTHMS, findStyle } from '../../../library/rhythms/catalog';
+import { BUILT_IN_RHYTHMS, STYLES } from '../../../library/rhythms/catalog';
 import { setFeelOffset } from '../../../music/edits/timingEdits';
 import { STRAIGHT } from '../../../music/microtiming';
 import type { Feel } from '../../../music/rhythm';
@@ -23,12 +23,7 @@ interface FeelPreset {
   styleName?: string;
 }
 
-/** Each distinct feel of the library, named after the first style that has it. */
-const PRESETS = new Map<string, FeelPreset>([[STRAIGHT.join(), { feel: STRAIGHT }]]);
-for (const { feel = STRAIGHT, style } of BUILT_IN_RHYTHMS) {
-  if (!PRESETS.has(feel.join()))
-    PRESETS.set(feel.join(), { feel, styleName: findStyle(style)?.name });
-}
+const PRESETS = collectPresets();
 
 export function FeelField({ feel }: { feel: Feel }): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +63,16 @@ export function FeelField({ feel }: { feel: Feel }): ReactElement {
       })}
     </Field>
   );
+}
+
+/** The library's distinct feels by their joined offsets, at most one for each style. */
+function collectPresets(): Map<string, FeelPreset> {
+  const presets = new Map<string, FeelPreset>([[STRAIGHT.join(), { feel: STRAIGHT }]]);
+  for (const { id, name } of STYLES) {
+    const feel = BUILT_IN_RHYTHMS.find(({ style }) => style === id)?.feel ?? STRAIGHT;
+    if (!presets.has(feel.join())) presets.set(feel.join(), { feel, styleName: name });
+  }
+  return presets;
 }
 
 function formatOffset(t: TFunction, percent: number): string {

@@ -52,7 +52,7 @@ export function InstrumentList({ family, soundId, onChoose }: InstrumentListProp
             >
               <Touchable
                 {...getCurrentItemProps(currentSound !== undefined)}
-                aria-label={name}
+
                 onPress={() => chooseSound((currentSound ?? sounds[0]!).id)}
                 style={styles.labels}
               >

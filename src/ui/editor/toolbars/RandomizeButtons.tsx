@@ -10,7 +10,8 @@ import { RANDOMIZERS } from '../randomizers';
 export const RandomizeButtons = memo(function RandomizeButtons(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
+  const hasOwnLine = !(isWide && isShort);
   return (
     <View style={styles.buttons}>
       {RANDOMIZERS.map(({ labelKey, icon, command }) => (
@@ -19,7 +20,7 @@ export const RandomizeButtons = memo(function RandomizeButtons(): ReactElement {
           label={t(labelKey)}
           icon={icon}
           onPress={() => dispatch(command)}
-          style={!isWide && styles.narrowButton}
+          style={hasOwnLine && styles.halfWidth}
         />
       ))}
     </View>
@@ -28,5 +29,5 @@ export const RandomizeButtons = memo(function RandomizeButtons(): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  narrowButton: { flex: 1, gap: 6, paddingHorizontal: spacing.xs },
+  halfWidth: { flex: 1, gap: 6, paddingHorizontal: spacing.xs },
 });

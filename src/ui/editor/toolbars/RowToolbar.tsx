@@ -30,13 +30,13 @@ export const RowToolbar = memo(function RowToolbar({
 }: RowToolbarProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const instrument = getInstrumentName(soundId);
   const color = getSoundColor(soundId);
   const sounds = findSoundInstrument(soundId)?.sounds ?? [];
   const strokes = [...sounds.map((sound) => sound.stroke), ...ORNAMENTS];
   return (
-    <View style={[styles.toolbar, isWide && styles.flexible]}>
+    <View style={[styles.toolbar, isWide && isShort && styles.flexible]}>
       <Touchable
         aria-label={t('editor.row.changeSoundOf', { instrument })}
         onPress={() => onOpenSheet('changeSound')}

@@ -15,9 +15,6 @@ import type { BarEditorProps } from '../editorProps';
 import { useViewSize } from '../useViewSize';
 import { Wheel } from './Wheel';
 
-/** In points. With less height the slider would shrink the wheel, and only the row sheet has it. */
-const MIN_HEIGHT_FOR_SLIDER = 420;
-
 export function PatternWheels({ rhythm, selection, onOpenSheet }: BarEditorProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -45,15 +42,13 @@ export function PatternWheels({ rhythm, selection, onOpenSheet }: BarEditorProps
       >
         <AddRowButton rowCount={rows.length} onOpenSheet={onOpenSheet} />
       </ChipGroup>
-      {selectedRow && (hasSidePane || size.height >= MIN_HEIGHT_FOR_SLIDER) && (
-        <EuclideanSlider phrase={selectedRow.phrase} />
-      )}
+      {selectedRow && isWide && <EuclideanSlider phrase={selectedRow.phrase} />}
     </>
   );
 
   return (
     <View onLayout={handleLayout} style={[styles.container, hasSidePane && styles.columns]}>
-      <View onLayout={handleWheelAreaLayout} style={styles.wheelArea}>
+      <View testID="wheel-area" onLayout={handleWheelAreaLayout} style={styles.wheelArea}>
         {selectedRow && (
           <View style={styles.centered}>
             {wheelSize > 0 && <Wheel rows={rows} selection={selection} size={wheelSize} />}

@@ -113,6 +113,6 @@ export function Wheel({ rows, selection, size }: WheelProps): ReactElement {
 const styles = StyleSheet.create({
   // On a phone `locationX` is relative to the touched child, so no child may be a target.
   wheel: { borderRadius: radii.pill, overflow: 'hidden', pointerEvents: 'box-only' },
-  hub: { position: 'absolute', alignItems: 'center', justifyContent: 'center', padding: 6 },
-  name: { textAlign: 'center', fontWeight: '700' },
+  hub: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  name: { paddingHorizontal: 6, textAlign: 'center', fontWeight: '700' },
 });
