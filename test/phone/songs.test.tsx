@@ -14,8 +14,8 @@ const SONG = createSong([
 // The preset's window is wide enough for two panes.
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
-async function openSongList() {
-  await mountApp({ 'songs/song-a': SONG });
+async function openSongList(song = SONG) {
+  await mountApp({ 'songs/song-a': song });
   await pressByRole('tab', 'Songs');
 }
 
@@ -79,6 +79,29 @@ test('cancelling a typed name asks first', async () => {
   await pressByRole('button', 'Close');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('a song whose rhythms are all missing can play once a part has a rhythm', async () => {
+  await openSongList(createSong([{ rhythmId: 'deleted' }]));
+  await chooseMenuAction('Song A', 'Open');
+  expect(screen.getByText('Missing rhythm')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
+
+  await chooseMenuAction('part 1', 'Edit');
+  await pressByRole('button', 'Missing rhythm: choose another');
+  await pressByRole('button', /^Batucada ?Samba/);
+  await pressByRole('button', 'Save');
+  expect(screen.getByRole('button', { name: 'Preview' })).toBeEnabled();
+});
+
+test.each(['8 bars = 16 in 2/4', '68 = 136 on a jazz chart'])(
+  'the sheet of a bossa nova part shows "%s"',
+  async (expectedText) => {
+    await openSongList(createSong([{ rhythmId: 'bossa-invertida', bars: 8 }], { tempo: 68 }));
+    await chooseMenuAction('Song A', 'Open');
+    await chooseMenuAction('part 1', 'Edit');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('deleting the open song returns to the list', async () => {
   await openSongList();

@@ -5,7 +5,7 @@ import { getButton, openApp, openTab } from '../browser/support/app';
 import { createSong } from '../support/builders';
 
 /** The first and third parts share a rhythm. */
-export const THREE_PART_SONG = createSong(
+const THREE_PART_SONG = createSong(
   [
     { label: 'Verse', rhythmId: 'batucada', bars: 64 },
     { label: 'Chorus', rhythmId: 'partido-alto', bars: 64 },
@@ -38,9 +38,9 @@ export async function chooseMenuAction(page: Page, rowName: string, actionName: 
   await getButton(page, actionName).click();
 }
 
-export async function openParts(page: Page, song = THREE_PART_SONG) {
-  await openSongs(page, [song]);
-  await chooseMenuAction(page, song.name, 'Open');
+export async function openParts(page: Page) {
+  await openSongs(page, [THREE_PART_SONG]);
+  await chooseMenuAction(page, THREE_PART_SONG.name, 'Open');
 }
 
 export function getSongRows(page: Page) {
