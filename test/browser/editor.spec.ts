@@ -55,6 +55,15 @@ test('a long press clears a step', async ({ page }) => {
   await expect(getButton(page, 'Caixa, step 1: rest')).toBeVisible();
 });
 
+test('a swipe that starts on a cell scrolls the grid and edits nothing', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Editor');
+  await getButton(page, 'New').click();
+  await performGesture(getCell(page, 'Repinique', 2), 'touch', { deltaY: -200 });
+  await expect(getCell(page, 'Chocalho', 2)).toBeInViewport();
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
 test('the keyboard moves across pages, edits steps and undoes', async ({ page }) => {
   await openInEditor(page);
   await getCell(page, 'Caixa', 1).focus();

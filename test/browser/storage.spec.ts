@@ -14,6 +14,7 @@ async function editInTwoTabs(page) {
   const pages = [page, await page.context().newPage()];
   for (const tab of pages) await openApp(tab);
   for (const [index, tab] of pages.entries()) {
+    await tab.bringToFront();
     await openTab(tab, 'Editor');
     await getButton(tab, 'New').click();
     await getCell(tab, 'Caixa', index + 1).click();
@@ -22,6 +23,7 @@ async function editInTwoTabs(page) {
 }
 
 async function reloadEditor(page) {
+  await page.bringToFront();
   await page.reload();
   await openTab(page, 'Editor');
 }
@@ -66,7 +68,10 @@ test('a truncated rhythm is reported and kept, and the others load', async ({ pa
 
 test('rhythms saved in two browser tabs both survive', async ({ page }) => {
   const pages = await editInTwoTabs(page);
-  for (const [index, tab] of pages.entries()) await saveAs(tab, `From tab ${index + 1}`);
+  for (const [index, tab] of pages.entries()) {
+    await tab.bringToFront();
+    await saveAs(tab, `From tab ${index + 1}`);
+  }
   await reloadEditor(page);
   await expect(getButton(page, /^From tab/)).toHaveText([/From tab 2/, /From tab 1/]);
 });

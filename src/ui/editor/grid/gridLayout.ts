@@ -12,6 +12,8 @@ export const CELL_INSET = 2;
 const TOP_LABEL_HEIGHT = 24;
 const SIDE_LABEL_WIDTH = 132;
 const MAX_CELL_HEIGHT = 64;
+/** A wide window shows the whole bar unless its cells would be narrower than this. */
+const MIN_CELL_WIDTH = 24;
 
 export interface GridLayout {
   /** The number of steps in view. */
@@ -29,12 +31,15 @@ export interface GridLayout {
 export function createGridLayout(meter: Meter, size: ViewSize, isWide: boolean): GridLayout {
   const isTripletGrid = hasTripletGrid(meter.timeSig) && meter.stepsPerBar === 24;
   const groupLength = isTripletGrid ? 6 : 4;
-  const narrowPageLength = isTripletGrid ? 6 : 8;
-  const pageLength = isWide ? meter.stepsPerBar : narrowPageLength;
-
   const hasSideLabels = isWide && size.width >= size.height;
   const sideLabelWidth = hasSideLabels ? SIDE_LABEL_WIDTH : 0;
   const topLabelHeight = hasSideLabels ? 0 : TOP_LABEL_HEIGHT;
+
+  const isCramped = (size.width - sideLabelWidth) / meter.stepsPerBar < MIN_CELL_WIDTH;
+  const widePageLength = isCramped && size.width > 0 ? meter.stepsPerBar / 2 : meter.stepsPerBar;
+  const narrowPageLength = isTripletGrid ? 6 : 8;
+  const pageLength = isWide ? widePageLength : narrowPageLength;
+
   const gapWidth = (pageLength / groupLength - 1) * GROUP_GAP;
   const availableHeight = Math.floor(size.height / MAX_ROW_COUNT) - topLabelHeight;
   return {

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   earlierButton: { position: 'absolute', left: 0, bottom: 0 },
   laterButton: { position: 'absolute', right: 0, bottom: 0 },
   sidePane: { flexGrow: 0, width: '28%' },
-  wideSidePane: { flexGrow: 0, width: '60%' },
+  wideSidePane: { flexGrow: 0, width: '56%' },
   sideContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
 });
