@@ -8,7 +8,7 @@ import {
   listHitNames,
   openInEditor,
   saveAs,
-} from '../editor/editorPage';
+} from './support/editorPage';
 import {
   getButton,
   getSlider,

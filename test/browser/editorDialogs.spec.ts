@@ -7,7 +7,7 @@ import {
   openInEditor,
   readStoredText,
   saveAs,
-} from '../editor/editorPage';
+} from './support/editorPage';
 import { createRhythm, createSong } from '../support/builders';
 import { getButton, openApp, openTab, test } from './support/app';
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getRadio, listHitNames, openInEditor } from '../editor/editorPage';
+import { getRadio, listHitNames, openInEditor } from './support/editorPage';
 import { createRhythm, createTrack } from '../support/builders';
 import { getButton, getSlider, test } from './support/app';
 import { createPointer, POINTER_TYPES } from './support/gestures';

@@ -8,7 +8,7 @@ import {
   getSongRows,
   openParts,
   openSongs,
-} from '../songs/songsPage';
+} from './support/songsPage';
 import { getButton, getSlider, getTransport, test } from './support/app';
 
 async function addPart(page: Page, barCount: number) {

@@ -8,7 +8,7 @@ import {
   openParts,
   openSongs,
   reloadSongs,
-} from '../songs/songsPage';
+} from './support/songsPage';
 import { getButton, getTransport, test } from './support/app';
 import {
   createPointer,

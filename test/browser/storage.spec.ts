@@ -5,7 +5,7 @@ import {
   openInEditor,
   readStoredText,
   saveAs,
-} from '../editor/editorPage';
+} from './support/editorPage';
 import { createRhythm } from '../support/builders';
 import { fillStorage, getButton, openApp, openTab, STORAGE_PREFIX, test } from './support/app';
 

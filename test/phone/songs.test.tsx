@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Dimensions } from 'react-native';
+import { BackHandler } from 'react-native';
 import { createSong } from '../support/builders';
 import { mountApp, pressByRole } from './support/mountApp';
 
@@ -10,9 +10,6 @@ const SONG = createSong([
   { label: 'Verse', rhythmId: 'batucada' },
   { label: 'Chorus', rhythmId: 'batucada' },
 ]);
-
-// The preset's window is wide enough for two panes.
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 async function openSongList(song = SONG) {
   await mountApp({ 'songs/song-a': song });
@@ -32,9 +29,9 @@ function listTexts(pattern: RegExp) {
 test('the song list follows a duplicate and a move', async () => {
   await openSongList();
   await chooseMenuAction('Song A', 'Duplicate');
-  await chooseMenuAction('Song A copy', 'Move up');
+  await chooseMenuAction('Song A (2)', 'Move up');
   const [firstButton, secondButton] = screen.getAllByRole('button', { name: /^Options for/ });
-  expect(firstButton).toHaveAccessibleName('Options for Song A copy');
+  expect(firstButton).toHaveAccessibleName('Options for Song A (2)');
   expect(secondButton).toHaveAccessibleName('Options for Song A');
 });
 

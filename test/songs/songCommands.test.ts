@@ -33,10 +33,15 @@ test('a new song is stored at the end of the list and selected', () => {
 
 test('a duplicate follows its original and has its settings', () => {
   const { store, loadSongs } = createSongsApp([SONG_A, SONG_B]);
-  store.dispatch(duplicateSong(SONG_A.id, 'Copy'));
+  store.dispatch(duplicateSong(SONG_A.id));
   expect(loadSongs()).toMatchObject([
     { name: 'Song A' },
-    { name: 'Copy', tempo: 90, playsEnding: true, parts: [{ rhythmId: 'batucada', bars: 8 }] },
+    {
+      name: 'Song A (2)',
+      tempo: 90,
+      playsEnding: true,
+      parts: [{ rhythmId: 'batucada', bars: 8 }],
+    },
     { name: 'Song B' },
   ]);
 });

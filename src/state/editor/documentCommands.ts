@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { MAX_NAME_LENGTH } from '../../formats/fieldSchemas';
 import { addInstrumentRow } from '../../library/randomizers/instrumentRows';
 import type { Rhythm } from '../../music/rhythm';
+import { createCopyName } from '../copyName';
 import {
   selectPlayableRhythm,
   selectSoundSetSoundIds,
@@ -127,14 +127,4 @@ function createUserFields(
 ): Pick<Rhythm, 'id' | 'name' | 'bankId' | 'builtIn' | 'favourite' | 'updatedAt'> {
   const updatedAt = new Date().toISOString();
   return { id: nanoid(), name, bankId: 'user', builtIn: false, favourite: false, updatedAt };
-}
-
-/** Appends the lowest free number from 2, and shortens `name` to make room for it. */
-function createCopyName(name: string, userRhythms: Rhythm[]): string {
-  const usedNames = new Set(userRhythms.map((rhythm) => rhythm.name));
-  for (let number = 2; ; number++) {
-    const suffix = ` (${number})`;
-    const copyName = name.slice(0, MAX_NAME_LENGTH - suffix.length).trimEnd() + suffix;
-    if (!usedNames.has(copyName)) return copyName;
-  }
 }

@@ -4,6 +4,7 @@ import { songSchema } from '../../formats/songSchema';
 import type { Song } from '../../music/song';
 import { assignOrders } from '../../music/songOrdering';
 import { findPlayablePart } from '../../music/transport/songOrder';
+import { createCopyName } from '../copyName';
 import type { Command } from '../rootReducer';
 import { changeTempo } from '../settings/settingsCommands';
 import { recordsChanged } from '../storage/recordsSlice';
@@ -36,13 +37,14 @@ export function addSong(name: string): Command {
 }
 
 /** Inserts a copy after the original and selects it. */
-export function duplicateSong(songId: string, name: string): Command {
+export function duplicateSong(songId: string): Command {
   return (dispatch, getState) => {
     const song = selectSong(getState(), songId);
     if (!song) return;
     const parts = song.parts.map((part) => ({ ...part, id: nanoid() }));
-    const index = selectOrderedSongs(getState()).indexOf(song) + 1;
-    dispatch(insertNewSong({ ...song, name, parts }, index));
+    const songs = selectOrderedSongs(getState());
+    const name = createCopyName(song.name, songs);
+    dispatch(insertNewSong({ ...song, name, parts }, songs.indexOf(song) + 1));
   };
 }
 

@@ -12,8 +12,8 @@ export function reloadRecord(key: string, text: string | undefined): Command {
   return (dispatch) => {
     const decoded = decodeRecord(key, text);
     if (decoded.status !== 'valid') return;
-    const { collection } = decoded.change;
-    if (collection !== 'settings' && collection !== 'drafts')
-      dispatch(recordsReloaded([decoded.change]));
+    const { collection, value } = decoded.change;
+    const isOpenElsewhere = collection === 'drafts' && value !== null;
+    if (collection !== 'settings' && !isOpenElsewhere) dispatch(recordsReloaded([decoded.change]));
   };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { closeDocument, restoreLatestDraft } from '../../state/editor/documentCommands';
 import type { Command } from '../../state/rootReducer';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
-import { useBackButton } from '../songs/useBackButton';
+import { useBackButton } from '../navigation/useBackButton';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { colors } from '../theme';
 import { EditorWelcome } from './EditorWelcome';

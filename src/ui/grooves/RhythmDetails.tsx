@@ -26,7 +26,9 @@ export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactE
           <AppText variant="heading">{rhythm.name}</AppText>
           <AppText color="textMuted">{describeRhythm(rhythm)}</AppText>
           {tempoRange && (
-            <AppText color="textMuted">{t('grooves.tempoRange', { min: tempoRange[0], max: tempoRange[1] })}</AppText>
+            <AppText color="textMuted">
+              {t('grooves.tempoRange', { min: tempoRange[0], max: tempoRange[1] })}
+            </AppText>
           )}
           {style && style.chartTimeSig !== rhythm.timeSig && (
             <AppText variant="caption" color="textMuted">

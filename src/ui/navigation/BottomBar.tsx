@@ -40,8 +40,8 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
     <>
       <NoticeList />
       <View style={[styles.bar, isWide && styles.row, { paddingBottom: insets.bottom }]}>
-        <TransportBar style={isWide && styles.column} />
-        <View role="navigation" style={isWide && styles.column}>
+        <TransportBar style={isWide && styles.transportColumn} />
+        <View role="navigation" style={isWide && styles.tabColumn}>
           <View role="tablist" style={styles.row}>
             {state.routes.map((route, index) => {
               const tabName = route.name as TabName;
@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  column: { flex: 1 },
+  transportColumn: { flex: 1.15 },
+  tabColumn: { flex: 1 },
   tab: {
     flex: 1,
     minHeight: 52,

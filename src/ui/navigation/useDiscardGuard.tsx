@@ -29,9 +29,9 @@ export function useDiscardGuard(): DiscardGuard {
     requestExit: (exit) => (hasUnsavedChanges ? setPendingExit(() => exit) : exit()),
     discardDialog: pendingExit && (
       <ConfirmDialog
-        title={t('editor.discard.title')}
-        message={t('editor.discard.message', { name })}
-        confirmLabel={t('editor.discard.confirm')}
+        title={t('common.discard.title')}
+        message={t('editor.discardMessage', { name })}
+        confirmLabel={t('common.discard.confirm')}
         onConfirm={discardAndExit}
         onCancel={() => setPendingExit(null)}
       />

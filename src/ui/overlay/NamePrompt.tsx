@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { safeParse } from 'valibot';
 import { MAX_NAME_LENGTH, nameSchema } from '../../formats/fieldSchemas';
 import { TextField } from '../controls/TextField';
-import { Sheet } from './Sheet';
-import { SheetActions } from './SheetActions';
+import { FormSheet } from './FormSheet';
 
 interface NamePromptProps {
   title: string;
@@ -16,11 +15,9 @@ interface NamePromptProps {
 }
 
 export function NamePrompt({
-  title,
   initialName = '',
-  confirmLabel,
   onSubmit,
-  onCancel,
+  ...sheetProps
 }: NamePromptProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialName);
@@ -33,13 +30,7 @@ export function NamePrompt({
   }
 
   return (
-    <Sheet
-      title={title}
-      onClose={onCancel}
-      footer={
-        <SheetActions confirmLabel={confirmLabel} onConfirm={submitName} onCancel={onCancel} />
-      }
-    >
+    <FormSheet {...sheetProps} hasChanges={text.trim() !== initialName} onConfirm={submitName}>
       <TextField
         label={t('common.name.label')}
         defaultValue={initialName}
@@ -54,6 +45,6 @@ export function NamePrompt({
         onChangeText={setText}
         onSubmitEditing={submitName}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

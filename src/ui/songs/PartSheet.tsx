@@ -10,7 +10,7 @@ import { Slider } from '../controls/Slider';
 import { FillIntervalSlider } from '../rhythm/FillIntervalSlider';
 import { useAppSelector } from '../storeHooks';
 import { spacing } from '../theme';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../overlay/FormSheet';
 import { BarsField, LabelField, PartTempoField } from './PartFields';
 import { RhythmField } from './RhythmField';
 

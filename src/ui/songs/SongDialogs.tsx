@@ -17,8 +17,7 @@ import { ActionMenu, type MenuAction } from '../overlay/ActionMenu';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { createMoveActions } from './moveActions';
-import { getCopyName } from './songDisplay';
-import { SongNamePrompt } from './SongNamePrompt';
+import { NamePrompt } from '../overlay/NamePrompt';
 
 export interface SongDialog {
   type: 'menu' | 'rename' | 'delete';
@@ -46,7 +45,7 @@ export function SongDialogs({ dialog, ...callbacks }: SongDialogsProps): ReactEl
       return <SongMenu song={song} {...callbacks} />;
     case 'rename':
       return (
-        <SongNamePrompt
+        <NamePrompt
           title={t('songs.renameSong')}
           initialName={song.name}
           confirmLabel={t('songs.actions.rename')}
@@ -110,7 +109,7 @@ function SongMenu({
     {
       label: t('songs.actions.duplicate'),
       icon: Copy,
-      onSelect: () => dispatch(duplicateSong(songId, getCopyName(song.name, t))),
+      onSelect: () => dispatch(duplicateSong(songId)),
     },
     {
       label: t('common.delete'),

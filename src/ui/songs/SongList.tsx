@@ -12,7 +12,7 @@ import { ScreenHeader } from '../controls/ScreenHeader';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { ReorderableList, type ReorderableRowProps } from './ReorderableList';
 import { SongDialogs, type SongDialog } from './SongDialogs';
-import { SongNamePrompt } from './SongNamePrompt';
+import { NamePrompt } from '../overlay/NamePrompt';
 import { SongRow } from './SongRow';
 
 interface SongListProps {
@@ -69,7 +69,7 @@ export const SongList = memo(function SongList({ onOpenSelected }: SongListProps
         />
       )}
       {isPromptOpen && (
-        <SongNamePrompt
+        <NamePrompt
           title={t('songs.newSong')}
           confirmLabel={t('songs.create')}
           onSubmit={createSong}

@@ -10,7 +10,7 @@ import { useWindowLayout } from '../useWindowLayout';
 import { SongDetail } from './SongDetail';
 import { SongList } from './SongList';
 import { SongPerformanceButtons } from './SongPerformanceButtons';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../navigation/useBackButton';
 
 /** The song list and the selected song: side by side in a wide window, and otherwise in turn. */
 export function SongsScreen(): ReactElement {

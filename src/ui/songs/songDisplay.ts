@@ -1,11 +1,9 @@
 import type { TFunction } from 'i18next';
-import { MAX_NAME_LENGTH } from '../../formats/fieldSchemas';
 import type { Rhythm } from '../../music/rhythm';
 import type { Part } from '../../music/song';
 import type { SongLayout } from '../../music/songLayout';
 
 const NO_BREAK_SPACE = '\u00a0';
-const UNPAIRED_FINAL_SURROGATE = /[\ud800-\udbff]$/;
 
 /** For example "2:02". */
 export function formatDuration(seconds: number): string {
@@ -36,13 +34,6 @@ export function describePart({ bars, jamLevel, fillEvery, tempo }: Part, t: TFun
   ];
   const unbreakableSettings = settings.map((text) => text.replaceAll(' ', NO_BREAK_SPACE));
   return joinFields([t('common.bars', { count: bars }), ...unbreakableSettings]);
-}
-
-/** Truncates `name` so that the result does not exceed `MAX_NAME_LENGTH`. */
-export function getCopyName(name: string, t: TFunction): string {
-  const maxLength = MAX_NAME_LENGTH - t('songs.copyName', { name: '' }).length;
-  const truncatedName = name.slice(0, maxLength).replace(UNPAIRED_FINAL_SURROGATE, '').trimEnd();
-  return t('songs.copyName', { name: truncatedName });
 }
 
 function joinFields(fields: (string | undefined)[]): string {

@@ -1,8 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createPhoneServices } from '../../../src/platform/phone/phoneServices';
 import { encodeRecord } from '../../../src/state/storage/recordFormat';
 import { createApp } from '../../../src/ui/createApp';
 
+// The preset's default window is as wide as a tablet.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 

@@ -12,6 +12,11 @@ export const common = {
     label: 'Name',
     invalid: 'Enter a name of 1 to {{max}} characters',
   },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+  },
   tabs: {
     grooves: 'Grooves',
     songs: 'Songs',

@@ -19,11 +19,7 @@ export const editor = {
   randomizePattern: 'Randomize pattern',
   randomizeSounds: 'Randomize sounds',
   views: { label: 'View', grid: 'Step grid', wheels: 'Pattern wheels' },
-  discard: {
-    title: 'Discard changes?',
-    message: 'Your changes to “{{name}}” have not been saved.',
-    confirm: 'Discard',
-  },
+  discardMessage: 'Your changes to “{{name}}” have not been saved.',
   delete: {
     title: 'Delete “{{name}}”?',
     message: 'This cannot be undone.',

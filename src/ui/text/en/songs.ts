@@ -5,7 +5,6 @@ export const songs = {
   newSong: 'New song',
   create: 'Create',
   renameSong: 'Rename song',
-  copyName: '{{name}} copy',
   openSong: 'Open {{name}}',
   openSongMenu: 'Song options',
   songMenu: 'Options for {{name}}',
@@ -67,9 +66,4 @@ export const songs = {
   usualTempo: '{{name}} suits {{min}}–{{max}} BPM',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
-  discard: {
-    title: 'Discard changes?',
-    message: 'What you entered has not been saved.',
-    confirm: 'Discard',
-  },
 } as const;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../overlay/ConfirmDialog';
-import { Sheet } from '../overlay/Sheet';
-import { SheetActions } from '../overlay/SheetActions';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Sheet } from './Sheet';
+import { SheetActions } from './SheetActions';
 
 interface FormSheetProps {
   title: string;
@@ -36,9 +36,9 @@ export function FormSheet({
       </Sheet>
       {isDiscardDialogOpen && (
         <ConfirmDialog
-          title={t('songs.discard.title')}
-          message={t('songs.discard.message')}
-          confirmLabel={t('songs.discard.confirm')}
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          confirmLabel={t('common.discard.confirm')}
           onConfirm={onCancel}
           onCancel={() => setIsDiscardDialogOpen(false)}
         />

@@ -1,8 +1,8 @@
 /** Fixtures and locators for the browser tests of the Songs tab. */
 import type { Page } from '@playwright/test';
-import type { Song } from '../../src/music/song';
-import { getButton, openApp, openTab } from '../browser/support/app';
-import { createSong } from '../support/builders';
+import type { Song } from '../../../src/music/song';
+import { getButton, openApp, openTab } from './app';
+import { createSong } from '../../support/builders';
 
 /** The first and third parts share a rhythm. */
 const THREE_PART_SONG = createSong(

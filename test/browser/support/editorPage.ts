@@ -1,7 +1,7 @@
 /** Locators and actions for the browser tests that use the Editor tab. */
 import type { Locator, Page } from '@playwright/test';
-import { getButton, openApp, openTab, STORAGE_PREFIX } from '../browser/support/app';
-import { createRhythm } from '../support/builders';
+import { getButton, openApp, openTab, STORAGE_PREFIX } from './app';
+import { createRhythm } from '../../support/builders';
 
 export function getRadio(scope: Page | Locator, name: string) {
   return scope.getByRole('radio', { name, exact: true });
