@@ -35,8 +35,8 @@ rhythm afro-samba: Afro-samba
 
 rhythm afro-samba-berimbau: Afro-samba com berimbau
   tempo 86 68-108
-  level +6.5dB
-  ga               l.l. .h.h .h.. l.l.
+  level +8dB
+  ga               l.l. .h.h .h.. l.l.  +3dB
   gunga            L.zz L.H. zL.z H.H.  loose +1dB
   caxixi           X.tx X.x. tX.t X.x.  -3dB
   rum              b... O..g b..s O.o.  lead -1dB
@@ -44,15 +44,15 @@ rhythm afro-samba-berimbau: Afro-samba com berimbau
 
 rhythm afro-samba-lamento: Afro-samba de lamento
   tempo 70 56-88
-  level +9dB
-  ga               l.l. l..h .h.h ..l.
+  level +9.5dB
+  ga               l.l. l..h .h.h ..l.  +3dB
   rum              b..g O... b..g O.oo  lead -1dB
   caxixi-grande    Xgxt Xgxt Xgxt Xgxt
 
 rhythm afro-samba-terreiro: Afro-samba de terreiro
   tempo 104 86-124
-  level +6dB
-  ga               H.H. HL.H .H.H .LL.
+  level +5dB
+  ga               H.H. HL.H .H.H .LL.  +3dB
   rum              B.O. .O.s .s.s O.OO  lead -1dB
   rumpi            SggS OOgS gSgS OOgg  loose -4dB
   le               V.v. Vv.V .v.V .vV.  -6dB

@@ -31,7 +31,7 @@ rhythm arrasta-pe: Arrasta-pé
 
 rhythm arrasta-pe-quadrilha: Quadrilha
   tempo 152 124-176
-  level +5dB
+  level +5.5dB
   zabumba          M... O... M.m. O.O.  lead -2dB
   bacalhau         ..X. ..X. ...x ...x  loose +1dB
   triangulo        M.Om M.Om M.Om M.Om  +2dB
@@ -40,7 +40,7 @@ rhythm arrasta-pe-quadrilha: Quadrilha
 
 rhythm arrasta-pe-marcha-junina: Marchinha junina
   tempo 128 108-150
-  level +6dB
+  level +6.5dB
   zabumba          M... O.o. M... O...  lead -2dB
   bacalhau         ..x. .... ..x. ..xx  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB

@@ -27,7 +27,7 @@ feel 0 0.01 -0.05 -0.02
 section zabumba
 
 rhythm baiao: Baião
-  level +6.5dB
+  level +7.5dB
   zabumba          M..O .... M..O ....  lead -2dB
   bacalhau         ..x. ..X. ..x. ..X.  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -35,14 +35,14 @@ rhythm baiao: Baião
 
 rhythm baiao-pe-de-serra: Baião pé de serra
   tempo 108 86-132
-  level +6.5dB
+  level +7.5dB
   zabumba          M..O ..m. M..O ..o.  lead -2dB
   bacalhau         ..x. X..x .x.. X..x  loose +1dB
   triangulo        MmOo MmOo MmOo MmOo  +2dB
 
 rhythm baiao-toada: Toada
   tempo 78 64-96
-  level +10.5dB
+  level +11.5dB
   zabumba          m..O .... m..o ....  lead -2dB
   bacalhau         .... ..x. .... ..x.  loose +1dB
   triangulo        m.o. m.o. m.o. m.om  +2dB
@@ -60,7 +60,7 @@ rhythm baiao-de-festa: Baião de festa
 
 rhythm baiao-de-pifanos: Baião de banda de pífanos
   tempo 112 92-134
-  level +6dB
+  level +5.5dB
   zabumba          M..O ..m. M..O ....  loose -2dB
   bacalhau         .... X... .... X.X.  +1dB
   tarol            XggX ggXg XggX gzXg  lead -1dB
@@ -94,7 +94,7 @@ ending
 section pandeiro
 
 rhythm baiao-no-pandeiro: Baião no pandeiro
-  level +7.5dB
+  level +9dB
   pandeiro         MxtO xtSx MxtO xtXx  lead
 
 fill graves

@@ -25,24 +25,24 @@ tempo 126 104-150
 section atabaques
 
 rhythm barravento: Barravento
-  level +6.5dB
-  ga               H.H .HH .H. H.H
+  level +6dB
+  ga               H.H .HH .H. H.H  +3dB
   rum              B.. O.o B.s OO.  lead -1dB
   rumpi            S.s .OO S.s .OO  -3dB
   le               Sgg Sgg Sgg Sgg  -5dB
 
 rhythm barravento-cinco-toques: Barravento cadenciado
   tempo 110 92-130
-  level +6dB
-  ga               L.L .L. .H. H..
+  level +6.5dB
+  ga               L.L .L. .H. H..  +3dB
   rum              b.. ..o O.. o.o  lead -1dB
   rumpi            S.g soo S.g soo  -2dB
   caxixi-grande    X.t X.t X.t X.t
 
 rhythm barravento-dobrado: Barravento dobrado
   tempo 138 118-160
-  level +5.5dB
-  ga               H.H .LL .H. L.L
+  level +5dB
+  ga               H.H .LL .H. L.L  +3dB
   rum              O.O .O. Bss OOO  lead -1dB
   rumpi            SgS gOO SgS gOO  -4dB
   le               gSg SgS gSg Soo  -6dB

@@ -29,22 +29,22 @@ rhythm bossa-nova: Bossa nova
   level +9dB
   brush-kick       X..x X..x X..x X..x  -4dB
   cross-stick      X..X ..X. ..X. .X..  lead -1dB
-  tamborim-couro   x.gx .gx. g.x. gx.g  -5dB
+  tamborim-couro   x.gx .gx. g.x. gx.g  -7dB
   shaker           XtxT XtxT XtxT XtxT
 
 rhythm bossa-de-apartamento: Bossa de apartamento
   tempo 64 50-90
-  level +12dB
+  level +13.5dB
   caixeta          l..l ..l. ..l. .l..  lead +2dB
-  shaker           Xtxt Xtxt Xtxt Xtxt
+  shaker           Xtxt Xtxt Xtxt Xtxt  -2dB
   tanta            m..g o..g m..g o..g  -2dB
 
 rhythm bossa-invertida: Bossa invertida
   tacet brush-floor brush-ride
   level +9.5dB
   brush-kick       X..x X..x X..x X..x  -4dB
-  tamborim-couro   g.X. gX.g X.gX .gX.  lead -3dB
-  cabasa           Xxxx Xxxx Xxxx Xxxx
+  tamborim-couro   g.X. gX.g X.gX .gX.  lead -5dB
+  cabasa           Xxxx Xxxx Xxxx Xxxx  +1dB
   pedal            ..x. ..x. ..x. ..x.  +4dB
 
 rhythm bossa-com-tamborim: Bossa com tamborim
@@ -57,16 +57,16 @@ rhythm bossa-com-tamborim: Bossa com tamborim
 rhythm bossa-lenta: Bossa lenta
   tempo 56 44-72
   tacet brush-floor brush-ride
-  level +14dB
-  brush-kick       x... X..g x... X..g  -4dB
+  level +15dB
+  brush-kick       x... X..g x... X..g  -7dB
   caixeta          x.x. .x.. x.x. .x..  lead
-  vassourinha      W.w. W.w. W.w. W.w.
+  vassourinha      W.w. W.w. W.w. W.w.  +1dB
   shaker           xgxt xgxt xgxt xgxt
 
 rhythm bossa-de-estudio: Bossa de estúdio
   tempo 74 58-100
   tacet brush-floor brush-ride
-  level +12dB
+  level +12.5dB
   brush-kick       x..x X..x x..x X..x  -4dB
   vassourinha      XgxX gxXg xgXg xXgx  loose -1dB
   caixeta          x..x ..x. ..x. .x..  lead
@@ -74,7 +74,7 @@ rhythm bossa-de-estudio: Bossa de estúdio
 
 rhythm bossa-balanco: Sambalanço
   tempo 92 76-116
-  level +8dB
+  level +7dB
   tanta            M..g O..g M..g O.og  -4dB
   tamborim-couro   X.X. XO.X .X.X .XO.  lead -3dB
   pandeiro         mxtX oxtX mxtX oxto  loose
@@ -83,7 +83,7 @@ rhythm bossa-balanco: Sambalanço
 rhythm bossa-do-beco: Bossa do Beco
   tempo 98 80-124
   tacet brush-floor
-  level +9dB
+  level +8.5dB
   brush-kick       X..x X..x X..x X..x  -4dB
   tamborim-couro   X.x. X..X .x.X ..x.  lead -2dB
   brush-ride       X.xx X.xx X.xx X.xx  loose +2dB
@@ -92,10 +92,10 @@ rhythm bossa-do-beco: Bossa do Beco
 
 rhythm bossa-sem-grave: Bossa para voz e violão
   # No bass drum: the guitarist's thumb has that part.
-  level +11.5dB
-  tamborim-couro   x.gx .gx. g.x. gx.g  lead +1dB
-  shaker           XtxT xtxT XtxT xtxT
-  vassourinha      W... W... W... W...
+  level +12.5dB
+  tamborim-couro   x.gx .gx. g.x. gx.g  lead -3dB
+  shaker           XtxT xtxT XtxT xtxT  -1dB
+  vassourinha      W... W... W... W...  +2dB
 
 fill aro deslocado
   lead             - - .x.x .x.X
@@ -166,10 +166,10 @@ section vassourinhas
 
 rhythm kit-bossa-vassourinhas: Bossa nova com vassourinhas
   tacet brush-tom brush-floor brush-ride
-  level +10dB
+  level +9dB
   brush-kick       X..x X..x X..x X..x  -5dB
   brush-snare      SwxS wxSw xwSw xSwx  lead -1dB
-  pedal            ..x. ..x. ..x. ..x.  +4dB
+  pedal            ..x. ..x. ..x. ..x.  +6dB
 
 fill acentos
   brush-snare      - - xSxS xSxS

@@ -42,7 +42,7 @@ rhythm boi-toada: Toada de boi
 
 rhythm boi-batalhao: Batalhão pesado
   tempo 118 98-138
-  level +3.5dB
+  level +4dB
   matraca          XgX gXg  -1dB
   matraca-grave    X.g X.g  -1dB
   pandeirao        OSO SOS  lead

@@ -33,7 +33,7 @@ rhythm caboclinho-guerra: Caboclinho, toque de guerra
 
 rhythm caboclinho-perre: Caboclinho, perré
   tempo 118 100-138
-  level +5dB
+  level +6dB
   terceira         O... m.m. O.o. m...  lead +1dB
   maraca           X.x. X.xt X.x. X.xt  +2dB
   preaca           X... x... X... x...

@@ -32,7 +32,7 @@ rhythm calango: Calango mineiro
 
 rhythm calango-desafio: Calango de desafio
   tempo 102 86-122
-  level +6.5dB
+  level +7dB
   pandeiro         O.xm OxSx O.xm OtSo  lead
 
 rhythm calango-de-baile: Calango de baile
@@ -45,7 +45,7 @@ rhythm calango-de-baile: Calango de baile
 
 rhythm calango-fluminense: Calango fluminense
   tempo 106 88-126
-  level +5dB
+  level +7dB
   pandeiro         MxtO MxOx MxtO MxSx  lead
   tanta            m... O.o. m..g O...  loose -4dB
   ganza            XtxT XtxT XtxT XtxT  -1dB
@@ -53,7 +53,7 @@ rhythm calango-fluminense: Calango fluminense
 
 rhythm calango-da-roca: Calango da roça
   tempo 114 96-134
-  level +6dB
+  level +7dB
   pandeiro         O.xx S.xx O.xx S.xo  lead
   caixa            XggX xgXg XggX xgzz  loose -3dB
   reco-reco        x.W. x.W. x.W. xxW.  +2dB

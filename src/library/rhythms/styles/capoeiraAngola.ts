@@ -29,10 +29,10 @@ rhythm capoeira-angola: Capoeira Angola
   medio            H.L. ..zz  -1dB
   viola            l.hl h.zz  lead +2dB
   caxixi           x.x. X.tt  -3dB
-  pandeiro         O.S. O.xx  -5dB
-  rum              o.m. O...  -4dB
-  castanha         l.h. l...  -3dB
-  reco-reco        w.w. w.xx
+  pandeiro         O.S. O.xx  -6dB
+  rum              o.m. O...  -6dB
+  castanha         l.h. l...
+  reco-reco        w.w. w.xx  +3dB
 
 rhythm capoeira-ladainha: Ladainha
   tempo 50 40-66
@@ -44,13 +44,13 @@ rhythm capoeira-ladainha: Ladainha
 
 rhythm capoeira-sao-bento-pequeno: São Bento Pequeno
   tempo 70 54-88
-  level +9dB
+  level +10dB
   medio            H.L. ..ZZ  +1dB
   viola            h.lh .lzz  lead +2dB
   caxixi           x.x. X.tt  -3dB
-  pandeiro         OxSx O.xx  -5dB
-  rum              o.mg O..g  -4dB
-  ga               h.l. l...  -2dB
+  pandeiro         OxSx O.xx  -7dB
+  rum              o.mg O..g  -6dB
+  ga               h.l. l...  +1dB
 
 rhythm capoeira-tres-berimbaus: Angola a três berimbaus
   tempo 64 48-82

@@ -33,7 +33,7 @@ rhythm capoeira-sao-bento-grande: São Bento Grande de Angola
   caxixi           x.x. X.tt x.x. X.tt  -3dB
   pandeiro         O.S. O.xx O.S. O.xx  -5dB
   rum              O.m. O... O.m. O..o  -5dB
-  ga               l.h. l... l.h. l...  -2dB
+  ga               l.h. l... l.h. l...  +1dB
 
 rhythm capoeira-regional: São Bento Grande da Regional
   tempo 108 84-135

@@ -26,7 +26,7 @@ tempo 118 100-140
 section conjunto
 
 rhythm carimbo: Carimbó
-  level +6dB
+  level +7dB
   curimbo          O..S O.O. O..S O.O.  -2dB
   curimbo-agudo    SgsS gsSg SgsS gsOo  lead -4dB
   maraca           X.xt X.xt X.xt X.xt  +1dB
@@ -42,7 +42,7 @@ rhythm carimbo-pau-e-corda: Carimbó pau e corda
 
 rhythm carimbo-praieiro: Carimbó praieiro
   tempo 134 116-152
-  level +6.5dB
+  level +5.5dB
   curimbo          O.sS g.O. O.sS O.O.  -2dB
   curimbo-agudo    SgOO SgOg SgOO gSOO  lead -4dB
   maraca           XtxT XtxT XtxT XtxT
@@ -51,14 +51,14 @@ rhythm carimbo-praieiro: Carimbó praieiro
 
 rhythm carimbo-chamegado: Carimbó chamegado
   tempo 102 86-120
-  level +8.5dB
+  level +9dB
   curimbo          m..s o.O. m..s o.O.  -2dB
   curimbo-agudo    ..s. ...g ..s. .g.o  lead -1dB
   maraca           x.Xt x.Xt x.Xt x.Xt
   caixeta          x..x ..l. x..x ..l.
 
 rhythm carimbo-dois-curimbos: Dois curimbós
-  level +6.5dB
+  level +6dB
   curimbo          OggS ggOg OggS OgOg  -2dB
   curimbo-agudo    .sS. Os.s .sS. sO.O  lead -2dB
 
@@ -90,7 +90,7 @@ section kit
 rhythm kit-carimbo: Carimbó na bateria
   tempo 124 104-144
   tacet tom floor crash
-  level +6dB
+  level +5.5dB
   kick             X... X.x. X... X.x.  -1dB
   snare            ...X ..X. .g.X ..Xg  lead -3dB
   hihat            X.xx X.O. X.xx X.O.  +2dB

@@ -27,18 +27,18 @@ feel 0 -0.02 -0.08 -0.14
 section regional
 
 rhythm choro: Choro no pandeiro
-  level +7.5dB
+  level +8.5dB
   pandeiro         MXtx Oxto MXtx Oxto  lead
 
 rhythm choro-regional: Choro de regional
-  level +7.5dB
+  level +8.5dB
   pandeiro         Mxtx OxtO Mxtx OxtO  lead
   caixeta          xX.x x.l. xX.x x.l.  loose -2dB
   reco-reco        w.xx w.xx w.xx w.xx  +2dB
 
 rhythm choro-lento: Choro lento
   tempo 64 52-120
-  level +9dB
+  level +10dB
   pandeiro         mgtx Ogtx mgtx Ogro  lead
   vassourinha      w..x w... w..x w.x.
 
@@ -49,7 +49,7 @@ rhythm chorinho-ligeiro: Chorinho ligeiro
 
 rhythm choro-sambado: Choro sambado
   tempo 102 80-126
-  level +6dB
+  level +7dB
   pandeiro         MxtX OxtO MStX OxtO  lead
   tamborim-couro   xgxg xggX gxgX ggxg  -1dB
   segunda          m... o... m..g o...
@@ -86,7 +86,7 @@ section kit
 
 rhythm kit-choro: Choro com vassourinhas
   tacet brush-floor brush-ride
-  level +10.5dB
+  level +9dB
   brush-kick       x... X..x x... X..x  -4dB
   brush-snare      xXgx Xgxx xXgx XgxS  lead
   pedal            ..x. ..x. ..x. ..x.  +4dB

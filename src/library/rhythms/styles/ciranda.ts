@@ -25,22 +25,22 @@ section terno
   tacet apito
 
 rhythm ciranda: Ciranda
-  level +6.5dB
+  level +7dB
   bombo            O... m... m... m...  -3dB
   caixa            XggX ggXg XgXg Xgrr  lead -1dB
   ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm ciranda-praieira: Ciranda praieira
   tempo 88 72-108
-  level +7dB
+  level +7.5dB
   zabumba          O... m... m... m.o.  -2dB
-  tarol            X.gx .gx. x.gx .gzz  lead
+  tarol            X.gx .gx. x.gx .gzz  lead -2dB
   ganza            X.xt X.xt X.xt X.xt  +1dB
   pandeiro         o.xx m.xx m.xx m.xx  loose
 
 rhythm ciranda-da-mata: Ciranda da Mata Norte
   tempo 122 102-140
-  level +8dB
+  level +6.5dB
   bombo            O..k M.k. M..k M.kk  -3dB
   tarol            XxxX xxXx xXxx XzXz  lead -1dB
   ganza            XtXt XtXt XtXt XtXt  +1dB

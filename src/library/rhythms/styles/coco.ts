@@ -25,7 +25,7 @@ tempo 108 80-135
 section roda
 
 rhythm coco-de-roda: Coco de roda
-  level +7dB
+  level +7.5dB
   bombo            O..O ..M. O..O ..M.  lead -3dB
   pandeiro         MxtO xtSx MxtO xtSx  loose -3dB
   ganza            XtxT XtxT XtxT XtxT  +1dB
@@ -33,7 +33,7 @@ rhythm coco-de-roda: Coco de roda
 
 rhythm coco-de-arcoverde: Coco trupé
   tempo 120 100-140
-  level +3.5dB
+  level +3dB
   segunda          O..O ..m. O..O ..o.  lead -1dB
   tamancos         XttX ttX. XttX tXX.  loose
   pandeiro         mxto xtSx mxto xtSx  -3dB
@@ -80,12 +80,12 @@ section embolada
 
 rhythm coco-de-embolada: Coco de embolada
   tempo 118 96-140
-  level +8dB
+  level +7.5dB
   pandeiro-nylon   MxgO xgSx OxgO xXSX  lead
 
 rhythm coco-de-ganza: Coco de ganzá
   tempo 92 76-116
-  level +7dB
+  level +8.5dB
   pandeiro         O.gO g.S. O.gO gxS.  lead
   ganza            XtxT xtXt XtxT xtXt  +2dB
 

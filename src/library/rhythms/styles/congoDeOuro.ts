@@ -26,24 +26,24 @@ tempo 116 96-140
 section atabaques
 
 rhythm congo-de-ouro: Congo de ouro
-  level +7dB
-  ga               H..H ..H. ..H. H...
+  level +6.5dB
+  ga               H..H ..H. ..H. H...  +3dB
   rum              B... ..s. b.O. O.oo  lead -1dB
   rumpi            OggS ggSg ggOg OgOg  -3dB
   le               oggS ggSg ggog ogog  -4dB
 
 rhythm congo-de-umbanda: Congo com palmas
   tempo 104 88-124
-  level +6dB
-  ga               l..l ..l. ..h. h...
+  level +5.5dB
+  ga               l..l ..l. ..h. h...  +3dB
   rumpi            S..S ..S. .gO. O.g.  lead
-  palmas-roda      X... X... X... X...  -5dB
-  caxixi           X.tx X.tx X.tx X.tx  -1dB
+  palmas-roda      X... X... X... X...  -4dB
+  caxixi           X.tx X.tx X.tx X.tx  -4dB
 
 rhythm congo-dobrado: Congo dobrado
   tempo 128 108-146
   level +5.5dB
-  ga               H..H ..H. ..LL .L..
+  ga               H..H ..H. ..LL .L..  +3dB
   rum              B.oO .oO. BsOO sOOs  lead -1dB
   rumpi            SggS ggSg ggOO gOgg  -3dB
   le               SgSS gSSg SgOO gOOg  -6dB

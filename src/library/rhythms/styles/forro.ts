@@ -25,14 +25,14 @@ feel 0 0.01 -0.05 -0.02
 section zabumba
 
 rhythm forro: Forró
-  level +7.5dB
+  level +8dB
   zabumba          O..M ...o O..M ...o  lead -2dB
   bacalhau         ..X. x.X. ..X. x.X.  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
 
 rhythm forro-sambado: Forró sambado
   tempo 106 88-128
-  level +6.5dB
+  level +7dB
   zabumba          O..m .... O..m .o..  lead -2dB
   bacalhau         ..x. .xX. .xX. x.Xx  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -41,11 +41,11 @@ rhythm forro-sambado: Forró sambado
 
 rhythm forro-ligeiro: Forró ligeiro
   tempo 128 112-148
-  level +6dB
+  level +6.5dB
   zabumba          O..M .... O..M ..m.  lead -2dB
   bacalhau         .x.. X.Xx .x.. Xx.X  loose +1dB
   triangulo        MmOo MmOo MmOo MmOo  +2dB
-  caixeta          l... x... l... x...
+  caixeta          l... x... l... x...  +3dB
   ganza            XtxT XtxT XtxT XtxT  -2dB
 
 fill bacalhau

@@ -24,14 +24,14 @@ tempo 148 120-180
 section orquestra
 
 rhythm frevo-de-rua: Frevo de rua
-  level +3.5dB
+  level +4.5dB
   primeira         m... O... m... O...  -1dB
   caixa            XggX ggXg gXgg Xrrr  lead +1dB
   pandeiro-nylon   M.xx S.xx M.xx S.xx  loose -2dB
 
 rhythm frevo-cancao: Frevo-canção
   tempo 138 118-160
-  level +6.5dB
+  level +6dB
   segunda          m... O... m... O.o.
   caixa            XggX ggXg gXgX ggzz  lead
   pandeiro         mxXx oxXx mxXx oxXx  loose -1dB
@@ -47,14 +47,14 @@ rhythm frevo-de-bloco: Frevo de bloco
 
 rhythm frevo-ventania: Frevo ventania
   tempo 168 148-190
-  level +5.5dB
+  level +5dB
   primeira         m... O... m... O...  -1dB
   tarol            XxxX xxXx xXxX xxXx  lead
   pandeiro-nylon   M.X. S.X. M.X. S.X.  loose -2dB
 
 rhythm frevo-de-abafo: Frevo de abafo
   tempo 156 132-180
-  level +4dB
+  level +3.5dB
   primeira         m... O... m... O...  -1dB
   bombo            M... O... M..m ..O.  loose -6dB
   caixa            AggA XgAg gAgg Arrr  lead

@@ -24,10 +24,10 @@ tempo 88 66-116
 section conjunto
 
 rhythm guarania: Guarânia
-  level +7dB
-  bombo            O. m. m.  -3dB
+  level +9dB
+  bombo            O. m. m.  -4dB
   vassourinha      Xg xX xg  lead
-  ganza            xt xT xt
+  ganza            xt xT xt  +3dB
 
 rhythm guarania-rasqueado: Rasqueado
   tempo 132 108-164
@@ -58,7 +58,7 @@ section kit
 
 rhythm kit-guarania: Guarânia na bateria
   tacet tom floor ride
-  level +10.5dB
+  level +10dB
   kick             X. x. x.  -3dB
   cross-stick      .. .X ..  lead
   hihat            Xx xO xx  +2dB

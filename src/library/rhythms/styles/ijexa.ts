@@ -26,7 +26,7 @@ feel 0 0.01 -0.05 -0.02
 section afoxé
 
 rhythm ijexa: Ijexá
-  level +6.5dB
+  level +7dB
   agogo            HH.L .LL. H.H. L.L.  +3dB
   rum              b... O.O. b..s O.O.  lead -1dB
   rumpi            S..g O.O. S..g O.O.  -4dB
@@ -35,8 +35,8 @@ rhythm ijexa: Ijexá
 
 rhythm ijexa-de-terreiro: Ijexá de terreiro
   tempo 90 74-108
-  level +5.5dB
-  ga               HH.H L.L. H.H. L.L.  +1dB
+  level +4.5dB
+  ga               HH.H L.L. H.H. L.L.  +4dB
   rum              O..m ..O. O.s. OO..  lead -1dB
   rumpi            S..s O.o. S..s O.o.  -3dB
   le               S..s O... S..s O.o.  -4dB
@@ -45,7 +45,7 @@ rhythm ijexa-afoxe: Afoxé na rua
   tempo 106 90-122
   level +5.5dB
   agogo            HH.L .LL. H.H. L.L.  +3dB
-  ga               l... l... l... l.l.  -1dB
+  ga               l... l... l... l.l.  +3dB
   rum              B..o O.O. B.ss O.OO  lead -1dB
   rumpi            SggS OgOg SggS OgOg  loose -4dB
   xequere          B.tX B.tX B.tX BtXt  -1dB
@@ -54,7 +54,7 @@ rhythm ijexa-afoxe: Afoxé na rua
 
 rhythm ijexa-cancao: Ijexá para canção
   tempo 86 70-106
-  level +8.5dB
+  level +9.5dB
   castanha         hh.l .ll. h.h. l.l.  +1dB
   rumpi            s..g O.o. s..g O.o.  lead
   caxixi           X.tx X.tx X.tx X.tx  -1dB
@@ -69,7 +69,7 @@ rhythm ijexa-de-trio: Ijexá com timbal e surdo
 
 rhythm ijexa-invertido: Ijexá invertido
   # The bell starts on its even half, as many songs have it.
-  level +6.5dB
+  level +7.5dB
   agogo            H.H. L.L. HH.L .LL.  +3dB
   rum              b..s O.O. bs.s .OO.  lead -1dB
   le               S..g O.O. S..g O.O.  -4dB
@@ -108,7 +108,7 @@ rhythm kit-ijexa: Ijexá na bateria
 
 rhythm kit-ijexa-pop: Ijexá pop
   tempo 108 90-124
-  level +7.5dB
+  level +7dB
   kick             X... X... X... X.x.  -2dB
   snare            XX.x .gg. X.X. g.g.  lead -4dB
   hihat            xxOx xxOx xxOx xxOx  +2dB

@@ -33,7 +33,7 @@ rhythm jongo: Jongo
 
 rhythm jongo-com-puita: Jongo com puíta
   tempo 106 90-126
-  level +6.5dB
+  level +7dB
   rum              B.s O.. B.s OOo  lead -1dB
   le               S.o S.o S.o Soo  -3dB
   tambor-onca      L.. l.l L.. l..  -2dB

@@ -24,26 +24,26 @@ tempo 116 96-140
 section roda
 
 rhythm maculele: Maculelê
-  level +4.5dB
+  level +5dB
   agogo            L..L ..H. ..L. H...  +2dB
   rum              B..S ..S. B.O. O...  -2dB
   rumpi            OggS ggSg OgOg Sggg  -4dB
-  le               s.gs .gS. .gSg S.oo  lead -2dB
-  grimas           l... l... l... X...
+  le               s.gs .gS. .gSg S.oo  lead -3dB
+  grimas           l... l... l... X...  -1dB
 
 rhythm maculele-santo-amaro: Maculelê de Santo Amaro
   tempo 106 88-126
-  level +4.5dB
-  ga               L..L ..L. ..H. H...
+  level +5dB
+  ga               L..L ..L. ..H. H...  +3dB
   rum              O..m ..m. O.O. m...  -2dB
   rumpi            s..S ..S. o.o. S..g  -3dB
-  le               ggSg SggS ggOO SgSg  lead -3dB
+  le               ggSg SggS ggOO SgSg  lead -5dB
   caxixi-grande    X.tx X.tx X.tx X.tx
-  grimas           l... l... l... X...
+  grimas           l... l... l... X...  -1dB
 
 rhythm maculele-de-facao: Maculelê de facão
   tempo 132 112-150
-  level +4.5dB
+  level +5dB
   agogo            H..H ..H. ..LL .L..  +2dB
   rum              BggS ggSg BBOg OgOO  lead -1dB
   rumpi            SggS ggSg ggOO gOgg  -4dB
@@ -51,18 +51,18 @@ rhythm maculele-de-facao: Maculelê de facão
   grimas           x... x... x... F...
 
 rhythm maculele-um-atabaque: Maculelê de um atabaque
-  level +5.5dB
-  ga               l..l ..h. ..l. h...
+  level +6.5dB
+  ga               l..l ..h. ..l. h...  +3dB
   rum              B.gS .gS. BgOg O.Sg  lead -1dB
   grimas           l... l... l... X...
 
 rhythm maculele-canto: Maculelê para o canto
   tempo 100 84-120
-  level +8dB
-  castanha         L..l ..H. ..l. H...  -3dB
+  level +9dB
+  castanha         L..l ..H. ..l. H...  -6dB
   rum              b..s ..s. b.o. O...  lead -1dB
   palmas-roda      x... x... x... X...  -2dB
-  ganza            xtxT xtxT xtxT xtxT  -1dB
+  ganza            xtxT xtxT xtxT xtxT  +1dB
 
 fill repique
   lead             - - SSOO SgOO

@@ -35,7 +35,7 @@ rhythm maracatu: Maracatu, baque de marcação
 
 rhythm maracatu-luanda: Maracatu, baque de Luanda
   tempo 80 66-104
-  level +4dB
+  level +4.5dB
   alfaia           O... .... gO.. gO..  -1dB
   meiao            O... ...g gO.g gO..  lead -3dB
   gongue           L... H... LH.. LH..
@@ -54,7 +54,7 @@ rhythm maracatu-imale: Maracatu, baque de Imalê
 
 rhythm maracatu-arrasto: Maracatu, baque de arrasto
   tempo 84 68-106
-  level +5dB
+  level +5.5dB
   alfaia           O..g gO.g gO.g gO..  -1dB
   meiao            oO.g oO.g oO.g oO.g  lead -4dB
   gongue           L..H .H.. LH.H .H..
@@ -64,7 +64,7 @@ rhythm maracatu-arrasto: Maracatu, baque de arrasto
 rhythm maracatu-virado: Maracatu na virada
   # The marcante holds the baque while the meião doubles.
   tempo 106 86-126
-  level +1.5dB
+  level +2dB
   alfaia           O... g.O. gO.. gO..  -1dB
   meiao            OgoO goOg oOgo oOoO  lead -3dB
   gongue           L.H. L.H. LH.H LH.H

@@ -26,7 +26,7 @@ feel 0 -0.02 -0.08 -0.14
 section banda
 
 rhythm maxixe: Maxixe de banda
-  level +6.5dB
+  level +6dB
   bombo            O..m O.o.  -3dB
   caixa            xX.x X.x.  lead
   pratos           .... m.m.  +3dB
@@ -43,7 +43,7 @@ rhythm maxixe-de-coreto: Maxixe de coreto
 
 rhythm maxixe-samba: Samba amaxixado
   tempo 102 84-122
-  level +4dB
+  level +6dB
   segunda          m..o O.o.
   caixa            gXgx Xgxg  lead -2dB
   pandeiro         MxtX Oxto  loose -1dB
@@ -74,13 +74,13 @@ ending
 section salão
 
 rhythm maxixe-de-salao: Maxixe de salão
-  level +6.5dB
+  level +8dB
   pandeiro         MxtX OxOx  lead
   caixeta          xX.x L.l.  -2dB
 
 rhythm maxixe-tango-brasileiro: Tango brasileiro
   tempo 80 66-120
-  level +7dB
+  level +7.5dB
   segunda          o..m O.m.  -2dB
   pandeiro         mx.x o.x.  lead
   vassourinha      xX.x W.x.  loose

@@ -27,7 +27,7 @@ feel 0 0.05 -0.16 -0.21
 section roda
 
 rhythm pagode: Pagode de mesa
-  level +6dB
+  level +6.5dB
   tanta            M.kg O.kg Mk.g O.ko  loose -2dB
   repique-de-mao   k.Og kgOg gO.O k.Og  lead -2dB
   pandeiro-nylon   MxtX OxtO MxtX OxtO  loose -2dB
@@ -36,7 +36,7 @@ rhythm pagode: Pagode de mesa
 
 rhythm samba-de-raiz: Samba de raiz
   tempo 90 70-120
-  level +3dB
+  level +5dB
   primeira         m..g O..g m..g O...  -1dB
   pandeiro         MxtX OxtX MxtX OxtO  loose -1dB
   tamborim-couro   XgXg gXgX gXgg XgXg  -1dB
@@ -57,7 +57,7 @@ rhythm pagode-refrao: Pagode no refrão
 
 rhythm pagode-romantico: Pagode romântico
   tempo 78 64-120
-  level +7.5dB
+  level +8.5dB
   tanta            m..g O... m..g O.o.  lead -2dB
   pandeiro-nylon   mxtx oxtx mxtx oxto  loose
   shaker           XtxT XtxT XtxT XtxT  -2dB
@@ -104,7 +104,7 @@ rhythm samba-no-pandeiro: Samba no pandeiro
 
 rhythm samba-teleco-teco: Teleco-teco
   tempo 104 80-128
-  level +4.5dB
+  level +6.5dB
   pandeiro         MxtX Oxto MxtX Oxto  lead
   tamborim-couro   XgXg XOgX gXgX gXOg  -1dB
 
@@ -146,7 +146,7 @@ rhythm kit-samba-no-prato: Samba no prato
 
 rhythm kit-pagode: Pagode na bateria
   tempo 88 70-112
-  level +8dB
+  level +8.5dB
   kick             x..x X... x..x X..x  -3dB
   cross-stick      X.X. .X.X .X.. X.X.  lead
   hihat            XxOx XxOx XxOx XxOx  +2dB

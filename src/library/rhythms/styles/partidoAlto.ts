@@ -36,7 +36,7 @@ rhythm partido-alto: Partido-alto
   ganza            XtxT XtxT XtxT XtxT  -1dB
 
 rhythm partido-alto-cuica: Partido-alto com cuíca
-  level +4.5dB
+  level +5.5dB
   primeira         m..g O... m..g O...  -1dB
   cuica            .H.. L.L. L.H. .L.L  +4dB
   pandeiro         MxtX OxtX MxtX OxtO  lead -1dB
@@ -55,7 +55,7 @@ rhythm partido-alto-terreiro: Partido-alto de terreiro
 
 rhythm partido-alto-verso: Partido-alto no verso
   tempo 86 68-120
-  level +9dB
+  level +8dB
   tanta            m..g O... m.k. O..g  lead -2dB
   pandeiro         .S.. o.o. m.S. .o.m
   shaker           xtxT xtxT xtxT xtxT
@@ -89,7 +89,7 @@ rhythm partido-alto-pandeiro: Partido-alto no pandeiro
 
 rhythm partido-alto-palmas: Partido-alto na palma da mão
   tempo 100 80-124
-  level +6dB
+  level +7.5dB
   pandeiro         gS.s O.O. M.S. gO.O  lead
   palmas-roda      X..X ..X. X..X ..X.  -3dB
   prato-e-faca     XxxX XxxX XxxX XxxX  +2dB

@@ -34,7 +34,7 @@ rhythm samba-de-roda: Samba de roda
 
 rhythm samba-chula: Samba chula
   tempo 98 84-120
-  level +5dB
+  level +6.5dB
   pandeiro         MxtX OxtO MxtS OxtO  lead
   prato-e-faca     W.xX W.xX W.xX WxxX  +2dB
   palmas           x..x ..x. x..x ..x.
@@ -59,7 +59,7 @@ rhythm samba-de-roda-atabaques: Samba de roda nos atabaques
 
 rhythm samba-de-roda-prato: Prato, pandeiro e palmas
   tempo 106 88-128
-  level +6dB
+  level +6.5dB
   pandeiro         Mxts OxSo Mxts OoSo  lead
   prato-e-faca     KxxW .xKx KxxW .xKx  +4dB
   palmas           X..X ..X. X..X ..X.  -2dB

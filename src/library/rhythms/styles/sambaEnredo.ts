@@ -27,7 +27,7 @@ feel 0 0.04 -0.26 -0.34
 section bateria
 
 rhythm batucada: Batucada
-  level +0.5dB
+  level +1dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   terceira         m... O.O. m... Oo.O  loose -2dB
@@ -85,7 +85,7 @@ rhythm enredo-desenho: Desenho de tamborim
 rhythm enredo-bloco: Bloco de rua
   tempo 122 104-140
   tacet apito
-  level +1.5dB
+  level +2.5dB
   primeira         m... O... m..o O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX ggXg XggX ggXz  loose
@@ -136,7 +136,7 @@ section velha guarda
 rhythm enredo-velha-guarda: Batucada da velha guarda
   tempo 112 96-132
   feel 0 0.05 -0.16 -0.21
-  level +3dB
+  level +4dB
   primeira         m..g O... m..g O.o.  loose -1dB
   caixa            XggX XggX XggX Xgzz  -2dB
   pandeiro         MxtX OxtX MxtX OxtO  loose
@@ -146,7 +146,7 @@ rhythm enredo-velha-guarda: Batucada da velha guarda
 
 rhythm enredo-cuica-e-agogo: Batucada de cuíca e agogô
   tempo 124 104-144
-  level +5.5dB
+  level +6dB
   primeira         m.k. O..k .k.k O...  loose -1dB
   cuica            H.HL .H.H .H.H L.L.  lead +4dB
   agogo            L.L. HH.L .L.L .HH.  +2dB

@@ -27,7 +27,7 @@ feel 0 -0.04 -0.04 -0.05
 section bloco
 
 rhythm samba-reggae: Samba-reggae
-  level +3.5dB
+  level +3dB
   segunda          O... m... O... m...  -1dB
   primeira         m... O... m... O...  -1dB
   terceira         .... ..O. .... OoOO  lead -1dB
@@ -36,7 +36,7 @@ rhythm samba-reggae: Samba-reggae
 
 rhythm samba-reggae-contratempo: Samba-reggae no contratempo
   tempo 88 74-106
-  level +4dB
+  level +5dB
   segunda          O... .... O... ....  -1dB
   primeira         .... O... .... O...  -1dB
   terceira         .... ..oo .... O.O.  lead -1dB
@@ -45,7 +45,7 @@ rhythm samba-reggae-contratempo: Samba-reggae no contratempo
 
 rhythm samba-reggae-timbal: Samba-reggae com timbal
   tempo 106 90-126
-  level +3dB
+  level +3.5dB
   segunda          O... m... O... m...  -1dB
   primeira         m... O... m... O...  -1dB
   terceira         .... ..o. ...o O.Oo  loose -2dB
@@ -55,7 +55,7 @@ rhythm samba-reggae-timbal: Samba-reggae com timbal
 
 rhythm samba-reggae-ladeira: Samba-reggae na ladeira
   tempo 114 98-132
-  level +2.5dB
+  level +3.5dB
   segunda          O... m... O... m...  -1dB
   primeira         m... O... m... O.o.  -1dB
   terceira         ...o ..O. .o.o OOOO  lead -2dB
@@ -101,7 +101,7 @@ section kit
 
 rhythm kit-samba-reggae: Samba-reggae na bateria
   tacet crash
-  level +6.5dB
+  level +7dB
   kick             X... X... X... X...  -2dB
   snare            X..X ..X. ..X. .X..  -3dB
   tom              .... x.x. .... ....  loose

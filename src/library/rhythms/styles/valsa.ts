@@ -25,7 +25,7 @@ section seresta
 
 rhythm valsa-seresta: Valsa de seresta
   tempo 96 66-132
-  level +10dB
+  level +11dB
   pandeiro         O. Xg Xg  lead
   vassourinha      W. x. x.
   segunda          o. .. m.  -2dB
@@ -37,7 +37,7 @@ rhythm valsa-choro: Valsa-choro no pandeiro
 
 rhythm valsa-de-coreto: Valsa de coreto
   tempo 156 120-190
-  level +7.5dB
+  level +8.5dB
   segunda          O. .. m.
   caixa            .. Xg x.  lead -2dB
   triangulo        O. m. m.
@@ -67,7 +67,7 @@ section kit
 rhythm kit-valsa: Valsa com vassourinhas
   tempo 126 84-180
   tacet brush-tom brush-floor
-  level +11dB
+  level +11.5dB
   brush-kick       X. .. ..  -4dB
   brush-snare      W. xg X.  lead
   brush-ride       X. xx x.  +2dB

@@ -24,7 +24,7 @@ tempo 112 96-132
 section zabumba
 
 rhythm xaxado: Xaxado
-  level +6.5dB
+  level +7.5dB
   zabumba          M..M ..O. M..M ..O.  lead -2dB
   bacalhau         .xX. xX.x .xX. xX.x  loose
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -32,7 +32,7 @@ rhythm xaxado: Xaxado
 rhythm xaxado-de-cangaco: Xaxado de cangaço
   # The scraper stands for the sandals, and the heels for rifle butts on the ground.
   tempo 104 88-124
-  level +5dB
+  level +6dB
   zabumba          M..m ..O. M..m ..O.  lead -2dB
   bacalhau         .... X... .... X..x  loose +1dB
   reco-reco        x.W. x.W. x.W. xxW.  +2dB

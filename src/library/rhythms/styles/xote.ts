@@ -25,7 +25,7 @@ feel 0 0.2 0 0.2
 section zabumba
 
 rhythm xote: Xote
-  level +6.5dB
+  level +7.5dB
   zabumba          M... O.O. M... O.O.  lead -2dB
   bacalhau         ..X. .... ..X. ...x  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -33,14 +33,14 @@ rhythm xote: Xote
 
 rhythm xote-pe-de-serra: Xote pé de serra
   tempo 84 66-104
-  level +6.5dB
+  level +7.5dB
   zabumba          M..m O.O. M..o O.O.  lead -2dB
   bacalhau         ..X. ...x .xX. .x.x  loose +1dB
   triangulo        M.Om M.Om M.Om MmOm  +2dB
 
 rhythm xote-romantico: Xote romântico
   tempo 68 56-84
-  level +10.5dB
+  level +11.5dB
   zabumba          m... o.O. m... o.o.  lead -2dB
   bacalhau         ..k. .... ..k. ....  +4dB
   triangulo        m.o. m.o. m.o. m.o.  +2dB
@@ -48,7 +48,7 @@ rhythm xote-romantico: Xote romântico
 
 rhythm xote-universitario: Xote universitário
   tempo 86 70-104
-  level +5.5dB
+  level +6.5dB
   zabumba          M... M.O. M..m O.O.  lead -2dB
   bacalhau         ..Xx .... ..X. ...x  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -81,7 +81,7 @@ ending
 section pandeiro
 
 rhythm xote-no-pandeiro: Xote de pandeiro e triângulo
-  level +7dB
+  level +8.5dB
   pandeiro         MxSx OxOx MxSo OxOx  lead
   triangulo        m.Om m.Om m.Om m.Om
 
