@@ -90,6 +90,10 @@ describe('a pattern', () => {
     expect(buildExample().ending!.tracks.map((track) => track.steps[0])).toEqual([0, 3, 0]);
   });
 
+  it('has no accents in a row whose groove has none', () => {
+    expect(buildExample('mO   mO', 'mo mo').ending!.tracks[1]!.steps[0]).toBe(2);
+  });
+
   it('skips a row that the rhythm lacks', () => {
     expect(buildExample('fill virada', 'fill virada\nagogo L H')).toEqual(buildExample());
   });

@@ -1,4 +1,4 @@
-import { MAX_PATTERN_BARS } from '../../../music/rhythm';
+import { ACCENT, MAX_PATTERN_BARS } from '../../../music/rhythm';
 import type { Pattern, PatternTrack, StepsPerBar } from '../../../music/rhythm';
 import type { GrooveRow } from './buildGroove';
 import { addErrorLocation } from './parseNotation';
@@ -58,6 +58,12 @@ function selectSymbols(template: PatternTemplate, { name, role }: GrooveRow): st
   );
 }
 
+/** A row with no accent in its groove has none in a shared pattern, so a soft part stays soft. */
+function matchDynamics(symbols: string, grooveRow: GrooveRow): string {
+  if (grooveRow.role === 'tacet' || grooveRow.track.steps.includes(ACCENT)) return symbols;
+  return symbols.toLowerCase().replace(/!/g, 'x');
+}
+
 function insertGroove(symbols: string, grooveSymbols: string, template: PatternTemplate): string {
   if (!symbols.includes(GROOVE_SYMBOL)) return symbols;
   if (grooveSymbols.length !== template.stepsPerBar) {
@@ -76,7 +82,11 @@ export function buildPattern(template: PatternTemplate, grooveRows: GrooveRow[])
     const symbols = selectSymbols(template, grooveRow);
     if (symbols === undefined) return;
     try {
-      const mergedSymbols = insertGroove(symbols, grooveRow.symbols, template);
+      const mergedSymbols = insertGroove(
+        matchDynamics(symbols, grooveRow),
+        grooveRow.symbols,
+        template,
+      );
       const { soundId, steps, strokes } = decodeSteps(grooveRow.name, mergedSymbols);
       tracks.push({ soundId, steps, strokes, jamProbability: 0, row });
     } catch (error) {

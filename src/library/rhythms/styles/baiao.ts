@@ -43,7 +43,7 @@ rhythm baiao-pe-de-serra: Baião pé de serra
 rhythm baiao-toada: Toada
   tempo 78 64-96
   level +11.5dB
-  zabumba          m..O .... m..o ....  lead -2dB
+  zabumba          m..o .... m..o ....  lead +1dB
   bacalhau         .... ..x. .... ..x.  loose +1dB
   triangulo        m.o. m.o. m.o. m.om  +2dB
   ganza            xgxt xgxt xgxt xgxt  +1dB

@@ -93,9 +93,9 @@ rhythm bossa-do-beco: Bossa do Beco
 rhythm bossa-sem-grave: Bossa para voz e violão
   # No bass drum: the guitarist's thumb has that part.
   level +12.5dB
-  tamborim-couro   x.gx .gx. g.x. gx.g  lead -3dB
-  shaker           XtxT xtxT XtxT xtxT  -1dB
-  vassourinha      W... W... W... W...  +2dB
+  tamborim-couro   x.gx .gx. g.x. gx.g  lead -4dB
+  shaker           xtxt xtxt xtxt xtxt  +3dB
+  vassourinha      W.w. W.w. W.w. W.w.  +4dB
 
 fill aro deslocado
   lead             - - .x.x .x.X
@@ -104,7 +104,7 @@ fill grave
   lead             - - ..x. xx..
   brush-floor      . . .    ..xx
   tanta,segunda    - - -    o.oo
-  vassourinha      - - -    w.xx
+  vassourinha      - - -    w.gg
 
 triplet-fill tercinas
   lead             x .x x.x .xx

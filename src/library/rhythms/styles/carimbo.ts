@@ -52,7 +52,7 @@ rhythm carimbo-praieiro: Carimbó praieiro
 rhythm carimbo-chamegado: Carimbó chamegado
   tempo 102 86-120
   level +9dB
-  curimbo          m..s o.O. m..s o.O.  -2dB
+  curimbo          m..s o.o. m..s o.o.
   curimbo-agudo    ..s. ...g ..s. .g.o  lead -1dB
   maraca           x.Xt x.Xt x.Xt x.Xt
   caixeta          x..x ..l. x..x ..l.

@@ -56,7 +56,7 @@ rhythm ijexa-cancao: Ijexá para canção
   tempo 86 70-106
   level +9.5dB
   castanha         hh.l .ll. h.h. l.l.  +1dB
-  rumpi            s..g O.o. s..g O.o.  lead
+  rumpi            s..g o.o. s..g o.o.  lead +3dB
   caxixi           X.tx X.tx X.tx X.tx  -1dB
 
 rhythm ijexa-de-trio: Ijexá com timbal e surdo

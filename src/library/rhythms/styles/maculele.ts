@@ -60,7 +60,7 @@ rhythm maculele-canto: Maculelê para o canto
   tempo 100 84-120
   level +9dB
   castanha         L..l ..H. ..l. H...  -6dB
-  rum              b..s ..s. b.o. O...  lead -1dB
+  rum              b..s ..s. b.o. o...  lead +1dB
   palmas-roda      x... x... x... X...  -2dB
   ganza            xtxT xtxT xtxT xtxT  +1dB
 

@@ -61,12 +61,12 @@ rhythm partido-alto-verso: Partido-alto no verso
   shaker           xtxT xtxT xtxT xtxT
 
 fill resposta
-  lead             - - SoSo .SOO
+  lead             - - SoSo .SoO
   primeira         - - -    O.oo
 
 fill breque
   all              - - !.!. .
-  tanta,primeira   - - M.M. ...o
+  tanta,primeira   - - m.m. ...o
 
 triplet-fill tercinas
   lead             m OO Soo SOO

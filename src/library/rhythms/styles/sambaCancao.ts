@@ -33,7 +33,7 @@ rhythm samba-cancao-boate: Samba-canção de boate
   tempo 50 40-66
   level +15.5dB
   tanta            m... o... m..g o...  -2dB
-  vassourinha      W.xx W.x. W.xx W.xg  lead
+  vassourinha      w.xx w.x. w.xx w.xg  lead
 
 rhythm samba-cancao-regional: Samba-canção de regional
   tempo 66 52-84

@@ -36,7 +36,7 @@ rhythm xaxado-de-cangaco: Xaxado de cangaço
   zabumba          M..m ..O. M..m ..O.  lead -2dB
   bacalhau         .... X... .... X..x  loose +1dB
   reco-reco        x.W. x.W. x.W. xxW.  +2dB
-  tamancos         T... t... T... t.t.
+  tamancos         x... t... x... t.t.  +2dB
 
 rhythm xaxado-de-palco: Xaxado de palco
   tempo 122 104-140

@@ -41,7 +41,7 @@ rhythm xote-pe-de-serra: Xote pé de serra
 rhythm xote-romantico: Xote romântico
   tempo 68 56-84
   level +11.5dB
-  zabumba          m... o.O. m... o.o.  lead -2dB
+  zabumba          m... o.o. m..g o.o.  lead
   bacalhau         ..k. .... ..k. ....  +4dB
   triangulo        m.o. m.o. m.o. m.o.  +2dB
   shaker           xtXt xtXt xtXt xtXt  -2dB
