@@ -11,13 +11,22 @@ const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin',
 };
 
+/** Metro writes an index map with one section for each module. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(map: SourceMap): string[] {
+  return 'sections' in map
+    ? map.sections.flatMap((section) => listSources(section.map))
+    : map.sources;
+}
+
 function runCommand(commandLine: string): void {
   const [command, ...args] = commandLine.split(' ');
   execFileSync(command!, args, { stdio: 'inherit' });
 }
 
 function assertReleaseSources(sourceMapPath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = listSources(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
   const developmentSources = sources
     .map((source) => relative('.', resolve(dirname(sourceMapPath), source)))
     .filter((path) => DEVELOPMENT_SOURCE.test(path));

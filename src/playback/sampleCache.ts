@@ -1,7 +1,7 @@
 import type { AudioBuffer } from '../ports/audioGraph';
 
-/** A browser's connection limit per host. */
-const MAX_CONCURRENT_LOADS = 6;
+/** Enough to load one sample of each of a rhythm's sounds in a single batch. */
+const MAX_CONCURRENT_LOADS = 24;
 
 export interface SampleCacheOptions {
   maxBytes: number;
