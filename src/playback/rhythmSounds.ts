@@ -5,6 +5,9 @@ import { getRowIndex } from '../music/phrase';
 import type { Rhythm, Track } from '../music/rhythm';
 import type { RowChannel } from './mixer';
 
+/** Brings a rhythm whose rows have no `levelDb` near the loudness of the built-in ones. */
+const MIX_GAIN_DB = 3;
+
 /** A stroke of a row, with the row's level and pan. */
 export interface RowSound {
   sound: Sound;
@@ -23,7 +26,7 @@ export function resolveRowSound(
   const pan = track.pan ?? findInstrument(sound.instrumentId)?.pan ?? 0;
   return {
     sound,
-    gain: convertDbToGain(sound.gainDb + (track.levelDb ?? 0)),
+    gain: convertDbToGain(MIX_GAIN_DB + sound.gainDb + (track.levelDb ?? 0)),
     channel: { key: `${rowIndex}:${sound.instrumentId}:${pan}`, pan },
   };
 }

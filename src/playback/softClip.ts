@@ -1,10 +1,10 @@
 /** The largest input amplitude that the curve covers. A wave shaper's own range is -1 to 1. */
 export const SOFT_CLIP_INPUT_RANGE = 4;
 
-/** -3.7 dBFS. The curve is linear up to here. */
-const KNEE = 0.65;
-/** -1.1 dBFS. */
-const CEILING = 0.88;
+/** -2.9 dBFS. The curve is linear up to here. */
+const KNEE = 0.72;
+/** Just under -1 dBFS. */
+const CEILING = 0.89;
 /** Odd, so that one point is exactly zero. */
 const CURVE_LENGTH = 4097;
 

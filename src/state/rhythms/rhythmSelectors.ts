@@ -1,11 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   BUILT_IN_RHYTHMS,
   DEFAULT_RHYTHM_ID,
   findBuiltInRhythm,
 } from '../../library/rhythms/catalog';
 import { SOUND_SETS } from '../../library/sounds/soundSets';
-import type { Rhythm } from '../../music/rhythm';
+import type { BankId, Rhythm } from '../../music/rhythm';
 import type { RootState } from '../rootReducer';
 import type { BrowserBankId } from '../settings/settingsSchema';
 
@@ -42,17 +42,20 @@ export const selectAllRhythms = createSelector([selectUserRhythms], (userRhythms
   ...BUILT_IN_RHYTHMS,
 ]);
 
-export const selectBankRhythms = createSelector(
-  [
-    selectAllRhythms,
-    (state: RootState) => state.records.stars,
-    (_: RootState, bankId: BrowserBankId) => bankId,
-  ],
-  (rhythms, stars, bankId) =>
-    rhythms.filter((rhythm) =>
-      bankId === 'favourites' ? isFavourite(rhythm, stars) : rhythm.bankId === bankId,
-    ),
+const selectFavouriteRhythms = createSelector(
+  [selectAllRhythms, (state: RootState) => state.records.stars],
+  (rhythms, stars) => rhythms.filter((rhythm) => isFavourite(rhythm, stars)),
 );
+
+/** A built-in bank does not depend on the user's rhythms, so a save never rebuilds it. */
+const listBuiltInBank = weakMapMemoize((bankId: BankId) =>
+  BUILT_IN_RHYTHMS.filter((rhythm) => rhythm.bankId === bankId),
+);
+
+export function selectBankRhythms(state: RootState, bankId: BrowserBankId): Rhythm[] {
+  if (bankId === 'user') return selectUserRhythms(state);
+  return bankId === 'favourites' ? selectFavouriteRhythms(state) : listBuiltInBank(bankId);
+}
 
 /** The sounds of the sound set chosen in Settings. */
 export const selectSoundSetSoundIds = createSelector(

@@ -38,6 +38,11 @@ export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactE
         </View>
       </View>
       {style && <AppText>{style.description.en}</AppText>}
+      {style?.evidence === 'unconfirmed' && (
+        <AppText variant="caption" color="textMuted">
+          {t('grooves.unconfirmedStyle')}
+        </AppText>
+      )}
       <InstrumentChips soundIds={rhythm.tracks.map(({ soundId }) => soundId)} />
     </View>
   );

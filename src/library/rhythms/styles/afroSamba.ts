@@ -27,7 +27,7 @@ feel 0 -0.02 -0.08 -0.14
 section conjunto
 
 rhythm afro-samba: Afro-samba
-  level +5.5dB
+  level +2dB
   agogo            H.H. LL.H .H.H .LL.  +2dB
   rum              M..S O.O. mS.s OO.O  lead -1dB
   primeira         m..g O... m..g O...  -3dB
@@ -35,7 +35,7 @@ rhythm afro-samba: Afro-samba
 
 rhythm afro-samba-berimbau: Afro-samba com berimbau
   tempo 86 68-108
-  level +8dB
+  level +4.5dB
   ga               l.l. .h.h .h.. l.l.  +3dB
   gunga            L.zz L.H. zL.z H.H.  loose +1dB
   caxixi           X.tx X.x. tX.t X.x.  -3dB
@@ -44,14 +44,14 @@ rhythm afro-samba-berimbau: Afro-samba com berimbau
 
 rhythm afro-samba-lamento: Afro-samba de lamento
   tempo 70 56-88
-  level +9.5dB
+  level +5dB
   ga               l.l. l..h .h.h ..l.  +3dB
   rum              b..g O... b..g O.oo  lead -1dB
   caxixi-grande    Xgxt Xgxt Xgxt Xgxt
 
 rhythm afro-samba-terreiro: Afro-samba de terreiro
   tempo 104 86-124
-  level +5dB
+  level +1.5dB
   ga               H.H. HL.H .H.H .LL.  +3dB
   rum              B.O. .O.s .s.s O.OO  lead -1dB
   rumpi            SggS OOgS gSgS OOgg  loose -4dB
@@ -60,7 +60,7 @@ rhythm afro-samba-terreiro: Afro-samba de terreiro
 
 rhythm afro-samba-refrao: Afro-samba no refrão
   tempo 112 92-130
-  level +5.5dB
+  level +2.5dB
   agogo            L.L. .H.H .H.. L.L.  +2dB
   rumpi            SgOg gSgO gSgg OOSg  lead -1dB
   primeira         m..o O... m..o O.o.  -2dB
@@ -95,7 +95,7 @@ section kit
 
 rhythm kit-afro-samba: Afro-samba nos tons
   tacet crash
-  level +7dB
+  level +4dB
   kick             X..x X..x X..x X..x  -4dB
   ride             C.C. XX.C .C.C .XX.  +2dB
   tom              ...x .... .x.x ....  loose

@@ -24,14 +24,14 @@ tempo 144 112-170
 section zabumba
 
 rhythm arrasta-pe: Arrasta-pé
-  level +6.5dB
+  level +3.5dB
   zabumba          M... O... M... O...  lead -2dB
   bacalhau         ..X. ..X. ..X. .xX.  loose +1dB
   triangulo        M.Om M.Om M.Om M.Om  +2dB
 
 rhythm arrasta-pe-quadrilha: Quadrilha
   tempo 152 124-176
-  level +5.5dB
+  level +2.5dB
   zabumba          M... O... M.m. O.O.  lead -2dB
   bacalhau         ..X. ..X. ...x ...x  loose +1dB
   triangulo        M.Om M.Om M.Om M.Om  +2dB
@@ -40,7 +40,7 @@ rhythm arrasta-pe-quadrilha: Quadrilha
 
 rhythm arrasta-pe-marcha-junina: Marchinha junina
   tempo 128 108-150
-  level +6.5dB
+  level +3dB
   zabumba          M... O.o. M... O...  lead -2dB
   bacalhau         ..x. .... ..x. ..xx  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -72,7 +72,7 @@ section kit
 
 rhythm kit-arrasta-pe: Arrasta-pé na bateria
   tacet tom floor crash
-  level +5.5dB
+  level +2.5dB
   kick             X... X... X... X...  -1dB
   snare            ..X. ..Xg ..X. .gXg  lead -3dB
   hihat            x.O. x.O. x.O. x.O.  +2dB

@@ -27,7 +27,7 @@ feel 0 0.01 -0.05 -0.02
 section zabumba
 
 rhythm baiao: Baião
-  level +7.5dB
+  level +4dB
   zabumba          M..O .... M..O ....  lead -2dB
   bacalhau         ..x. ..X. ..x. ..X.  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -35,14 +35,14 @@ rhythm baiao: Baião
 
 rhythm baiao-pe-de-serra: Baião pé de serra
   tempo 108 86-132
-  level +7.5dB
+  level +4dB
   zabumba          M..O ..m. M..O ..o.  lead -2dB
   bacalhau         ..x. X..x .x.. X..x  loose +1dB
   triangulo        MmOo MmOo MmOo MmOo  +2dB
 
 rhythm baiao-toada: Toada
   tempo 78 64-96
-  level +11.5dB
+  level +8.5dB
   zabumba          m..o .... m..o ....  lead +1dB
   bacalhau         .... ..x. .... ..x.  loose +1dB
   triangulo        m.o. m.o. m.o. m.om  +2dB
@@ -50,7 +50,7 @@ rhythm baiao-toada: Toada
 
 rhythm baiao-de-festa: Baião de festa
   tempo 116 96-136
-  level +6dB
+  level +2.5dB
   zabumba          M..O .... M..O ..O.  lead -2dB
   bacalhau         .xX. x.X. .xX. xX.x  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -60,7 +60,7 @@ rhythm baiao-de-festa: Baião de festa
 
 rhythm baiao-de-pifanos: Baião de banda de pífanos
   tempo 112 92-134
-  level +5.5dB
+  level +2.5dB
   zabumba          M..O ..m. M..O ....  loose -2dB
   bacalhau         .... X... .... X.X.  +1dB
   tarol            XggX ggXg XggX gzXg  lead -1dB
@@ -94,7 +94,7 @@ ending
 section pandeiro
 
 rhythm baiao-no-pandeiro: Baião no pandeiro
-  level +9dB
+  level +5.5dB
   pandeiro         MxtO xtSx MxtO xtXx  lead
 
 fill graves
@@ -117,14 +117,14 @@ section kit
   tacet tom floor crash
 
 rhythm kit-baiao: Baião na bateria
-  level +8.5dB
+  level +5.5dB
   kick             X..X .... X..X ....  -1dB
   cross-stick      .... ..X. ..x. ..X.  lead
   hihat            xxOx xxOx xxOx xxOx  +2dB
 
 rhythm kit-baiao-prato: Baião no prato
   tempo 116 96-140
-  level +7dB
+  level +4dB
   kick             X..X .... X..X ..x.  -1dB
   snare            .gg. g.Xg .gx. gXgg  lead -2dB
   ride             xxC. xxC. xxC. xxC.  +2dB

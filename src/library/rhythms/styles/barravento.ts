@@ -25,7 +25,7 @@ tempo 126 104-150
 section atabaques
 
 rhythm barravento: Barravento
-  level +6dB
+  level +3dB
   ga               H.H .HH .H. H.H  +3dB
   rum              B.. O.o B.s OO.  lead -1dB
   rumpi            S.s .OO S.s .OO  -3dB
@@ -33,7 +33,7 @@ rhythm barravento: Barravento
 
 rhythm barravento-cinco-toques: Barravento cadenciado
   tempo 110 92-130
-  level +6.5dB
+  level +3dB
   ga               L.L .L. .H. H..  +3dB
   rum              b.. ..o O.. o.o  lead -1dB
   rumpi            S.g soo S.g soo  -2dB
@@ -41,7 +41,7 @@ rhythm barravento-cinco-toques: Barravento cadenciado
 
 rhythm barravento-dobrado: Barravento dobrado
   tempo 138 118-160
-  level +5dB
+  level +2dB
   ga               H.H .LL .H. L.L  +3dB
   rum              O.O .O. Bss OOO  lead -1dB
   rumpi            SgS gOO SgS gOO  -4dB
@@ -74,7 +74,7 @@ section kit
 rhythm kit-barravento: Barravento na bateria
   tempo 118 98-142
   tacet floor crash
-  level +7.5dB
+  level +3dB
   kick             X.. x.. X.. x..  -2dB
   ride             C.C .xC .C. C.x  +2dB
   cross-stick      X.x ... X.x ...  loose

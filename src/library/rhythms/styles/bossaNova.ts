@@ -26,7 +26,7 @@ section conjunto
 
 rhythm bossa-nova: Bossa nova
   tacet brush-floor brush-ride
-  level +9dB
+  level +6dB
   brush-kick       X..x X..x X..x X..x  -4dB
   cross-stick      X..X ..X. ..X. .X..  lead -1dB
   tamborim-couro   x.gx .gx. g.x. gx.g  -7dB
@@ -34,14 +34,14 @@ rhythm bossa-nova: Bossa nova
 
 rhythm bossa-de-apartamento: Bossa de apartamento
   tempo 64 50-90
-  level +13.5dB
+  level +10.5dB
   caixeta          l..l ..l. ..l. .l..  lead +2dB
   shaker           Xtxt Xtxt Xtxt Xtxt  -2dB
   tanta            m..g o..g m..g o..g  -2dB
 
 rhythm bossa-invertida: Bossa invertida
   tacet brush-floor brush-ride
-  level +9.5dB
+  level +6.5dB
   brush-kick       X..x X..x X..x X..x  -4dB
   tamborim-couro   g.X. gX.g X.gX .gX.  lead -5dB
   cabasa           Xxxx Xxxx Xxxx Xxxx  +1dB
@@ -49,7 +49,7 @@ rhythm bossa-invertida: Bossa invertida
 
 rhythm bossa-com-tamborim: Bossa com tamborim
   tempo 78 60-104
-  level +8.5dB
+  level +5.5dB
   segunda          m..g O..g m..g O..g  -3dB
   tamborim-couro   XgXg gXgX gXgg XgXg  lead -3dB
   ganza            XtxT XtxT XtxT XtxT
@@ -57,7 +57,7 @@ rhythm bossa-com-tamborim: Bossa com tamborim
 rhythm bossa-lenta: Bossa lenta
   tempo 56 44-72
   tacet brush-floor brush-ride
-  level +15dB
+  level +12dB
   brush-kick       x... X..g x... X..g  -7dB
   caixeta          x.x. .x.. x.x. .x..  lead
   vassourinha      W.w. W.w. W.w. W.w.  +1dB
@@ -66,7 +66,7 @@ rhythm bossa-lenta: Bossa lenta
 rhythm bossa-de-estudio: Bossa de estúdio
   tempo 74 58-100
   tacet brush-floor brush-ride
-  level +12.5dB
+  level +9.5dB
   brush-kick       x..x X..x x..x X..x  -4dB
   vassourinha      XgxX gxXg xgXg xXgx  loose -1dB
   caixeta          x..x ..x. ..x. .x..  lead
@@ -74,7 +74,7 @@ rhythm bossa-de-estudio: Bossa de estúdio
 
 rhythm bossa-balanco: Sambalanço
   tempo 92 76-116
-  level +7dB
+  level +4dB
   tanta            M..g O..g M..g O.og  -4dB
   tamborim-couro   X.X. XO.X .X.X .XO.  lead -3dB
   pandeiro         mxtX oxtX mxtX oxto  loose
@@ -83,7 +83,7 @@ rhythm bossa-balanco: Sambalanço
 rhythm bossa-do-beco: Bossa do Beco
   tempo 98 80-124
   tacet brush-floor
-  level +8.5dB
+  level +5.5dB
   brush-kick       X..x X..x X..x X..x  -4dB
   tamborim-couro   X.x. X..X .x.X ..x.  lead -2dB
   brush-ride       X.xx X.xx X.xx X.xx  loose +2dB
@@ -92,7 +92,7 @@ rhythm bossa-do-beco: Bossa do Beco
 
 rhythm bossa-sem-grave: Bossa para voz e violão
   # No bass drum: the guitarist's thumb has that part.
-  level +12.5dB
+  level +9.5dB
   tamborim-couro   x.gx .gx. g.x. gx.g  lead -4dB
   shaker           xtxt xtxt xtxt xtxt  +3dB
   vassourinha      W.w. W.w. W.w. W.w.  +4dB
@@ -125,14 +125,14 @@ section kit
   tacet tom floor ride
 
 rhythm kit-bossa-nova: Bossa nova no chimbal
-  level +10.5dB
+  level +7.5dB
   kick             x..g x..g x..g x..g  +1dB
   cross-stick      X..X ..X. ..X. .X..  lead -1dB
   hihat            Xxxx Xxxx Xxxx Xxxx  +2dB
 
 rhythm kit-bossa-prato: Bossa nova no prato
   tempo 80 62-108
-  level +9dB
+  level +6dB
   kick             x..x x..x x..x x..x  -1dB
   cross-stick      X.X. .X.X .X.. X.X.  lead -1dB
   ride             xXxx xXxx xXxx xXxx  +2dB
@@ -166,7 +166,7 @@ section vassourinhas
 
 rhythm kit-bossa-vassourinhas: Bossa nova com vassourinhas
   tacet brush-tom brush-floor brush-ride
-  level +9dB
+  level +6dB
   brush-kick       X..x X..x X..x X..x  -5dB
   brush-snare      SwxS wxSw xwSw xSwx  lead -1dB
   pedal            ..x. ..x. ..x. ..x.  +6dB

@@ -25,7 +25,7 @@ section batalhão
   tacet apito
 
 rhythm boi-de-matraca: Boi de matraca
-  level +5.5dB
+  level +2dB
   matraca          X.X .X.  -1dB
   matraca-grave    X.. X..  -1dB
   pandeirao        O.s OsS  lead
@@ -34,7 +34,7 @@ rhythm boi-de-matraca: Boi de matraca
 
 rhythm boi-toada: Toada de boi
   tempo 82 66-100
-  level +8dB
+  level +5dB
   matraca          x.x .x.
   matraca-grave    x.. x..
   pandeirao        O.. o.s  lead
@@ -42,7 +42,7 @@ rhythm boi-toada: Toada de boi
 
 rhythm boi-batalhao: Batalhão pesado
   tempo 118 98-138
-  level +4dB
+  level +1dB
   matraca          XgX gXg  -1dB
   matraca-grave    X.g X.g  -1dB
   pandeirao        OSO SOS  lead

@@ -26,21 +26,21 @@ section terno
   tacet apito
 
 rhythm caboclinho-guerra: Caboclinho, toque de guerra
-  level +5dB
+  level +2dB
   terceira         O..O ..O. O..O ..O.  lead +1dB
   maraca           X.xt X.xt X.xt X.xt  +2dB
   preaca           X... X... X... X...
 
 rhythm caboclinho-perre: Caboclinho, perré
   tempo 118 100-138
-  level +6dB
+  level +3dB
   terceira         O... m.m. O.o. m...  lead +1dB
   maraca           X.x. X.xt X.x. X.xt  +2dB
   preaca           X... x... X... x...
 
 rhythm caboclinho-baiano: Caboclinho, baiano
   tempo 162 136-184
-  level +5dB
+  level +2dB
   terceira         M..O ..o. M..O .oO.  lead +1dB
   tarol            XggX ggXg XggX ggXg  loose -2dB
   maraca           XtXt XtXt XtXt XtXt  +1dB

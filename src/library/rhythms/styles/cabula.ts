@@ -25,7 +25,7 @@ feel 0 -0.02 -0.08 -0.14
 section atabaques
 
 rhythm cabula: Cabula
-  level +5dB
+  level +2dB
   ga               H.H. HH.H .H.H .HH.  +3dB
   rum              b... O.o. .s.s O..o  lead -1dB
   rumpi            SggS OOgS gSgS OOgg  -3dB
@@ -33,7 +33,7 @@ rhythm cabula: Cabula
 
 rhythm cabula-samba-de-caboclo: Samba de caboclo
   tempo 122 102-140
-  level +5dB
+  level +2dB
   ga               L.L. HH.L .L.L .HH.  +3dB
   rum              B.sO .OO. Bs.O .OOO  lead -1dB
   rumpi            SgSg OOgS gSgS OOSg  -4dB
@@ -42,7 +42,7 @@ rhythm cabula-samba-de-caboclo: Samba de caboclo
 
 rhythm cabula-lenta: Cabula lenta
   tempo 90 74-108
-  level +8.5dB
+  level +5dB
   ga               l.l. .l.l .l.. l.l.  +3dB
   rum              b..s O... bs.. O.o.  lead -1dB
   le               s.gs o.gs .s.g o.o.  -1dB

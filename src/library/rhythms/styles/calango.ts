@@ -25,19 +25,19 @@ tempo 110 92-130
 section baile
 
 rhythm calango: Calango mineiro
-  level +6.5dB
+  level +3.5dB
   pandeiro         OxtM OxSx OxtM OxSx  lead
   tanta            O..m o.k. O..m o.k.  -5dB
   reco-reco        W.xx W.xx W.xx W.xx  +2dB
 
 rhythm calango-desafio: Calango de desafio
   tempo 102 86-122
-  level +7dB
+  level +4dB
   pandeiro         O.xm OxSx O.xm OtSo  lead
 
 rhythm calango-de-baile: Calango de baile
   tempo 122 104-140
-  level +5.5dB
+  level +2.5dB
   pandeiro-nylon   OxtM OxSx OxtM OSxS  lead -2dB
   zabumba          O..m O... O..m O.m.  loose -4dB
   bacalhau         ..x. ..X. ..x. .x.x  +1dB
@@ -45,7 +45,7 @@ rhythm calango-de-baile: Calango de baile
 
 rhythm calango-fluminense: Calango fluminense
   tempo 106 88-126
-  level +7dB
+  level +3.5dB
   pandeiro         MxtO MxOx MxtO MxSx  lead
   tanta            m... O.o. m..g O...  loose -4dB
   ganza            XtxT XtxT XtxT XtxT  -1dB
@@ -53,7 +53,7 @@ rhythm calango-fluminense: Calango fluminense
 
 rhythm calango-da-roca: Calango da roça
   tempo 114 96-134
-  level +7dB
+  level +3.5dB
   pandeiro         O.xx S.xx O.xx S.xo  lead
   caixa            XggX xgXg XggX xgzz  loose -3dB
   reco-reco        x.W. x.W. x.W. xxW.  +2dB

@@ -24,7 +24,7 @@ tempo 60 44-80
 section bateria
 
 rhythm capoeira-angola: Capoeira Angola
-  level +9dB
+  level +6dB
   gunga            L.H. ..ZZ  +1dB
   medio            H.L. ..zz  -1dB
   viola            l.hl h.zz  lead +2dB
@@ -36,7 +36,7 @@ rhythm capoeira-angola: Capoeira Angola
 
 rhythm capoeira-ladainha: Ladainha
   tempo 50 40-66
-  level +13dB
+  level +10dB
   gunga            L.H. ..zz  +1dB
   medio            h.l. ..zz  lead
   caxixi           x.x. X.tt  -3dB
@@ -44,7 +44,7 @@ rhythm capoeira-ladainha: Ladainha
 
 rhythm capoeira-sao-bento-pequeno: São Bento Pequeno
   tempo 70 54-88
-  level +10dB
+  level +7dB
   medio            H.L. ..ZZ  +1dB
   viola            h.lh .lzz  lead +2dB
   caxixi           x.x. X.tt  -3dB
@@ -54,7 +54,7 @@ rhythm capoeira-sao-bento-pequeno: São Bento Pequeno
 
 rhythm capoeira-tres-berimbaus: Angola a três berimbaus
   tempo 64 48-82
-  level +9.5dB
+  level +6.5dB
   gunga            L.H. ..ZZ  +1dB
   medio            H.L. ..ZZ  -1dB
   viola            HlLh Ldzz  lead
@@ -62,7 +62,7 @@ rhythm capoeira-tres-berimbaus: Angola a três berimbaus
 
 rhythm capoeira-gunga: Angola no gunga
   tempo 56 42-78
-  level +13.5dB
+  level +10.5dB
   gunga            L.H. ..ZZ  lead
   caxixi           x.x. X.tt  -4dB
 

@@ -26,7 +26,7 @@ section bateria
 
 rhythm capoeira-sao-bento-grande: São Bento Grande de Angola
   tempo 88 70-116
-  level +6.5dB
+  level +3.5dB
   gunga            H.L. L.ZZ H.L. L.ZZ  +1dB
   medio            l.h. h.zz l.h. h.zz
   viola            h.ll h.zz hlhl l.zz  lead +2dB
@@ -37,7 +37,7 @@ rhythm capoeira-sao-bento-grande: São Bento Grande de Angola
 
 rhythm capoeira-regional: São Bento Grande da Regional
   tempo 108 84-135
-  level +7dB
+  level +4dB
   medio            L.ZZ H.ZZ L.L. H.ZZ  lead +2dB
   caxixi           X.tt X.tt X.x. X.tt  -3dB
   pandeiro         O.S. O.xx O.S. O.xx  -4dB
@@ -45,7 +45,7 @@ rhythm capoeira-regional: São Bento Grande da Regional
 
 rhythm capoeira-roda-de-rua: Roda de rua
   tempo 120 96-140
-  level +4.5dB
+  level +1.5dB
   gunga            L.ZZ H.ZZ L.L. H.ZZ  +2dB
   viola            lhzz hlzz lhlh h.zz  lead +2dB
   caxixi           X.tt X.tt X.x. X.tt  -3dB
@@ -55,14 +55,14 @@ rhythm capoeira-roda-de-rua: Roda de rua
   palmas-roda      X.X. X... X.X. X...  -5dB
 
 rhythm capoeira-berimbau-e-palmas: Berimbau e palmas
-  level +9dB
+  level +6dB
   gunga            H.L. L.ZZ H.L. L.ZZ  lead +1dB
   caxixi           x.x. X.tt x.x. X.tt  -3dB
   palmas-roda      X.X. X... X.X. X...  -5dB
 
 rhythm capoeira-regional-solo: Regional no berimbau
   tempo 96 72-130
-  level +9.5dB
+  level +6.5dB
   gunga            L.ZZ H.ZZ L.L. H.ZZ  lead
   caxixi           X.tt X.tt X.x. X.tt  -5dB
 

@@ -26,14 +26,14 @@ tempo 118 100-140
 section conjunto
 
 rhythm carimbo: Carimbó
-  level +7dB
+  level +4dB
   curimbo          O..S O.O. O..S O.O.  -2dB
   curimbo-agudo    SgsS gsSg SgsS gsOo  lead -4dB
   maraca           X.xt X.xt X.xt X.xt  +1dB
 
 rhythm carimbo-pau-e-corda: Carimbó pau e corda
   tempo 124 104-144
-  level +6dB
+  level +3dB
   curimbo          M..S ..O. M..S .oO.  -2dB
   curimbo-agudo    .gS. sO.g .gS. sOgO  lead -3dB
   curimbo-paus     X.xX .xX. X.xX .xX.
@@ -42,7 +42,7 @@ rhythm carimbo-pau-e-corda: Carimbó pau e corda
 
 rhythm carimbo-praieiro: Carimbó praieiro
   tempo 134 116-152
-  level +5.5dB
+  level +2.5dB
   curimbo          O.sS g.O. O.sS O.O.  -2dB
   curimbo-agudo    SgOO SgOg SgOO gSOO  lead -4dB
   maraca           XtxT XtxT XtxT XtxT
@@ -51,14 +51,14 @@ rhythm carimbo-praieiro: Carimbó praieiro
 
 rhythm carimbo-chamegado: Carimbó chamegado
   tempo 102 86-120
-  level +9dB
+  level +6dB
   curimbo          m..s o.o. m..s o.o.
   curimbo-agudo    ..s. ...g ..s. .g.o  lead -1dB
   maraca           x.Xt x.Xt x.Xt x.Xt
   caixeta          x..x ..l. x..x ..l.
 
 rhythm carimbo-dois-curimbos: Dois curimbós
-  level +6dB
+  level +2.5dB
   curimbo          OggS ggOg OggS OgOg  -2dB
   curimbo-agudo    .sS. Os.s .sS. sO.O  lead -2dB
 
@@ -90,7 +90,7 @@ section kit
 rhythm kit-carimbo: Carimbó na bateria
   tempo 124 104-144
   tacet tom floor crash
-  level +5.5dB
+  level +2.5dB
   kick             X... X.x. X... X.x.  -1dB
   snare            ...X ..X. .g.X ..Xg  lead -3dB
   hihat            X.xx X.O. X.xx X.O.  +2dB

@@ -27,29 +27,29 @@ feel 0 -0.02 -0.08 -0.14
 section regional
 
 rhythm choro: Choro no pandeiro
-  level +8.5dB
+  level +5.5dB
   pandeiro         MXtx Oxto MXtx Oxto  lead
 
 rhythm choro-regional: Choro de regional
-  level +8.5dB
+  level +5.5dB
   pandeiro         Mxtx OxtO Mxtx OxtO  lead
   caixeta          xX.x x.l. xX.x x.l.  loose -2dB
   reco-reco        w.xx w.xx w.xx w.xx  +2dB
 
 rhythm choro-lento: Choro lento
   tempo 64 52-120
-  level +10dB
+  level +5.5dB
   pandeiro         mgtx Ogtx mgtx Ogro  lead
   vassourinha      w..x w... w..x w.x.
 
 rhythm chorinho-ligeiro: Chorinho ligeiro
   tempo 126 108-148
-  level +7dB
+  level +4dB
   pandeiro         MgtX Ogtx MgtX OgSx  lead
 
 rhythm choro-sambado: Choro sambado
   tempo 102 80-126
-  level +7dB
+  level +4dB
   pandeiro         MxtX OxtO MStX OxtO  lead
   tamborim-couro   xgxg xggX gxgX ggxg  -1dB
   segunda          m... o... m..g o...
@@ -57,7 +57,7 @@ rhythm choro-sambado: Choro sambado
 
 rhythm choro-de-gafieira: Choro de gafieira
   tempo 110 88-132
-  level +5.5dB
+  level +2dB
   pandeiro         MxtX OxtX MxtX Oxto  lead
   vassourinha      xXgX XgXg xXgX XgXx  loose
   primeira         m..g O... m..g O...  -4dB
@@ -86,7 +86,7 @@ section kit
 
 rhythm kit-choro: Choro com vassourinhas
   tacet brush-floor brush-ride
-  level +9dB
+  level +5.5dB
   brush-kick       x... X..x x... X..x  -4dB
   brush-snare      xXgx Xgxx xXgx XgxS  lead
   pedal            ..x. ..x. ..x. ..x.  +4dB

@@ -25,14 +25,14 @@ section terno
   tacet apito
 
 rhythm ciranda: Ciranda
-  level +7dB
+  level +4dB
   bombo            O... m... m... m...  -3dB
   caixa            XggX ggXg XgXg Xgrr  lead -1dB
   ganza            XtxT XtxT XtxT XtxT  +1dB
 
 rhythm ciranda-praieira: Ciranda praieira
   tempo 88 72-108
-  level +7.5dB
+  level +4.5dB
   zabumba          O... m... m... m.o.  -2dB
   tarol            X.gx .gx. x.gx .gzz  lead -2dB
   ganza            X.xt X.xt X.xt X.xt  +1dB
@@ -40,7 +40,7 @@ rhythm ciranda-praieira: Ciranda praieira
 
 rhythm ciranda-da-mata: Ciranda da Mata Norte
   tempo 122 102-140
-  level +6.5dB
+  level +3.5dB
   bombo            O..k M.k. M..k M.kk  -3dB
   tarol            XxxX xxXx xXxx XzXz  lead -1dB
   ganza            XtXt XtXt XtXt XtXt  +1dB
@@ -70,7 +70,7 @@ section kit
 
 rhythm kit-ciranda: Ciranda na bateria
   tacet tom crash
-  level +8dB
+  level +5dB
   kick             X... x... x... x...  -1dB
   snare            .ggX ggXg XgXg Xgzz  lead -3dB
   floor            X... .... .... ....

@@ -25,7 +25,7 @@ tempo 108 80-135
 section roda
 
 rhythm coco-de-roda: Coco de roda
-  level +7.5dB
+  level +4.5dB
   bombo            O..O ..M. O..O ..M.  lead -3dB
   pandeiro         MxtO xtSx MxtO xtSx  loose -3dB
   ganza            XtxT XtxT XtxT XtxT  +1dB
@@ -33,7 +33,6 @@ rhythm coco-de-roda: Coco de roda
 
 rhythm coco-de-arcoverde: Coco trupé
   tempo 120 100-140
-  level +3dB
   segunda          O..O ..m. O..O ..o.  lead -1dB
   tamancos         XttX ttX. XttX tXX.  loose
   pandeiro         mxto xtSx mxto xtSx  -3dB
@@ -42,7 +41,7 @@ rhythm coco-de-arcoverde: Coco trupé
 
 rhythm coco-praieiro: Coco praieiro
   tempo 114 92-136
-  level +5.5dB
+  level +2.5dB
   alfaia           O..O ..O. O..O ..M.  lead -1dB
   caixa            XggX ggXg XggX gzXz  loose
   ganza            XtXt XtXt XtXt XtXt  +1dB
@@ -50,7 +49,7 @@ rhythm coco-praieiro: Coco praieiro
 
 rhythm coco-de-zabumba: Coco de zabumba
   tempo 96 78-118
-  level +8dB
+  level +4.5dB
   zabumba          O..O ..M. O..o ..M.  lead -2dB
   bacalhau         .x.. X..x ..x. Xx.x  loose +1dB
   ganza            XtxT XtxT XtxT XtxT  +1dB
@@ -80,12 +79,12 @@ section embolada
 
 rhythm coco-de-embolada: Coco de embolada
   tempo 118 96-140
-  level +7.5dB
+  level +4.5dB
   pandeiro-nylon   MxgO xgSx OxgO xXSX  lead
 
 rhythm coco-de-ganza: Coco de ganzá
   tempo 92 76-116
-  level +8.5dB
+  level +5dB
   pandeiro         O.gO g.S. O.gO gxS.  lead
   ganza            XtxT xtXt XtxT xtXt  +2dB
 
@@ -112,7 +111,7 @@ section kit
 
 rhythm kit-coco: Coco na bateria
   tacet tom floor crash
-  level +7.5dB
+  level +4.5dB
   kick             X..X .... X..X ....  -1dB
   snare            .gg. g.X. .gg. ggXg  lead -1dB
   hihat            XxxX XxxX XxxX XxxX  +2dB

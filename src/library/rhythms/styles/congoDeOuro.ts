@@ -26,7 +26,7 @@ tempo 116 96-140
 section atabaques
 
 rhythm congo-de-ouro: Congo de ouro
-  level +6.5dB
+  level +3dB
   ga               H..H ..H. ..H. H...  +3dB
   rum              B... ..s. b.O. O.oo  lead -1dB
   rumpi            OggS ggSg ggOg OgOg  -3dB
@@ -34,7 +34,7 @@ rhythm congo-de-ouro: Congo de ouro
 
 rhythm congo-de-umbanda: Congo com palmas
   tempo 104 88-124
-  level +5.5dB
+  level +2.5dB
   ga               l..l ..l. ..h. h...  +3dB
   rumpi            S..S ..S. .gO. O.g.  lead
   palmas-roda      X... X... X... X...  -4dB
@@ -42,7 +42,7 @@ rhythm congo-de-umbanda: Congo com palmas
 
 rhythm congo-dobrado: Congo dobrado
   tempo 128 108-146
-  level +5.5dB
+  level +2.5dB
   ga               H..H ..H. ..LL .L..  +3dB
   rum              B.oO .oO. BsOO sOOs  lead -1dB
   rumpi            SggS ggSg ggOO gOgg  -3dB

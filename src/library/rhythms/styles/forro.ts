@@ -25,14 +25,14 @@ feel 0 0.01 -0.05 -0.02
 section zabumba
 
 rhythm forro: Forró
-  level +8dB
+  level +5dB
   zabumba          O..M ...o O..M ...o  lead -2dB
   bacalhau         ..X. x.X. ..X. x.X.  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
 
 rhythm forro-sambado: Forró sambado
   tempo 106 88-128
-  level +7dB
+  level +3dB
   zabumba          O..m .... O..m .o..  lead -2dB
   bacalhau         ..x. .xX. .xX. x.Xx  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -41,7 +41,7 @@ rhythm forro-sambado: Forró sambado
 
 rhythm forro-ligeiro: Forró ligeiro
   tempo 128 112-148
-  level +6.5dB
+  level +3.5dB
   zabumba          O..M .... O..M ..m.  lead -2dB
   bacalhau         .x.. X.Xx .x.. Xx.X  loose +1dB
   triangulo        MmOo MmOo MmOo MmOo  +2dB
@@ -74,7 +74,7 @@ section kit
 
 rhythm kit-forro: Forró na bateria
   tacet tom floor crash
-  level +8dB
+  level +5dB
   kick             X..x ...x X..x ...x  -1dB
   snare            ..X. g.X. .gX. g.Xg  lead -3dB
   hihat            xxOx xxOx xxOx xxOx  +2dB

@@ -24,14 +24,14 @@ tempo 148 120-180
 section orquestra
 
 rhythm frevo-de-rua: Frevo de rua
-  level +4.5dB
+  level +1.5dB
   primeira         m... O... m... O...  -1dB
   caixa            XggX ggXg gXgg Xrrr  lead +1dB
   pandeiro-nylon   M.xx S.xx M.xx S.xx  loose -2dB
 
 rhythm frevo-cancao: Frevo-canção
   tempo 138 118-160
-  level +6dB
+  level +1.5dB
   segunda          m... O... m... O.o.
   caixa            XggX ggXg gXgX ggzz  lead
   pandeiro         mxXx oxXx mxXx oxXx  loose -1dB
@@ -39,7 +39,7 @@ rhythm frevo-cancao: Frevo-canção
 
 rhythm frevo-de-bloco: Frevo de bloco
   tempo 122 104-140
-  level +6.5dB
+  level +3.5dB
   segunda          m... O... m... O...  -1dB
   tarol            X.gX g.X. gX.g x.zz  lead -2dB
   pandeiro         M.Xx O.Xx M.Xx O.Xx  loose -1dB
@@ -47,14 +47,14 @@ rhythm frevo-de-bloco: Frevo de bloco
 
 rhythm frevo-ventania: Frevo ventania
   tempo 168 148-190
-  level +5dB
+  level +2dB
   primeira         m... O... m... O...  -1dB
   tarol            XxxX xxXx xXxX xxXx  lead
   pandeiro-nylon   M.X. S.X. M.X. S.X.  loose -2dB
 
 rhythm frevo-de-abafo: Frevo de abafo
   tempo 156 132-180
-  level +3.5dB
+  level +0.5dB
   primeira         m... O... m... O...  -1dB
   bombo            M... O... M..m ..O.  loose -6dB
   caixa            AggA XgAg gAgg Arrr  lead
@@ -88,14 +88,14 @@ section kit
   tacet tom floor crash
 
 rhythm kit-frevo: Frevo na bateria
-  level +6.5dB
+  level +3.5dB
   kick             x... X... x... X...  -1dB
   snare            XggX ggXg gXgg Xgzz  lead -2dB
   pedal            ..X. ..X. ..X. ..X.  +4dB
 
 rhythm kit-frevo-eletrico: Frevo de trio elétrico
   tempo 158 136-184
-  level +5dB
+  level +2dB
   kick             X... X... X... X...  -1dB
   snare            X..X ..X. .X.. X.xx  lead -3dB
   hihat            x.O. x.O. x.O. x.O.  +2dB

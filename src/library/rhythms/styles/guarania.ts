@@ -24,14 +24,14 @@ tempo 88 66-116
 section conjunto
 
 rhythm guarania: Guarânia
-  level +9dB
+  level +5.5dB
   bombo            O. m. m.  -4dB
   vassourinha      Xg xX xg  lead
   ganza            xt xT xt  +3dB
 
 rhythm guarania-rasqueado: Rasqueado
   tempo 132 108-164
-  level +8.5dB
+  level +5.5dB
   bombo            Ok mk O.  -3dB
   caixa            Xg gX gx  lead -3dB
   pandeiro         ox tS xt  loose -2dB
@@ -58,7 +58,7 @@ section kit
 
 rhythm kit-guarania: Guarânia na bateria
   tacet tom floor ride
-  level +10dB
+  level +6.5dB
   kick             X. x. x.  -3dB
   cross-stick      .. .X ..  lead
   hihat            Xx xO xx  +2dB

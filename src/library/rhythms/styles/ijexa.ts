@@ -26,7 +26,7 @@ feel 0 0.01 -0.05 -0.02
 section afoxé
 
 rhythm ijexa: Ijexá
-  level +7dB
+  level +4dB
   agogo            HH.L .LL. H.H. L.L.  +3dB
   rum              b... O.O. b..s O.O.  lead -1dB
   rumpi            S..g O.O. S..g O.O.  -4dB
@@ -35,7 +35,7 @@ rhythm ijexa: Ijexá
 
 rhythm ijexa-de-terreiro: Ijexá de terreiro
   tempo 90 74-108
-  level +4.5dB
+  level +1.5dB
   ga               HH.H L.L. H.H. L.L.  +4dB
   rum              O..m ..O. O.s. OO..  lead -1dB
   rumpi            S..s O.o. S..s O.o.  -3dB
@@ -43,7 +43,7 @@ rhythm ijexa-de-terreiro: Ijexá de terreiro
 
 rhythm ijexa-afoxe: Afoxé na rua
   tempo 106 90-122
-  level +5.5dB
+  level +2.5dB
   agogo            HH.L .LL. H.H. L.L.  +3dB
   ga               l... l... l... l.l.  +3dB
   rum              B..o O.O. B.ss O.OO  lead -1dB
@@ -54,14 +54,14 @@ rhythm ijexa-afoxe: Afoxé na rua
 
 rhythm ijexa-cancao: Ijexá para canção
   tempo 86 70-106
-  level +9.5dB
+  level +6.5dB
   castanha         hh.l .ll. h.h. l.l.  +1dB
   rumpi            s..g o.o. s..g o.o.  lead +3dB
   caxixi           X.tx X.tx X.tx X.tx  -1dB
 
 rhythm ijexa-de-trio: Ijexá com timbal e surdo
   tempo 112 94-128
-  level +6dB
+  level +3dB
   agogo            HH.H L.L. H.H. L.L.  +2dB
   primeira         m... O.O. m... O.O.  -2dB
   timbal           SggS OgOg SgSS OgOO  lead -1dB
@@ -69,7 +69,7 @@ rhythm ijexa-de-trio: Ijexá com timbal e surdo
 
 rhythm ijexa-invertido: Ijexá invertido
   # The bell starts on its even half, as many songs have it.
-  level +7.5dB
+  level +4.5dB
   agogo            H.H. L.L. HH.L .LL.  +3dB
   rum              b..s O.O. bs.s .OO.  lead -1dB
   le               S..g O.O. S..g O.O.  -4dB
@@ -100,7 +100,7 @@ section kit
   tacet tom floor crash
 
 rhythm kit-ijexa: Ijexá na bateria
-  level +7.5dB
+  level +4.5dB
   kick             .... X.X. .... X.X.  -2dB
   cross-stick      X..x .... X..x ....  lead
   ride             CC.X .XX. C.C. X.X.  +2dB
@@ -108,7 +108,7 @@ rhythm kit-ijexa: Ijexá na bateria
 
 rhythm kit-ijexa-pop: Ijexá pop
   tempo 108 90-124
-  level +7dB
+  level +4dB
   kick             X... X... X... X.x.  -2dB
   snare            XX.x .gg. X.X. g.g.  lead -4dB
   hihat            xxOx xxOx xxOx xxOx  +2dB

@@ -26,14 +26,14 @@ section tambores
   # The rum plays the part of the tambu, and the lé that of the candongueiro.
 
 rhythm jongo: Jongo
-  level +8dB
+  level +5dB
   rum              M.. O.O M.. O.O  lead -1dB
   le               SgO SgO SgO SgO  -4dB
   palmas-roda      X.. X.. X.. X..  -4dB
 
 rhythm jongo-com-puita: Jongo com puíta
   tempo 106 90-126
-  level +7dB
+  level +4dB
   rum              B.s O.. B.s OOo  lead -1dB
   le               S.o S.o S.o Soo  -3dB
   tambor-onca      L.. l.l L.. l..  -2dB
@@ -41,7 +41,7 @@ rhythm jongo-com-puita: Jongo com puíta
 
 rhythm jongo-caxambu: Caxambu
   tempo 128 108-146
-  level +6dB
+  level +3dB
   rum              B.O .OO B.O O.O  lead -1dB
   rumpi            mgs mgs mgs ooo  loose -1dB
   le               SgS gSg SgS gSg  -5dB

@@ -24,7 +24,7 @@ tempo 116 96-140
 section roda
 
 rhythm maculele: Maculelê
-  level +5dB
+  level +1.5dB
   agogo            L..L ..H. ..L. H...  +2dB
   rum              B..S ..S. B.O. O...  -2dB
   rumpi            OggS ggSg OgOg Sggg  -4dB
@@ -33,7 +33,7 @@ rhythm maculele: Maculelê
 
 rhythm maculele-santo-amaro: Maculelê de Santo Amaro
   tempo 106 88-126
-  level +5dB
+  level +2dB
   ga               L..L ..L. ..H. H...  +3dB
   rum              O..m ..m. O.O. m...  -2dB
   rumpi            s..S ..S. o.o. S..g  -3dB
@@ -43,7 +43,7 @@ rhythm maculele-santo-amaro: Maculelê de Santo Amaro
 
 rhythm maculele-de-facao: Maculelê de facão
   tempo 132 112-150
-  level +5dB
+  level +2dB
   agogo            H..H ..H. ..LL .L..  +2dB
   rum              BggS ggSg BBOg OgOO  lead -1dB
   rumpi            SggS ggSg ggOO gOgg  -4dB
@@ -51,14 +51,14 @@ rhythm maculele-de-facao: Maculelê de facão
   grimas           x... x... x... F...
 
 rhythm maculele-um-atabaque: Maculelê de um atabaque
-  level +6.5dB
+  level +2.5dB
   ga               l..l ..h. ..l. h...  +3dB
   rum              B.gS .gS. BgOg O.Sg  lead -1dB
   grimas           l... l... l... X...
 
 rhythm maculele-canto: Maculelê para o canto
   tempo 100 84-120
-  level +9dB
+  level +6dB
   castanha         L..l ..H. ..l. H...  -6dB
   rum              b..s ..s. b.o. o...  lead +1dB
   palmas-roda      x... x... x... X...  -2dB

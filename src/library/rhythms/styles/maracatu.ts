@@ -26,7 +26,7 @@ section nação
   tacet apito
 
 rhythm maracatu: Maracatu, baque de marcação
-  level +5dB
+  level +2dB
   alfaia           O... .O.. gO.. gO..  -1dB
   meiao            O..g gO.g gO.g gO.o  lead -3dB
   gongue           L.H. L.H. LH.H L.H.
@@ -35,7 +35,7 @@ rhythm maracatu: Maracatu, baque de marcação
 
 rhythm maracatu-luanda: Maracatu, baque de Luanda
   tempo 80 66-104
-  level +4.5dB
+  level +1.5dB
   alfaia           O... .... gO.. gO..  -1dB
   meiao            O... ...g gO.g gO..  lead -3dB
   gongue           L... H... LH.. LH..
@@ -44,7 +44,7 @@ rhythm maracatu-luanda: Maracatu, baque de Luanda
 
 rhythm maracatu-imale: Maracatu, baque de Imalê
   tempo 98 78-122
-  level +4.5dB
+  level +1.5dB
   alfaia           O... g.O. gO.. gO..  -1dB
   meiao            O..g o.O. gO.g oO..  lead -3dB
   gongue           L.H. L.H. LH.H L.H.
@@ -54,7 +54,7 @@ rhythm maracatu-imale: Maracatu, baque de Imalê
 
 rhythm maracatu-arrasto: Maracatu, baque de arrasto
   tempo 84 68-106
-  level +5.5dB
+  level +2.5dB
   alfaia           O..g gO.g gO.g gO..  -1dB
   meiao            oO.g oO.g oO.g oO.g  lead -4dB
   gongue           L..H .H.. LH.H .H..
@@ -64,7 +64,7 @@ rhythm maracatu-arrasto: Maracatu, baque de arrasto
 rhythm maracatu-virado: Maracatu na virada
   # The marcante holds the baque while the meião doubles.
   tempo 106 86-126
-  level +2dB
+  level -1dB
   alfaia           O... g.O. gO.. gO..  -1dB
   meiao            OgoO goOg oOgo oOoO  lead -3dB
   gongue           L.H. L.H. LH.H LH.H
@@ -104,14 +104,14 @@ section kit
   tacet tom floor crash
 
 rhythm kit-maracatu: Maracatu na bateria
-  level +8dB
+  level +5dB
   kick             X... x.X. .X.. .X..  -1dB
   snare            Xggg XgXg gXgg gXgz  lead -3dB
   pedal            X... X... X... X...  +4dB
 
 rhythm kit-maracatu-mangue: Maracatu do mangue
   tempo 100 82-120
-  level +7dB
+  level +4dB
   kick             X..x ..X. .X.. .X..  -1dB
   snare            .... A..g ...g A..g  lead -2dB
   ride             X.C. X.C. XC.C X.C.  +2dB

@@ -24,21 +24,21 @@ tempo 80 66-96
 section rancho
 
 rhythm marcha-rancho: Marcha-rancho
-  level +6.5dB
+  level +2dB
   primeira         m... O... m... O.o.  -1dB
   caixa            X.xx x.X. x.X. rrrr  lead
   pratos           ..m. ..m. ..m. ..m.  +3dB
 
 rhythm marcha-rancho-lirica: Marcha-rancho lírica
   tempo 72 58-88
-  level +10dB
+  level +7dB
   segunda          m... o... m... o.o.
   vassourinha      X.xx W.x. xX.x W.x.  lead
   pandeiro         m.x. o.x. m.x. o.z.  loose
 
 rhythm marcha-rancho-desfile: Rancho em desfile
   tempo 90 74-106
-  level +6dB
+  level +3dB
   bombo            M... O... M..m O.O.  -3dB
   tarol            XgdX xgXg xXgx Xzrr  lead
   pratos           ..m. ..m. ..m. O...  +1dB

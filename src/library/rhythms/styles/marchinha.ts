@@ -26,7 +26,7 @@ tempo 130 112-155
 section banda
 
 rhythm marchinha: Marchinha de carnaval
-  level +5dB
+  level +2dB
   bombo            M... O... M... O...  -3dB
   caixa            X..x x.X. x.X. rrrr  lead
   pratos           ..M. ..M. ..M. ..M.  +2dB
@@ -34,7 +34,7 @@ rhythm marchinha: Marchinha de carnaval
 
 rhythm marchinha-de-salao: Marchinha de salão
   tempo 122 104-144
-  level +6.5dB
+  level +2.5dB
   segunda          m... O... m... O.o.
   vassourinha      XgxX xgXg xgXg XxXx  lead +1dB
   pandeiro         mtXt otXt mtXt otXt  loose
@@ -43,7 +43,7 @@ rhythm marchinha-de-salao: Marchinha de salão
 rhythm marchinha-de-bloco: Marchinha de bloco
   tempo 140 120-160
   tacet apito
-  level +3dB
+  level -0.5dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX ggXg gXgg XgXg  lead
@@ -53,14 +53,14 @@ rhythm marchinha-de-bloco: Marchinha de bloco
 
 rhythm marchinha-de-coreto: Marchinha de coreto
   tempo 118 100-136
-  level +6.5dB
+  level +3.5dB
   bombo            M... O... M.m. O...  -3dB
   tarol            X.dx X.x. X.dx XxX.  lead
   pratos           m... O... m... O...  -1dB
 
 rhythm marchinha-ze-pereira: Zé-pereira
   tempo 134 116-156
-  level +4.5dB
+  level +1.5dB
   bombo            M.m. O... M.m. O.O.  loose -3dB
   primeira         m... O... m... O...  -4dB
   caixa            XxXx X.rr XxXx X.X.  lead
@@ -92,7 +92,7 @@ ending
 section pandeiro
 
 rhythm marchinha-no-pandeiro: Marchinha no pandeiro
-  level +7dB
+  level +4dB
   pandeiro         MtXt OtXt MtSt OoXt  lead
 
 fill rulo
@@ -115,7 +115,7 @@ section kit
 
 rhythm kit-marchinha: Marchinha na bateria
   tacet tom floor crash
-  level +7dB
+  level +4dB
   kick             x... X... x... X...  -1dB
   snare            XggX ggXg xgXg zzxx  lead -2dB
   pedal            ..X. ..X. ..X. ..X.  +4dB

@@ -26,7 +26,7 @@ feel 0 -0.02 -0.08 -0.14
 section banda
 
 rhythm maxixe: Maxixe de banda
-  level +6dB
+  level +3dB
   bombo            O..m O.o.  -3dB
   caixa            xX.x X.x.  lead
   pratos           .... m.m.  +3dB
@@ -34,7 +34,7 @@ rhythm maxixe: Maxixe de banda
 
 rhythm maxixe-de-coreto: Maxixe de coreto
   tempo 108 88-126
-  level +5.5dB
+  level +2.5dB
   bombo            O..o M.M.  -3dB
   tarol            XZgX XgZg  lead
   pratos           ..m. ..O.  +1dB
@@ -43,7 +43,7 @@ rhythm maxixe-de-coreto: Maxixe de coreto
 
 rhythm maxixe-samba: Samba amaxixado
   tempo 102 84-122
-  level +6dB
+  level +3dB
   segunda          m..o O.o.
   caixa            gXgx Xgxg  lead -2dB
   pandeiro         MxtX Oxto  loose -1dB
@@ -74,13 +74,13 @@ ending
 section salão
 
 rhythm maxixe-de-salao: Maxixe de salão
-  level +8dB
+  level +5dB
   pandeiro         MxtX OxOx  lead
   caixeta          xX.x L.l.  -2dB
 
 rhythm maxixe-tango-brasileiro: Tango brasileiro
   tempo 80 66-120
-  level +7.5dB
+  level +4.5dB
   segunda          o..m O.m.  -2dB
   pandeiro         mx.x o.x.  lead
   vassourinha      xX.x W.x.  loose
@@ -107,7 +107,7 @@ section kit
 
 rhythm kit-maxixe: Maxixe na bateria
   tacet floor crash
-  level +6.5dB
+  level +3.5dB
   kick             X..x X.x.  -3dB
   snare            xZgx XgXg  lead
   pedal            ..X. ..X.  +4dB

@@ -27,7 +27,7 @@ feel 0 0.05 -0.16 -0.21
 section roda
 
 rhythm pagode: Pagode de mesa
-  level +6.5dB
+  level +3.5dB
   tanta            M.kg O.kg Mk.g O.ko  loose -2dB
   repique-de-mao   k.Og kgOg gO.O k.Og  lead -2dB
   pandeiro-nylon   MxtX OxtO MxtX OxtO  loose -2dB
@@ -36,7 +36,7 @@ rhythm pagode: Pagode de mesa
 
 rhythm samba-de-raiz: Samba de raiz
   tempo 90 70-120
-  level +5dB
+  level +2dB
   primeira         m..g O..g m..g O...  -1dB
   pandeiro         MxtX OxtX MxtX OxtO  loose -1dB
   tamborim-couro   XgXg gXgX gXgg XgXg  -1dB
@@ -46,7 +46,7 @@ rhythm samba-de-raiz: Samba de raiz
 
 rhythm pagode-refrao: Pagode no refrão
   tempo 108 88-128
-  level +4dB
+  level +1dB
   primeira         m... O... m... O...  -1dB
   tanta            M.so .oS. Ms.o .oSo  loose -4dB
   repique-de-mao   SgOg SgOO gOgO SgOg  lead -2dB
@@ -57,7 +57,7 @@ rhythm pagode-refrao: Pagode no refrão
 
 rhythm pagode-romantico: Pagode romântico
   tempo 78 64-120
-  level +8.5dB
+  level +5.5dB
   tanta            m..g O... m..g O.o.  lead -2dB
   pandeiro-nylon   mxtx oxtx mxtx oxto  loose
   shaker           XtxT XtxT XtxT XtxT  -2dB
@@ -65,7 +65,7 @@ rhythm pagode-romantico: Pagode romântico
 
 rhythm samba-de-botequim: Samba de botequim
   tempo 100 76-124
-  level +5.5dB
+  level +2.5dB
   tanta            M..k O.k. Mk.k O.oo  lead -2dB
   tamborim-couro   XgXg XXgX gXgX gXXg  -1dB
   prato-e-faca     XxxW .xxX XxxW .xxX  +2dB
@@ -99,12 +99,12 @@ ending
 section pandeiro
 
 rhythm samba-no-pandeiro: Samba no pandeiro
-  level +7.5dB
+  level +4.5dB
   pandeiro-nylon   MxtX OxtO MStX OxSo  lead
 
 rhythm samba-teleco-teco: Teleco-teco
   tempo 104 80-128
-  level +6.5dB
+  level +3.5dB
   pandeiro         MxtX Oxto MxtX Oxto  lead
   tamborim-couro   XgXg XOgX gXgX gXOg  -1dB
 
@@ -131,14 +131,14 @@ section kit
   tacet tom floor crash
 
 rhythm kit-samba: Samba no aro
-  level +7.5dB
+  level +4.5dB
   kick             X..x X..x X..x X..x  -3dB
   cross-stick      X.X. X..X .X.X ..X.  lead
   hihat            XxxX XxxX XxxX XxxX  +2dB
 
 rhythm kit-samba-no-prato: Samba no prato
   tempo 120 96-150
-  level +7.5dB
+  level +4.5dB
   kick             x..x X..x x..x X..x  -3dB
   snare            g.x. .x.X .x.g x.X.  lead -2dB
   ride             XxX. XxXx .XxX .xX.  loose +2dB
@@ -146,7 +146,7 @@ rhythm kit-samba-no-prato: Samba no prato
 
 rhythm kit-pagode: Pagode na bateria
   tempo 88 70-112
-  level +8.5dB
+  level +5.5dB
   kick             x..x X... x..x X..x  -3dB
   cross-stick      X.X. .X.X .X.. X.X.  lead
   hihat            XxOx XxOx XxOx XxOx  +2dB

@@ -28,7 +28,7 @@ section roda
   # Every part starts with the off-beat half of the timeline.
 
 rhythm partido-alto: Partido-alto
-  level +7dB
+  level +2.5dB
   pandeiro-nylon   gS.g O.O. O.S. gO.O
   tanta            M..g O..g M..g O..g  loose -3dB
   repique-de-mao   gO.O k.Og k.Og kgOg  lead -4dB
@@ -36,7 +36,7 @@ rhythm partido-alto: Partido-alto
   ganza            XtxT XtxT XtxT XtxT  -1dB
 
 rhythm partido-alto-cuica: Partido-alto com cuíca
-  level +5.5dB
+  level +2dB
   primeira         m..g O... m..g O...  -1dB
   cuica            .H.. L.L. L.H. .L.L  +4dB
   pandeiro         MxtX OxtX MxtX OxtO  lead -1dB
@@ -44,7 +44,7 @@ rhythm partido-alto-cuica: Partido-alto com cuíca
 
 rhythm partido-alto-terreiro: Partido-alto de terreiro
   tempo 104 84-124
-  level +4.5dB
+  level +1.5dB
   primeira         m... O... m... O..g  -1dB
   tanta            .s.o ..o. m.s. .o.o  lead -2dB
   agogo            .H.. L.L. L.H. .L.L  +2dB
@@ -55,7 +55,7 @@ rhythm partido-alto-terreiro: Partido-alto de terreiro
 
 rhythm partido-alto-verso: Partido-alto no verso
   tempo 86 68-120
-  level +8dB
+  level +5dB
   tanta            m..g O... m.k. O..g  lead -2dB
   pandeiro         .S.. o.o. m.S. .o.m
   shaker           xtxT xtxT xtxT xtxT
@@ -84,12 +84,12 @@ ending
 section pandeiro
 
 rhythm partido-alto-pandeiro: Partido-alto no pandeiro
-  level +8dB
+  level +5dB
   pandeiro-nylon   xStx OtOt OtSx tOtO  lead
 
 rhythm partido-alto-palmas: Partido-alto na palma da mão
   tempo 100 80-124
-  level +7.5dB
+  level +3.5dB
   pandeiro         gS.s O.O. M.S. gO.O  lead
   palmas-roda      X..X ..X. X..X ..X.  -3dB
   prato-e-faca     XxxX XxxX XxxX XxxX  +2dB
@@ -114,7 +114,7 @@ section invertido
 
 rhythm partido-alto-invertido: Partido-alto invertido
   # Starts with the on-beat half, to follow the samba and pagode rhythms without crossing.
-  level +7.5dB
+  level +4.5dB
   pandeiro-nylon   O.S. gO.O gS.g O.O.
   tanta            M..g O..g Mk.g O.k.  lead -3dB
   agogo            L.H. .L.L .H.. L.L.  +1dB
@@ -144,14 +144,14 @@ section kit
   tacet tom floor crash
 
 rhythm kit-partido-alto: Partido-alto na bateria
-  level +8.5dB
+  level +5.5dB
   kick             .... X.X. X... .X.X  -2dB
   snare            .A.g .... .gA. g...  lead -2dB
   hihat            X.x. X.x. X.x. X.xo  +2dB
 
 rhythm kit-partido-alto-prato: Partido-alto no prato
   tempo 108 88-132
-  level +7.5dB
+  level +4.5dB
   kick             .... X.x. X... .x.X  -2dB
   cross-stick      .X.x .... ..X. x...  lead
   ride             XxxX XxCx CxxX xCxC  +2dB

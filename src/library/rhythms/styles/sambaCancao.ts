@@ -24,27 +24,27 @@ tempo 58 44-76
 section conjunto
 
 rhythm samba-cancao: Samba-canção
-  level +10.5dB
+  level +7.5dB
   primeira         m... o..g m... o..g  -1dB
   vassourinha      Xgxx Xgxx Xgxx Xgxx  lead
   tamborim-couro   x.x. .x.x .x.. x.x.  -2dB
 
 rhythm samba-cancao-boate: Samba-canção de boate
   tempo 50 40-66
-  level +15.5dB
+  level +12.5dB
   tanta            m... o... m..g o...  -2dB
   vassourinha      w.xx w.x. w.xx w.xg  lead
 
 rhythm samba-cancao-regional: Samba-canção de regional
   tempo 66 52-84
-  level +10.5dB
+  level +7.5dB
   segunda          m... o... m... o.g.
   pandeiro         mxtx Oxtx mxtx Oxto  lead
   ganza            xgxt xgxt xgxt xgxt  +1dB
 
 rhythm samba-cancao-abolerado: Samba-canção abolerado
   tempo 54 44-70
-  level +13.5dB
+  level +10.5dB
   tanta            m.k. o.o. m.kk o.o.  lead -2dB
   afoxe            Sdx. S.x. Sdx. S.x.
   vassourinha      w... w... w... w...
@@ -72,7 +72,7 @@ section kit
 
 rhythm kit-samba-cancao: Samba-canção na bateria
   tacet brush-tom brush-floor brush-ride
-  level +13.5dB
+  level +10.5dB
   brush-kick       x... X..g x... X..g  -4dB
   brush-snare      Wgxx Wgxx Wxgx Wgxx  lead
   brush-hihat      ..x. ..x. ..x. ..o.  +3dB

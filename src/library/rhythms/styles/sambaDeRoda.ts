@@ -25,7 +25,7 @@ feel 0 0.05 -0.16 -0.21
 section roda
 
 rhythm samba-de-roda: Samba de roda
-  level +5.5dB
+  level +2.5dB
   rum              M.gS O.Og M.gS OoOg  lead -1dB
   pandeiro         MxtS OxtS MxtS OxtS  loose -3dB
   palmas-roda      X..X ..X. X..X ..X.  -1dB
@@ -34,7 +34,7 @@ rhythm samba-de-roda: Samba de roda
 
 rhythm samba-chula: Samba chula
   tempo 98 84-120
-  level +6.5dB
+  level +3.5dB
   pandeiro         MxtX OxtO MxtS OxtO  lead
   prato-e-faca     W.xX W.xX W.xX WxxX  +2dB
   palmas           x..x ..x. x..x ..x.
@@ -42,7 +42,7 @@ rhythm samba-chula: Samba chula
 
 rhythm samba-corrido: Samba corrido
   tempo 126 108-144
-  level +4dB
+  level +1dB
   segunda          m... O.o. m... O.o.  -1dB
   timbal           BgSg SOgS gSgS OOSg  lead
   pandeiro-nylon   MxtS OxtS MxtS OxtO  loose -3dB
@@ -51,7 +51,7 @@ rhythm samba-corrido: Samba corrido
   reco-reco        XxxX XxxX XxxX XxxX
 
 rhythm samba-de-roda-atabaques: Samba de roda nos atabaques
-  level +6dB
+  level +3dB
   rum              B..s O.O. .s.s O.OO  lead -1dB
   rumpi            SggS OOgg SggS OOgg  loose -3dB
   le               SgSg SSgS gSgS gSSg  -5dB
@@ -59,7 +59,7 @@ rhythm samba-de-roda-atabaques: Samba de roda nos atabaques
 
 rhythm samba-de-roda-prato: Prato, pandeiro e palmas
   tempo 106 88-128
-  level +6.5dB
+  level +3dB
   pandeiro         Mxts OxSo Mxts OoSo  lead
   prato-e-faca     KxxW .xKx KxxW .xKx  +4dB
   palmas           X..X ..X. X..X ..X.  -2dB
@@ -89,7 +89,7 @@ section kit
 
 rhythm kit-samba-de-roda: Samba de roda na bateria
   tacet crash
-  level +7dB
+  level +4dB
   kick             X..x X..x X..x X..x  -3dB
   cross-stick      X..X ..X. X..X ..X.
   hihat            Xxx. .x.x Xxx. ...x  +2dB

@@ -27,7 +27,7 @@ feel 0 0.04 -0.26 -0.34
 section bateria
 
 rhythm batucada: Batucada
-  level +1dB
+  level -2dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   terceira         m... O.O. m... Oo.O  loose -2dB
@@ -40,7 +40,7 @@ rhythm batucada: Batucada
 rhythm enredo-avenida: Samba-enredo na avenida
   # The refrain at parade tempo, with the tamborins in carreteiro.
   tempo 144 120-160
-  level +0.5dB
+  level -2.5dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   terceira         m... O.O. .o.o O.Oo  loose -2dB
@@ -52,7 +52,7 @@ rhythm enredo-avenida: Samba-enredo na avenida
 
 rhythm enredo-primeira-parte: Samba-enredo, primeira parte
   # Tamborins and chocalhos rest so that the verse is heard.
-  level +2.5dB
+  level -0.5dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   terceira         .... o... .... o.o.  loose -1dB
@@ -63,7 +63,7 @@ rhythm enredo-primeira-parte: Samba-enredo, primeira parte
 rhythm enredo-caixa-em-cima: Batucada com caixa em cima
   # The caixas accent the tamborim timeline.
   tempo 138 116-155
-  level +2.5dB
+  level -0.5dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   terceira         m... O..o .o.o O.O.  loose -2dB
@@ -74,7 +74,7 @@ rhythm enredo-caixa-em-cima: Batucada com caixa em cima
 
 rhythm enredo-desenho: Desenho de tamborim
   tempo 136 116-155
-  level +2dB
+  level -1dB
   primeira         m... O... m... O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX XggX XggX XggX  loose -1dB
@@ -85,7 +85,7 @@ rhythm enredo-desenho: Desenho de tamborim
 rhythm enredo-bloco: Bloco de rua
   tempo 122 104-140
   tacet apito
-  level +2.5dB
+  level -0.5dB
   primeira         m... O... m..o O...  -1dB
   segunda          O... m... O... m...  -2dB
   caixa            XggX ggXg XggX ggXz  loose
@@ -136,7 +136,7 @@ section velha guarda
 rhythm enredo-velha-guarda: Batucada da velha guarda
   tempo 112 96-132
   feel 0 0.05 -0.16 -0.21
-  level +4dB
+  level +1dB
   primeira         m..g O... m..g O.o.  loose -1dB
   caixa            XggX XggX XggX Xgzz  -2dB
   pandeiro         MxtX OxtX MxtX OxtO  loose
@@ -146,7 +146,7 @@ rhythm enredo-velha-guarda: Batucada da velha guarda
 
 rhythm enredo-cuica-e-agogo: Batucada de cuíca e agogô
   tempo 124 104-144
-  level +6dB
+  level +2.5dB
   primeira         m.k. O..k .k.k O...  loose -1dB
   cuica            H.HL .H.H .H.H L.L.  lead +4dB
   agogo            L.L. HH.L .L.L .HH.  +2dB
@@ -182,7 +182,7 @@ section kit
 
 rhythm kit-batucada: Batucada na bateria
   tempo 120 100-145
-  level +5dB
+  level +2dB
   kick             X..x X..x X..x X..x  -3dB
   snare            XggX gggX gXgX ggXg  lead
   floor            .... X... .... X..x
@@ -190,7 +190,7 @@ rhythm kit-batucada: Batucada na bateria
 
 rhythm kit-samba-cruzado: Samba cruzado
   tempo 120 92-136
-  level +5dB
+  level +2dB
   kick             x..x X..x x..x X..x  -3dB
   snare            xgXg gXgX gXgg xgXg  lead
   tom              X... .... X... ....

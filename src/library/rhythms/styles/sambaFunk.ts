@@ -27,14 +27,14 @@ tacet tom floor crash
 section kit
 
 rhythm kit-samba-funk: Samba-funk
-  level +7.5dB
+  level +4.5dB
   kick             X..x ...x X..x ...x  -1dB
   snare            .... X..g .g.. X.g.  lead
   hihat            XxxX XxxX XxxX XxOx  +2dB
 
 rhythm kit-samba-rock: Samba-rock
   tempo 108 92-126
-  level +6.5dB
+  level +3.5dB
   kick             X..x x... X.xx ....  -1dB
   snare            .... X... .... X..g  lead
   hihat            X.x. X.x. X.x. X.x.  +2dB
@@ -43,7 +43,7 @@ rhythm kit-samba-rock: Samba-rock
 
 rhythm kit-samba-soul: Samba-soul
   tempo 88 74-104
-  level +8.5dB
+  level +5.5dB
   kick             X..x ..x. .x.x ...x  -1dB
   snare            ..g. X..g g.g. X...  lead
   hihat            X.xx X.xx X.xx X.O.  +2dB
@@ -51,7 +51,7 @@ rhythm kit-samba-soul: Samba-soul
 
 rhythm kit-funk-de-partido: Funk de partido-alto
   tempo 104 88-120
-  level +7dB
+  level +4dB
   kick             X... X.x. X... .x.x  -1dB
   snare            .X.g ...g .gX. g...  lead
   hihat            Xxxx XxOx Xxxx XxOx  +2dB

@@ -27,7 +27,7 @@ feel 0 -0.04 -0.04 -0.05
 section bloco
 
 rhythm samba-reggae: Samba-reggae
-  level +3dB
+  level -0.5dB
   segunda          O... m... O... m...  -1dB
   primeira         m... O... m... O...  -1dB
   terceira         .... ..O. .... OoOO  lead -1dB
@@ -36,7 +36,7 @@ rhythm samba-reggae: Samba-reggae
 
 rhythm samba-reggae-contratempo: Samba-reggae no contratempo
   tempo 88 74-106
-  level +5dB
+  level +1dB
   segunda          O... .... O... ....  -1dB
   primeira         .... O... .... O...  -1dB
   terceira         .... ..oo .... O.O.  lead -1dB
@@ -45,7 +45,7 @@ rhythm samba-reggae-contratempo: Samba-reggae no contratempo
 
 rhythm samba-reggae-timbal: Samba-reggae com timbal
   tempo 106 90-126
-  level +3.5dB
+  level +0.5dB
   segunda          O... m... O... m...  -1dB
   primeira         m... O... m... O...  -1dB
   terceira         .... ..o. ...o O.Oo  loose -2dB
@@ -55,7 +55,6 @@ rhythm samba-reggae-timbal: Samba-reggae com timbal
 
 rhythm samba-reggae-ladeira: Samba-reggae na ladeira
   tempo 114 98-132
-  level +3.5dB
   segunda          O... m... O... m...  -1dB
   primeira         m... O... m... O.o.  -1dB
   terceira         ...o ..O. .o.o OOOO  lead -2dB
@@ -66,7 +65,7 @@ rhythm samba-reggae-ladeira: Samba-reggae na ladeira
 
 rhythm samba-reggae-canto: Samba-reggae para o canto
   tempo 90 76-108
-  level +5.5dB
+  level +2.5dB
   segunda          o... .... o... ....
   primeira         .... O... .... O...  -1dB
   terceira         .... .... .... o.o.  lead +1dB
@@ -101,7 +100,7 @@ section kit
 
 rhythm kit-samba-reggae: Samba-reggae na bateria
   tacet crash
-  level +7dB
+  level +4dB
   kick             X... X... X... X...  -2dB
   snare            X..X ..X. ..X. .X..  -3dB
   tom              .... x.x. .... ....  loose

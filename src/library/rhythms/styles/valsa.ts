@@ -25,19 +25,19 @@ section seresta
 
 rhythm valsa-seresta: Valsa de seresta
   tempo 96 66-132
-  level +11dB
+  level +8dB
   pandeiro         O. Xg Xg  lead
   vassourinha      W. x. x.
   segunda          o. .. m.  -2dB
 
 rhythm valsa-choro: Valsa-choro no pandeiro
   tempo 144 108-190
-  level +9.5dB
+  level +6.5dB
   pandeiro         Ot Xt Xx  lead
 
 rhythm valsa-de-coreto: Valsa de coreto
   tempo 156 120-190
-  level +8.5dB
+  level +5.5dB
   segunda          O. .. m.
   caixa            .. Xg x.  lead -2dB
   triangulo        O. m. m.
@@ -67,7 +67,7 @@ section kit
 rhythm kit-valsa: Valsa com vassourinhas
   tempo 126 84-180
   tacet brush-tom brush-floor
-  level +11.5dB
+  level +8.5dB
   brush-kick       X. .. ..  -4dB
   brush-snare      W. xg X.  lead
   brush-ride       X. xx x.  +2dB

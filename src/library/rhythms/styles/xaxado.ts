@@ -24,7 +24,7 @@ tempo 112 96-132
 section zabumba
 
 rhythm xaxado: Xaxado
-  level +7.5dB
+  level +4.5dB
   zabumba          M..M ..O. M..M ..O.  lead -2dB
   bacalhau         .xX. xX.x .xX. xX.x  loose
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -32,7 +32,7 @@ rhythm xaxado: Xaxado
 rhythm xaxado-de-cangaco: Xaxado de cangaço
   # The scraper stands for the sandals, and the heels for rifle butts on the ground.
   tempo 104 88-124
-  level +6dB
+  level +3dB
   zabumba          M..m ..O. M..m ..O.  lead -2dB
   bacalhau         .... X... .... X..x  loose +1dB
   reco-reco        x.W. x.W. x.W. xxW.  +2dB
@@ -40,7 +40,7 @@ rhythm xaxado-de-cangaco: Xaxado de cangaço
 
 rhythm xaxado-de-palco: Xaxado de palco
   tempo 122 104-140
-  level +6dB
+  level +2.5dB
   zabumba          M..M ..O. M..M ..O.  lead -2dB
   bacalhau         ..X. X..x .xX. dX.X  loose
   triangulo        MmOo MmOo MmOo MmOo  +2dB
@@ -73,7 +73,7 @@ section kit
 
 rhythm kit-xaxado: Xaxado na bateria
   tacet floor crash
-  level +8.5dB
+  level +5.5dB
   kick             x..x ..X. x..x ..X.  -1dB
   cross-stick      .xX. xX.x .xX. xX.x  lead -1dB
   hihat            X.O. X.O. X.O. X.O.  +2dB

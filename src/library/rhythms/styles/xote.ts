@@ -25,7 +25,7 @@ feel 0 0.2 0 0.2
 section zabumba
 
 rhythm xote: Xote
-  level +7.5dB
+  level +4.5dB
   zabumba          M... O.O. M... O.O.  lead -2dB
   bacalhau         ..X. .... ..X. ...x  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -33,14 +33,14 @@ rhythm xote: Xote
 
 rhythm xote-pe-de-serra: Xote pé de serra
   tempo 84 66-104
-  level +7.5dB
+  level +4.5dB
   zabumba          M..m O.O. M..o O.O.  lead -2dB
   bacalhau         ..X. ...x .xX. .x.x  loose +1dB
   triangulo        M.Om M.Om M.Om MmOm  +2dB
 
 rhythm xote-romantico: Xote romântico
   tempo 68 56-84
-  level +11.5dB
+  level +8.5dB
   zabumba          m... o.o. m..g o.o.  lead
   bacalhau         ..k. .... ..k. ....  +4dB
   triangulo        m.o. m.o. m.o. m.o.  +2dB
@@ -48,7 +48,7 @@ rhythm xote-romantico: Xote romântico
 
 rhythm xote-universitario: Xote universitário
   tempo 86 70-104
-  level +6.5dB
+  level +3dB
   zabumba          M... M.O. M..m O.O.  lead -2dB
   bacalhau         ..Xx .... ..X. ...x  loose +1dB
   triangulo        MmOm MmOm MmOm MmOm  +2dB
@@ -81,7 +81,7 @@ ending
 section pandeiro
 
 rhythm xote-no-pandeiro: Xote de pandeiro e triângulo
-  level +8.5dB
+  level +5.5dB
   pandeiro         MxSx OxOx MxSo OxOx  lead
   triangulo        m.Om m.Om m.Om m.Om
 
@@ -107,14 +107,14 @@ section kit
   tacet tom floor crash
 
 rhythm kit-xote: Xote na bateria
-  level +8dB
+  level +5dB
   kick             X... X.X. X... X.X.  -2dB
   cross-stick      ..X. .... ..X. ...x  lead
   hihat            XxOx XxOx XxOx XxOx  +2dB
 
 rhythm kit-xote-de-baile: Xote de baile
   tempo 88 72-106
-  level +7.5dB
+  level +4.5dB
   kick             X..x X.x. X..x X.x.  -2dB
   snare            ..Xg ...g ..Xg .gXg  lead -2dB
   ride             X.Cx X.Cx X.Cx X.Cx  +2dB

@@ -25,7 +25,7 @@ import { RotateButton } from '../controls/RotateButton';
 import type { EditorSheetProps } from '../editorProps';
 
 const MIN_LEVEL_DB = -24;
-const MAX_LEVEL_DB = 12;
+const MAX_LEVEL_DB = 18;
 
 export function RowSheet(props: EditorSheetProps): ReactElement {
   const { t } = useTranslation();

@@ -20,5 +20,6 @@ export const grooves = {
   reverb: 'Reverb',
   volume: 'Volume',
   tempoRange: '{{min}}–{{max}} BPM',
+  unconfirmedStyle: 'No written source confirms this style’s basic pattern yet.',
   chartBars: 'One bar here is two in {{timeSig}} on a chart.',
 } as const;
