@@ -24,5 +24,7 @@ export default defineConfig({
     : {
         command: 'npm run -s preview -- --host 127.0.0.1 --port 4183 --strictPort --base /drums/',
         url: PREVIEW_URL,
+        // Lets Vite remove its lock file, which would otherwise block an immediate rerun.
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 2000 },
       },
 });

@@ -46,9 +46,7 @@ export function planBar(bar: Bar, settings: GrooveSettings, seed: number): Hit[]
         ...listWrittenSteps(rhythm, patternPhrase).filter(({ pulse }) => pulse >= startPulse),
       ];
     }
-    return steps.flatMap((step) =>
-      createHits(step, rowIndex, getStepOffsets(step, steps, rhythm, settings)),
-    );
+    return createRowHits(steps, rowIndex, rhythm, settings);
   });
   return hits.sort((a, b) => a.beat - b.beat);
 }
@@ -65,19 +63,23 @@ function listWrittenSteps({ timeSig }: Rhythm, { steps, strokes }: Phrase): Writ
     .filter(({ velocity }) => velocity !== REST);
 }
 
-function getStepOffsets(
-  step: WrittenStep,
-  rowSteps: WrittenStep[],
+function createRowHits(
+  steps: WrittenStep[],
+  rowIndex: number,
   rhythm: Rhythm,
-  settings: GrooveSettings,
-): Feel {
-  if (rhythm.timeSig === '6/8' || isTripletPulse(step.pulse)) return STRAIGHT;
-  // The middle note of a sextuplet is also on the duple grid. Feel would make the figure uneven.
-  const isInTripletFigure = rowSteps.some(
-    (other) => isTripletPulse(other.pulse) && getBeatIndex(other) === getBeatIndex(step),
-  );
-  const feelAmount = isInTripletFigure ? 0 : settings.feel;
-  return getSixteenthOffsets(rhythm.feel ?? STRAIGHT, feelAmount, settings.swing);
+  { feel, swing }: GrooveSettings,
+): Hit[] {
+  const fullOffsets = getSixteenthOffsets(rhythm.feel ?? STRAIGHT, feel, swing);
+  const swingOffsets = getSixteenthOffsets(STRAIGHT, 0, swing);
+  const tripletBeats = steps.filter(({ pulse }) => isTripletPulse(pulse)).map(getBeatIndex);
+
+  function getOffsets(step: WrittenStep): Feel {
+    if (rhythm.timeSig === '6/8' || isTripletPulse(step.pulse)) return STRAIGHT;
+    // The middle note of a sextuplet is also on the duple grid. Feel would make the figure uneven.
+    return tripletBeats.includes(getBeatIndex(step)) ? swingOffsets : fullOffsets;
+  }
+
+  return steps.flatMap((step) => createHits(step, rowIndex, getOffsets(step)));
 }
 
 function getBeatIndex(step: WrittenStep): number {

@@ -8,6 +8,8 @@ import type { RowChannel } from './mixer';
 /** Brings a rhythm whose rows have no `levelDb` near the loudness of the built-in ones. */
 const MIX_GAIN_DB = 3;
 
+const soundsByRhythm = new WeakMap<Rhythm, Sound[]>();
+
 /** A stroke of a row, with the row's level and pan. */
 export interface RowSound {
   sound: Sound;
@@ -33,19 +35,25 @@ export function resolveRowSound(
 
 /** Lists each sound that the grooves, fills, intros and endings of `rhythms` can play. */
 export function listSounds(rhythms: Rhythm[]): Sound[] {
-  const sounds = new Set<Sound>();
-  const addStrokes = (row: Track | undefined, strokes: Track['strokes'] = []): void => {
-    for (const stroke of new Set([null, ...strokes])) {
-      const sound = row && resolveStroke(row.soundId, stroke);
-      if (sound) sounds.add(sound);
-    }
-  };
-  for (const rhythm of rhythms) {
-    for (const row of rhythm.tracks) addStrokes(row, row.strokes);
-    const patterns = [...rhythm.fills, rhythm.intro, rhythm.ending];
-    for (const track of patterns.flatMap((pattern) => pattern?.tracks ?? [])) {
-      addStrokes(rhythm.tracks[getRowIndex(rhythm, track)], track.strokes);
-    }
-  }
-  return [...sounds];
+  return [...new Set(rhythms.flatMap(getRhythmSounds))];
+}
+
+/** Cached, because it runs between a press of Play and the downbeat. */
+function getRhythmSounds(rhythm: Rhythm): Sound[] {
+  const sounds = soundsByRhythm.get(rhythm) ?? collectSounds(rhythm);
+  soundsByRhythm.set(rhythm, sounds);
+  return sounds;
+}
+
+function collectSounds(rhythm: Rhythm): Sound[] {
+  const patterns = [...rhythm.fills, rhythm.intro, rhythm.ending];
+  const patternTracks = patterns.flatMap((pattern) => pattern?.tracks ?? []);
+  return rhythm.tracks.flatMap((row, rowIndex) => {
+    const tracks = [
+      row,
+      ...patternTracks.filter((track) => getRowIndex(rhythm, track) === rowIndex),
+    ];
+    const strokes = new Set([null, ...tracks.flatMap((track) => track.strokes ?? [])]);
+    return [...strokes].flatMap((stroke) => resolveStroke(row.soundId, stroke) ?? []);
+  });
 }

@@ -88,9 +88,9 @@ test('swung hits stay on their exact frames through a 3.2 s stall, without anima
     for (const endTime = performance.now() + 3200; performance.now() < endTime;);
   });
   const expectedTimes = Array.from({ length: 48 }, (_, step) => step * 0.125 + (step % 2) * 0.025);
-  // A precision of 4.35 digits is just under one frame at 44.1 kHz.
+  // A precision of 5 digits is a quarter of a frame.
   expect(await readOnsetTimes(page, 5.95)).toEqual(
-    expectedTimes.map((time) => expect.closeTo(time, 4.35)),
+    expectedTimes.map((time) => expect.closeTo(time, 5)),
   );
 });
 

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { findBuiltInRhythm } from '../../src/library/rhythms/catalog';
 import { findSound } from '../../src/library/sounds/catalog';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import type { Feel, Track } from '../../src/music/rhythm';
 import { renderRhythm } from '../../tools/render/renderRhythm';
-import { SAMPLE_RATE } from '../../tools/render/sampleFiles';
 import { createRhythm, createTrack } from '../support/builders';
 import { SimulatedOutput } from '../support/simulatedOutput';
 import { createInputs, startTestPlayer } from '../support/testPlayer';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { SAMPLE_RATE } from '../../tools/render/sampleFiles';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import { createRhythm, createSong, createTrack } from '../support/builders';
 import { SimulatedOutput } from '../support/simulatedOutput';
 import {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import { findBuiltInRhythm } from '../../src/library/rhythms/catalog';
 import { renderRhythm } from '../../tools/render/renderRhythm';
-import { SAMPLE_RATE } from '../../tools/render/sampleFiles';
 import { getInstrumentType } from './rhythmQueries';
 
 /** Slow, so that each stroke has decayed before the next. One beat lasts a second. */

@@ -4,11 +4,12 @@ import { Command, InvalidArgumentError } from 'commander';
 import { WaveFile } from 'wavefile';
 import { BUILT_IN_RHYTHMS, findBuiltInRhythm } from '../../src/library/rhythms/catalog';
 import { SOUNDS } from '../../src/library/sounds/catalog';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import { MAX_BPM, MIN_BPM } from '../../src/music/tempo';
 import { MAX_VOLUME } from '../../src/playback/mixer';
 import { DEFAULT_SETTINGS } from '../../src/state/settings/settingsSchema';
 import { renderRhythm, renderRhythmToMidi, type RenderOptions } from './renderRhythm';
-import { readSample, SAMPLE_RATE } from './sampleFiles';
+import { readSample } from './sampleFiles';
 
 const MAX_BAR_COUNT = 4000;
 

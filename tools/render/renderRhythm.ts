@@ -1,4 +1,5 @@
 import { encodeMidiFile, type MidiNote } from '../../src/formats/midiFile';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import { getSlotNote } from '../../src/midi/noteMap';
 import { getBeatsPerBar } from '../../src/music/meter';
 import { planBar } from '../../src/music/planBar';
@@ -12,7 +13,6 @@ import { Player, type PlayerError } from '../../src/playback/player';
 import { DEFAULT_SETTINGS } from '../../src/state/settings/settingsSchema';
 import type { StereoChannels } from './mixVoices';
 import { OfflineOutput } from './offlineOutput';
-import { SAMPLE_RATE } from './sampleFiles';
 
 /** Longer than the longest sample plus the reverb. */
 const MAX_TAIL_SECONDS = 5;

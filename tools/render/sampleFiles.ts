@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OfflineAudioContext } from 'node-web-audio-api';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import type { DecodedSample } from './recordedNodes';
-
-export const SAMPLE_RATE = 48_000;
 
 const SAMPLE_DIRECTORY = join(__dirname, '../../generated/public/samples');
 const decodingContext = new OfflineAudioContext(1, 1, SAMPLE_RATE);

@@ -1,4 +1,5 @@
 import { AudioContext } from 'react-native-audio-api';
+import { SAMPLE_RATE } from '../../library/sounds/sampleRate';
 import type { AudioOutput } from '../../ports/audioOutput';
 
 const SAMPLE_TIMEOUT_MS = 20_000;
@@ -7,7 +8,8 @@ const RENDER_QUANTUM_FRAMES = 128;
 const MIN_DEVICE_BUFFER_SECONDS = 0.01;
 
 export function createWebAudio(): AudioOutput {
-  const context = new AudioContext();
+  // At the samples' own rate, decoding needs no resampling.
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   // Play acts on touch-down, but for a touch a browser allows audio to start only on release.
   window.addEventListener('pointerup', () => void context.resume(), { capture: true });
   // Without this, Safari silences Web Audio while the iPhone's mute switch is on.

@@ -6,10 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
-
-/** Larger than any screen. A finger that slid out and back in would repeat `onPressIn`. */
-const UNLIMITED_RETENTION_OFFSET = 10_000;
+import { getTouchDownProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): void;
@@ -28,12 +25,16 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const hasActedRef = useRef(false);
   const touchDownProps: PressableProps = {
-    pressRetentionOffset: UNLIMITED_RETENTION_OFFSET,
-    onPressIn: () => {
+    ...getTouchDownProps(() => {
+      if (props.disabled) return;
       hasActedRef.current = true;
       onPress();
+    }),
+    // A touch that is released outside the control sends no press, which leaves the flag set.
+    onKeyDown: () => {
+      hasActedRef.current = false;
     },
-    // A screen reader sends a press without a touch-down.
+    // A keyboard or a screen reader sends a press without a touch-down.
     onPress: () => {
       if (!hasActedRef.current) onPress();
       hasActedRef.current = false;

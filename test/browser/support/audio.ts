@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { WaveFile } from 'wavefile';
 import { findSound } from '../../../src/library/sounds/catalog';
+import { SAMPLE_RATE } from '../../../src/library/sounds/sampleRate';
 
 /** -60 dBFS. */
 const AUDIBLE_LEVEL = 0.001;
@@ -38,13 +39,12 @@ export function waitForRecorder(page: Page) {
 
 /** Serves each sample as one impulse after its lead-in, so that every hit has an exact frame. */
 export async function serveImpulseSamples(page: Page) {
-  const sampleRate = await page.evaluate(() => new AudioContext().sampleRate);
   await page.route('**/samples/*/*', (route) => {
     const { leadInSeconds } = findSound(route.request().url().split('/').at(-2)!)!;
-    const samples = new Int16Array(sampleRate / 10);
-    samples[Math.round(leadInSeconds * sampleRate)] = 30_000;
+    const samples = new Int16Array(SAMPLE_RATE / 10);
+    samples[Math.round(leadInSeconds * SAMPLE_RATE)] = 30_000;
     const wav = new WaveFile();
-    wav.fromScratch(1, sampleRate, '16', samples);
+    wav.fromScratch(1, SAMPLE_RATE, '16', samples);
     return route.fulfill({ body: Buffer.from(wav.toBuffer()) });
   });
 }

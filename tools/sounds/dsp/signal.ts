@@ -1,4 +1,6 @@
-export const SAMPLE_RATE = 48_000;
+import { SAMPLE_RATE } from '../../../src/library/sounds/sampleRate';
+
+export { SAMPLE_RATE };
 
 /** Natural logarithm of the amplitude ratio of 60 dB. Decay rate (1/s) is this over T60. */
 export const NEPERS_PER_60_DB = Math.log(1000);
