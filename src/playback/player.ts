@@ -84,7 +84,7 @@ export class Player {
     // The rhythm or song may have been edited or deleted during the wait.
     const firstBar = getFirstBar(request, this.inputs.repertoire);
     if (firstBar && this.output.isActive()) this.scheduler.start(firstBar, this.bpm, this.inputs);
-    this.startTicker();
+    this.startClocks();
     this.publishStatus();
   }
 
@@ -107,7 +107,7 @@ export class Player {
     if (!this.output.isActive()) return;
     const time = this.output.context.currentTime;
     this.sampler.playHit({ key: `${soundId}:${time}`, time, midiVelocity, rowSound });
-    this.startTicker();
+    this.startClocks();
   }
 
   setTempo(bpm: number): void {
@@ -144,7 +144,10 @@ export class Player {
     if (!this.output.isActive()) this.options.onError({ type: 'audioUnavailable' });
   }
 
-  private startTicker(): void {
+  /** Called once the first voices are queued, so that none of them can be late. */
+  private startClocks(): void {
+    if (this.output.isActive() && this.output.context.currentTime === 0)
+      void this.prepareOutput([]);
     this.stopTicker ??= this.options.ticker.startTicking(() => this.handleTick(), TICK_INTERVAL_MS);
   }
 

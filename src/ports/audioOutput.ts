@@ -19,7 +19,10 @@ export interface AudioOutput {
   /** `path` is an entry of `Sound.samples`. */
   loadSample(path: string): Promise<AudioBuffer>;
   activate(): Promise<void>;
-  /** False before `activate`, and again after an interruption or the loss of the output device. */
+  /**
+   * True when voices may be queued, and false after an interruption or the loss of the device. It
+   * may be true while the clock is still at 0, in which case `activate` starts the clock.
+   */
   isActive(): boolean;
   /** Reports a phone call, the loss of audio focus or the removal of the output device. */
   addInterruptionListener?(listener: () => void): void;

@@ -10,8 +10,8 @@ const MIN_DEVICE_BUFFER_SECONDS = 0.01;
 export function createWebAudio(): AudioOutput {
   // At the samples' own rate, decoding needs no resampling.
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
-  // Play acts on touch-down, but for a touch a browser allows audio to start only on release.
-  window.addEventListener('pointerup', () => void context.resume(), { capture: true });
+  // Otherwise the first voice would start the clock before the rest of the downbeat is queued.
+  void context.suspend();
   // Without this, Safari silences Web Audio while the iPhone's mute switch is on.
   const { audioSession } = navigator as { audioSession?: { type: string } };
   if (audioSession) audioSession.type = 'playback';
@@ -33,8 +33,14 @@ export function createWebAudio(): AudioOutput {
       context.decodeAudioData(`samples/${path}`, {
         signal: AbortSignal.timeout(SAMPLE_TIMEOUT_MS),
       }),
-    activate: () => context.resume(),
-    // A context that has never run starts by itself when a user gesture starts a source.
+    activate() {
+      // Play acts on touch-down, but for a touch a browser allows audio to start only on release.
+      window.addEventListener('pointerup', () => void context.resume(), {
+        capture: true,
+        once: true,
+      });
+      return context.resume();
+    },
     isActive: () => context.state === 'running' || context.currentTime === 0,
   };
 }

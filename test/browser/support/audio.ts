@@ -18,9 +18,11 @@ function installRecorder() {
     if (destination instanceof AudioDestinationNode) {
       const url = URL.createObjectURL(new Blob([processorSource], { type: 'text/javascript' }));
       this.context.audioWorklet.addModule(url).then(() => {
-        const recorder = new AudioWorkletNode(this.context, 'recorder', { numberOfOutputs: 0 });
+        const recorder = new AudioWorkletNode(this.context, 'recorder');
         recorder.port.onmessage = ({ data }) => recording.blocks.push(data);
         connect.call(this, recorder);
+        // Under load, Chromium skips blocks for a node that does not lead to the destination.
+        connect.call(recorder, destination);
         Object.assign(recording, { sampleRate: this.context.sampleRate, isReady: true });
       });
     }

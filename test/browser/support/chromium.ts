@@ -12,9 +12,12 @@ function findChromium() {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  // The browser can reach nothing but loopback.
   args: [
     '--disable-quic',
+    '--disable-gpu',
+    // Each new window otherwise loads the browser's own interface, a quarter of a test's time.
+    '--disable-features=PreloadTopChromeWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI',
+    // The browser can reach nothing but loopback.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
 };
