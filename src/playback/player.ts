@@ -144,7 +144,7 @@ export class Player {
     if (!this.output.isActive()) this.options.onError({ type: 'audioUnavailable' });
   }
 
-  /** Called once the first voices are queued, so that none of them can be late. */
+  /** Called once the first voices are queued, so that the clock cannot overtake them. */
   private startClocks(): void {
     if (this.output.isActive() && this.output.context.currentTime === 0)
       void this.prepareOutput([]);

@@ -65,7 +65,6 @@ test('at 120 BPM a samba repeats every 2 s and the bar counter follows', async (
 test('with a fill every 4 bars, only bars 4 and 8 sound different', async ({ page }) => {
   await openWithImpulses(page, { 'settings/bpm': 240 });
   for (let press = 0; press < 4; press++) await getSlider(page, 'Fill every').press('ArrowRight');
-  await page.waitForLoadState('networkidle');
   await getButton(page, 'Play').click();
 
   const { samples, sampleRate: barFrames } = await readOutput(page, 8);

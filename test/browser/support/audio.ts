@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { WaveFile } from 'wavefile';
 import { findSound } from '../../../src/library/sounds/catalog';
 import { SAMPLE_RATE } from '../../../src/library/sounds/sampleRate';
+import { convertDbToGain } from '../../../src/music/math';
+import { LAYER_LEVELS_DB } from '../../../src/music/velocity';
 
 /** -60 dBFS. */
 const AUDIBLE_LEVEL = 0.001;
@@ -11,7 +13,7 @@ function installRecorder() {
   const recording = { sampleRate: 0, isReady: false, blocks: [] as Float32Array[] };
   Object.assign(window, { recording });
   const processorSource = `registerProcessor('recorder', class extends AudioWorkletProcessor {
-    process([[left = new Float32Array(128)]]) { this.port.postMessage(left); return true; }
+    process([[left = new Float32Array(128)]]) { this.port.postMessage({ left, currentFrame }); return true; }
   })`;
   const { connect } = AudioNode.prototype;
   AudioNode.prototype.connect = function (this: AudioNode, destination: any) {
@@ -19,9 +21,14 @@ function installRecorder() {
       const url = URL.createObjectURL(new Blob([processorSource], { type: 'text/javascript' }));
       this.context.audioWorklet.addModule(url).then(() => {
         const recorder = new AudioWorkletNode(this.context, 'recorder');
-        recorder.port.onmessage = ({ data }) => recording.blocks.push(data);
+        recorder.port.onmessage = ({ data }) => {
+          recording.blocks.push(data.left);
+          // On a busy machine, Chromium can advance a new clock by a few blocks before it renders
+          // anything. Restoring them keeps all later hits at their audio-clock positions.
+          const skippedBlockCount = recording.blocks.length === 1 ? data.currentFrame / 128 : 0;
+          recording.blocks.push(...Array(skippedBlockCount).fill(new Float32Array(128)));
+        };
         connect.call(this, recorder);
-        // Under load, Chromium skips blocks for a node that does not lead to the destination.
         connect.call(recorder, destination);
         Object.assign(recording, { sampleRate: this.context.sampleRate, isReady: true });
       });
@@ -42,9 +49,14 @@ export function waitForRecorder(page: Page) {
 /** Serves each sample as one impulse after its lead-in, so that every hit has an exact frame. */
 export async function serveImpulseSamples(page: Page) {
   await page.route('**/samples/*/*', (route) => {
-    const { leadInSeconds } = findSound(route.request().url().split('/').at(-2)!)!;
+    const [, soundId, layer] = route
+      .request()
+      .url()
+      .match(/samples\/(.+)\/v(\d)/)!;
+    const { leadInSeconds } = findSound(soundId)!;
     const samples = new Int16Array(SAMPLE_RATE / 10);
-    samples[Math.round(leadInSeconds * SAMPLE_RATE)] = 30_000;
+    samples[Math.round(leadInSeconds * SAMPLE_RATE)] =
+      30_000 * convertDbToGain(LAYER_LEVELS_DB[Number(layer) - 1]);
     const wav = new WaveFile();
     wav.fromScratch(1, SAMPLE_RATE, '16', samples);
     return route.fulfill({ body: Buffer.from(wav.toBuffer()) });
