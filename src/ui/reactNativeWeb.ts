@@ -1,5 +1,5 @@
 /** Props and styles that only react-native-web has. They give it the behaviour of a phone. */
-import { Platform, type PressableProps, type ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 
 /** Its `Pressable` otherwise delays `onPressIn` by 50 ms. */
 export const NO_PRESS_DELAY_PROPS = Platform.select({ web: { delayPressIn: 0 } });
@@ -7,19 +7,6 @@ export const NO_PRESS_DELAY_PROPS = Platform.select({ web: { delayPressIn: 0 } }
 /** These keep the browser from taking over a drag in order to scroll. */
 export const horizontalDragStyle = createWebStyle({ touchAction: 'pan-y', cursor: 'ew-resize' });
 export const freeDragStyle = createWebStyle({ touchAction: 'none', cursor: 'pointer' });
-
-/** Calls `onTouchDown` once for each touch, on the platform's earliest event. */
-export function getTouchDownProps(onTouchDown: () => void): PressableProps {
-  return Platform.select<PressableProps>({
-    web: {
-      onPointerDown: ({ nativeEvent }) => {
-        if (nativeEvent.button === 0) onTouchDown();
-      },
-    },
-    // The offset exceeds any screen. A finger that slid out and back in would repeat `onPressIn`.
-    default: { onPressIn: onTouchDown, pressRetentionOffset: 10_000 },
-  });
-}
 
 /** Marks the current item of a list. ARIA does not allow `aria-selected` on a button. */
 export function getCurrentItemProps(isCurrent: boolean): object {

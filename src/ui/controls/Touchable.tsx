@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,7 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { getTouchDownProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
+import { NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
+import { useTouchDownProps } from './useTouchDownProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): void;
@@ -23,23 +24,7 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const hasActedRef = useRef(false);
-  const touchDownProps: PressableProps = {
-    ...getTouchDownProps(() => {
-      if (props.disabled) return;
-      hasActedRef.current = true;
-      onPress();
-    }),
-    // A touch that is released outside the control sends no press, which leaves the flag set.
-    onKeyDown: () => {
-      hasActedRef.current = false;
-    },
-    // A keyboard or a screen reader sends a press without a touch-down.
-    onPress: () => {
-      if (!hasActedRef.current) onPress();
-      hasActedRef.current = false;
-    },
-  };
+  const touchDownProps = useTouchDownProps(onPress, !!props.disabled);
   return (
     <Pressable
       role="button"
