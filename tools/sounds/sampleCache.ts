@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import type { Sound } from '../../src/library/sounds/types';
 import { LAYER_LEVELS_DB } from '../../src/music/velocity';
 
@@ -24,7 +25,7 @@ function listEntries(directory: string): string[] {
 /** Hashes all that shapes the samples. Gains, pans and names do not, so they need no new render. */
 export function hashInputs(sounds: Sound[]): string {
   const hash = createHash('sha256');
-  hash.update(JSON.stringify(LAYER_LEVELS_DB));
+  hash.update(JSON.stringify([SAMPLE_RATE, LAYER_LEVELS_DB]));
   hash.update(JSON.stringify(sounds, ['id', 'family', 'leadInSeconds', 'samples']));
   for (const entry of listEntries(__dirname).filter((name) => /\.(ts|json)$/.test(name))) {
     hash.update(readFileSync(path.join(__dirname, entry)));
