@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { getAllowedGrids } from '../music/meter';
+import { getPatternGrid } from '../music/phrase';
 import {
   ACCENT,
   BUILT_IN_BANK_IDS,
@@ -71,7 +72,7 @@ function hasValidGrids(rhythm: Rhythm): boolean {
   const groove: Pattern = { tracks: rhythm.tracks, bars: 1 };
   return [groove, ...rhythm.fills, rhythm.intro, rhythm.ending].every((pattern) => {
     if (!pattern) return true;
-    const stepsPerBar = pattern.stepsPerBar ?? rhythm.stepsPerBar;
+    const stepsPerBar = getPatternGrid(rhythm, pattern);
     return (
       getAllowedGrids(rhythm.timeSig).includes(stepsPerBar) &&
       pattern.tracks.every(({ steps }) => steps.length === stepsPerBar * pattern.bars)

@@ -1,4 +1,4 @@
-import { findInstrument, findSound } from '../library/sounds/catalog';
+import { listAlternativeStrokes } from '../library/sounds/catalog';
 import { MAX_ROW_COUNT } from '../music/rhythm';
 
 const FIRST_SLOT_NOTE = 36;
@@ -9,11 +9,8 @@ const FIRST_OTHER_STROKE_NOTE = 72;
  * instrument's other strokes follow in catalogue order, at 72-79, 80-87 and so on.
  */
 export function getSlotNote(rowIndex: number, rowSoundId: string, stroke: string | null): number {
-  const rowSound = findSound(rowSoundId);
-  const instrumentSounds = (rowSound && findInstrument(rowSound.instrumentId)?.sounds) ?? [];
-  const otherStrokeIndex = instrumentSounds
-    .filter((sound) => sound !== rowSound)
-    .findIndex((sound) => sound.stroke === stroke);
+  const otherStrokeIndex =
+    stroke === null ? -1 : listAlternativeStrokes(rowSoundId).indexOf(stroke);
   if (otherStrokeIndex === -1) return FIRST_SLOT_NOTE + rowIndex;
   return FIRST_OTHER_STROKE_NOTE + otherStrokeIndex * MAX_ROW_COUNT + rowIndex;
 }

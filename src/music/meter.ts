@@ -1,4 +1,4 @@
-import type { StepsPerBar, TimeSignature } from './rhythm';
+import type { Rhythm, StepsPerBar, TimeSignature } from './rhythm';
 
 /** The least common multiple of the steps per beat of every grid (4, 6, 8 and 12). */
 export const PULSES_PER_BEAT = 24;
@@ -10,6 +10,13 @@ const BEATS_PER_BAR: Record<TimeSignature, number> = { '2/4': 2, '3/4': 3, '4/4'
 
 export function getBeatsPerBar(timeSig: TimeSignature): number {
   return BEATS_PER_BAR[timeSig];
+}
+
+export function getStepsPerBeat({
+  timeSig,
+  stepsPerBar,
+}: Pick<Rhythm, 'timeSig' | 'stepsPerBar'>): number {
+  return stepsPerBar / getBeatsPerBar(timeSig);
 }
 
 export function getPulsesPerStep(timeSig: TimeSignature, stepsPerBar: number): number {

@@ -1,4 +1,4 @@
-import type { Pattern, PatternTrack, Rhythm, Track } from './rhythm';
+import type { Pattern, PatternTrack, Rhythm, StepsPerBar, Track } from './rhythm';
 
 /** One bar of one row. Its grid is `steps.length`. */
 export type Phrase = Pick<Track, 'steps' | 'strokes'>;
@@ -14,7 +14,7 @@ export function getRowIndex(rhythm: Rhythm, track: PatternTrack): number {
   return track.row ?? rhythm.tracks.findIndex((row) => row.soundId === track.soundId);
 }
 
-export function getPatternGrid(rhythm: Rhythm, pattern: Pattern): number {
+export function getPatternGrid(rhythm: Rhythm, pattern: Pattern): StepsPerBar {
   return pattern.stepsPerBar ?? rhythm.stepsPerBar;
 }
 

@@ -1,4 +1,4 @@
-import { getBeatsPerBar } from '../music/meter';
+import { getStepsPerBeat } from '../music/meter';
 import type { Bar, GrooveSettings } from '../music/transport/bar';
 import { findActivePattern } from '../music/transport/patterns';
 import type { BarPosition } from './barQueue';
@@ -41,7 +41,7 @@ export class Playhead {
     if (!barPosition) return this.setPosition(null);
 
     const { bar, beat, bpm } = barPosition;
-    const stepsPerBeat = bar.rhythm.stepsPerBar / getBeatsPerBar(bar.rhythm.timeSig);
+    const stepsPerBeat = getStepsPerBeat(bar.rhythm);
     const stepIndex = Math.min(Math.floor(beat * stepsPerBeat), bar.rhythm.stepsPerBar - 1);
     const isFill = bar.section === 'groove' && findActivePattern(bar, this.getSettings()) !== null;
     this.setPosition({ bar, stepIndex, beatIndex: Math.floor(stepIndex / stepsPerBeat), isFill });

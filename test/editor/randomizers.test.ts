@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { findSoundInstrument, replaceRowSound } from '../../src/library/randomizers/instrumentRows';
+import { replaceRowSound } from '../../src/library/randomizers/instrumentRows';
 import { randomizePattern, randomizeRow } from '../../src/library/randomizers/randomizePattern';
 import { randomizeSounds } from '../../src/library/randomizers/randomizeSounds';
 import { findBuiltInRhythm } from '../../src/library/rhythms/catalog';
-import { INSTRUMENTS } from '../../src/library/sounds/catalog';
+import { INSTRUMENTS, findSoundInstrument } from '../../src/library/sounds/catalog';
 import { countHits } from '../../src/music/edits/phraseEdits';
 import { setGrid, setTimeSignature } from '../../src/music/edits/timingEdits';
 import { getAllowedGrids } from '../../src/music/meter';

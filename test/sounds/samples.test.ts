@@ -3,10 +3,10 @@ import path from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 import { SOUNDS } from '../../src/library/sounds/catalog';
 import type { Sound } from '../../src/library/sounds/types';
+import { convertDbToGain } from '../../src/music/math';
 import { LAYER_LEVELS_DB } from '../../src/music/velocity';
 import { decodeFlac } from '../../tools/sounds/dsp/flac';
 import {
-  convertDbToGain,
   countFrames,
   getSum,
   measureEnergy,

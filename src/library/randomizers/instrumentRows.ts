@@ -1,8 +1,8 @@
 import { addRow, setRowSound, type StrokeMapper } from '../../music/edits/rowEdits';
 import { isOrnament } from '../../music/ornaments';
 import type { Rhythm } from '../../music/rhythm';
-import { findInstrument, findSound } from '../sounds/catalog';
-import type { Instrument, InstrumentRole } from '../sounds/types';
+import { findSound, findSoundInstrument, listAlternativeStrokes } from '../sounds/catalog';
+import type { InstrumentRole } from '../sounds/types';
 
 /** The parts that the ensemble relies on stay as written, and lead drums improvise most. */
 const JAM_PROBABILITIES: Record<InstrumentRole, number> = {
@@ -12,11 +12,6 @@ const JAM_PROBABILITIES: Record<InstrumentRole, number> = {
   subdivision: 0.2,
   lead: 0.7,
 };
-
-export function findSoundInstrument(soundId: string): Instrument | undefined {
-  const sound = findSound(soundId);
-  return sound && findInstrument(sound.instrumentId);
-}
 
 /** Appends a silent row with the jam probability of the instrument's role. */
 export function addInstrumentRow(rhythm: Rhythm, soundId: string): Rhythm {
@@ -41,9 +36,4 @@ export function createStrokeMapper(sourceSoundId: string, targetSoundId: string)
     if (isOrnament(stroke) || targetStrokes.includes(stroke)) return stroke;
     return targetStrokes[sourceStrokes.indexOf(stroke)] ?? null;
   };
-}
-
-function listAlternativeStrokes(soundId: string): string[] {
-  const sounds = findSoundInstrument(soundId)?.sounds ?? [];
-  return sounds.filter(({ id }) => id !== soundId).map(({ stroke }) => stroke);
 }

@@ -1,9 +1,9 @@
-import { countHits, getStepsPerBeat, type Meter } from '../../music/edits/phraseEdits';
-import { getBeatsPerBar } from '../../music/meter';
+import { countHits, type Meter } from '../../music/edits/phraseEdits';
+import { getBeatsPerBar, getStepsPerBeat } from '../../music/meter';
 import { REST, type Rhythm, type Track } from '../../music/rhythm';
 import { BUILT_IN_RHYTHMS } from '../rhythms/catalog';
+import { findSoundInstrument } from '../sounds/catalog';
 import type { InstrumentRole } from '../sounds/types';
-import { findSoundInstrument } from './instrumentRows';
 
 /** One bar of one row of a built-in rhythm. The pattern randomizer recombines their beats. */
 export interface ModelTrack {

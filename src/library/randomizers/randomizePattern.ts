@@ -10,13 +10,12 @@ import {
   createPhrase,
   createSilentPhrase,
   getStep,
-  getStepsPerBeat,
   REST_STEP,
   setStep,
   type Meter,
   type Step,
 } from '../../music/edits/phraseEdits';
-import { getBeatsPerBar } from '../../music/meter';
+import { getBeatsPerBar, getStepsPerBeat } from '../../music/meter';
 import type { Phrase } from '../../music/phrase';
 import { GHOST, NORMAL, REST, type BankId, type Rhythm, type Track } from '../../music/rhythm';
 import { createStrokeMapper } from './instrumentRows';

@@ -1,6 +1,6 @@
 import type { Rhythm } from '../../music/rhythm';
-import { INSTRUMENTS } from '../sounds/catalog';
-import { findSoundInstrument, replaceRowSound } from './instrumentRows';
+import { INSTRUMENTS, findSoundInstrument } from '../sounds/catalog';
+import { replaceRowSound } from './instrumentRows';
 import { RandomSource } from './randomSource';
 
 /** Gives each row an instrument of the same role that the rhythm does not have, if one is left. */

@@ -38,3 +38,14 @@ export function resolveStroke(soundId: string, stroke: string | null): Sound | u
   const siblings = findInstrument(sound.instrumentId)?.sounds;
   return siblings?.find((sibling) => sibling.stroke === stroke) ?? sound;
 }
+
+export function findSoundInstrument(soundId: string): Instrument | undefined {
+  const sound = findSound(soundId);
+  return sound && findInstrument(sound.instrumentId);
+}
+
+/** Lists the other strokes of the instrument that plays `soundId`, in catalogue order. */
+export function listAlternativeStrokes(soundId: string): string[] {
+  const sounds = findSoundInstrument(soundId)?.sounds ?? [];
+  return sounds.filter(({ id }) => id !== soundId).map(({ stroke }) => stroke);
+}

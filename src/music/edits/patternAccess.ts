@@ -1,4 +1,4 @@
-import { getRowIndex } from '../phrase';
+import { getRowIndex, getPatternGrid } from '../phrase';
 import type { Pattern, PatternTrack, Rhythm, StepsPerBar } from '../rhythm';
 
 /** A number is an index into `Rhythm.fills`. */
@@ -55,5 +55,5 @@ function resolveDefaults(rhythm: Rhythm, pattern: Pattern): ExplicitPattern {
   const tracks = pattern.tracks
     .map((track) => ({ ...track, row: getRowIndex(rhythm, track) }))
     .filter(({ row }) => rhythm.tracks[row] !== undefined);
-  return { ...pattern, tracks, stepsPerBar: pattern.stepsPerBar ?? rhythm.stepsPerBar };
+  return { ...pattern, tracks, stepsPerBar: getPatternGrid(rhythm, pattern) };
 }

@@ -1,4 +1,4 @@
-import { getBeatsPerBar } from '../meter';
+import { getBeatsPerBar, getStepsPerBeat } from '../meter';
 import type { Phrase } from '../phrase';
 import { ACCENT, GHOST, NORMAL, REST, type Rhythm, type TimeSignature } from '../rhythm';
 
@@ -14,10 +14,6 @@ export interface Step {
 }
 
 export const REST_STEP: Step = { velocity: REST, stroke: null };
-
-export function getStepsPerBeat({ timeSig, stepsPerBar }: Meter): number {
-  return stepsPerBar / getBeatsPerBar(timeSig);
-}
 
 export function getStep(phrase: Phrase, stepIndex: number): Step {
   return { velocity: phrase.steps[stepIndex] ?? REST, stroke: phrase.strokes?.[stepIndex] ?? null };

@@ -1,15 +1,8 @@
-import { getAllowedGrids, hasTripletGrid } from '../meter';
+import { getAllowedGrids, hasTripletGrid, getStepsPerBeat } from '../meter';
 import { STRAIGHT } from '../microtiming';
 import type { Feel, Pattern, Rhythm, StepsPerBar, TimeSignature } from '../rhythm';
 import { updateAllPatterns, updatePattern, type PatternId } from './patternAccess';
-import {
-  createPhrase,
-  getStepsPerBeat,
-  listSteps,
-  resamplePhrase,
-  splitSteps,
-  type Meter,
-} from './phraseEdits';
+import { createPhrase, listSteps, resamplePhrase, splitSteps, type Meter } from './phraseEdits';
 
 /** Converts the groove and every pattern. Hits keep their beats. */
 export function setTimeSignature(rhythm: Rhythm, timeSig: TimeSignature): Rhythm {

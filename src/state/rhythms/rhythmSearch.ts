@@ -12,7 +12,7 @@ export function searchRhythms(rhythms: Rhythm[], query: string): Rhythm[] {
   return rhythms.filter((rhythm) => words.every((word) => getSearchText(rhythm).includes(word)));
 }
 
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase();
 }
 

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PAD_INDICES } from '../../state/pads/padSelectors';
 import { spacing } from '../theme';
+import { useViewSize } from '../useViewSize';
 import { useWindowLayout } from '../useWindowLayout';
 import { Pad } from './Pad';
 
@@ -12,7 +13,7 @@ const MIN_WHEEL_SIZE = 32;
 
 export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): ReactElement {
   const { isWide } = useWindowLayout();
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, handleLayout] = useViewSize();
   const columnCount = isWide ? 4 : 2;
   const rowCount = PAD_INDICES.length / columnCount;
   const wheelSize = Math.floor(
@@ -22,7 +23,7 @@ export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): Rea
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={styles.grid}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={handleLayout}
     >
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>

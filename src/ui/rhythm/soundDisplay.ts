@@ -1,4 +1,4 @@
-import { findInstrument, findSound } from '../../library/sounds/catalog';
+import { findSound, findSoundInstrument } from '../../library/sounds/catalog';
 import { colors, familyColors } from '../theme';
 
 export function getSoundColor(soundId: string): string {
@@ -7,6 +7,5 @@ export function getSoundColor(soundId: string): string {
 }
 
 export function getInstrumentName(soundId: string): string {
-  const sound = findSound(soundId);
-  return (sound && findInstrument(sound.instrumentId)?.name) ?? soundId;
+  return findSoundInstrument(soundId)?.name ?? soundId;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findStyle } from '../../library/rhythms/catalog';
 import type { Rhythm } from '../../music/rhythm';
 import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import { AppText } from '../controls/AppText';
 import type { SliderProps } from '../controls/Slider';
+import { JazzChartTempo } from '../rhythm/JazzChartTempo';
 import { StepperSlider } from './StepperSlider';
 
 export function TempoSlider(
@@ -21,11 +21,7 @@ export function TempoHints({ bpm, rhythm }: { bpm: number; rhythm: Rhythm }): Re
   const { name, tempoRange } = rhythm;
   return (
     <>
-      {findStyle(rhythm.style)?.isDoubledOnJazzCharts && (
-        <AppText variant="caption" color="textMuted">
-          {t('transport.jazzChartTempo', { bpm, doubledBpm: 2 * bpm })}
-        </AppText>
-      )}
+      <JazzChartTempo bpm={bpm} rhythm={rhythm} />
       {tempoRange && (
         <AppText variant="caption" color="textMuted">
           {t('songs.usualTempo', { name, min: tempoRange[0], max: tempoRange[1] })}

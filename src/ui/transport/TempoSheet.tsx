@@ -1,12 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findStyle } from '../../library/rhythms/catalog';
 import { addTap, getTappedTempo } from '../../music/tempo';
 import { selectTransportRhythm } from '../../state/transport/transportSelectors';
-import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlay/Sheet';
+import { JazzChartTempo } from '../rhythm/JazzChartTempo';
 import { useAppSelector, useSetting } from '../storeHooks';
 import { TempoField } from './TempoField';
 import { TempoLockSwitch } from './TempoLockSwitch';
@@ -32,11 +31,7 @@ export function TempoSheet({ onClose }: { onClose(): void }): ReactElement {
     <Sheet title={t('transport.tempo')} onClose={onClose}>
       {/* The key resets the typed text when the tempo changes in another way. */}
       <TempoField key={bpm} bpm={bpm} onSubmit={submitTempo} />
-      {findStyle(rhythm?.style)?.isDoubledOnJazzCharts && (
-        <AppText variant="caption" color="textMuted">
-          {t('transport.jazzChartTempo', { bpm, doubledBpm: 2 * bpm })}
-        </AppText>
-      )}
+      <JazzChartTempo bpm={bpm} rhythm={rhythm} />
       <Button
         actsOnTouchDown
         label={t('transport.tapTempo')}

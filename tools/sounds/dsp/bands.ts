@@ -1,4 +1,4 @@
-import { clamp } from './signal';
+import { clamp } from '../../../src/music/math';
 import { filterSpectrum, getBinPower, type Spectrum } from './spectrum';
 
 export const BAND_COUNT = 40;

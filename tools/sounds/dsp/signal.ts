@@ -13,10 +13,6 @@ export interface Recording {
 /** Points `[x, y]` of a piecewise linear function, in ascending order of x. */
 export type Curve = readonly (readonly [x: number, y: number])[];
 
-export function convertDbToGain(db: number): number {
-  return 10 ** (db / 20);
-}
-
 /** Returns -200 for zero power. */
 export function convertPowerToDb(power: number): number {
   return 10 * Math.log10(power + 1e-20);
@@ -24,10 +20,6 @@ export function convertPowerToDb(power: number): number {
 
 export function countFrames(seconds: number, sampleRate: number = SAMPLE_RATE): number {
   return Math.round(seconds * sampleRate);
-}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
 }
 
 export function getSum(values: readonly number[]): number {

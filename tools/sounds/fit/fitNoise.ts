@@ -1,6 +1,6 @@
+import { clamp } from '../../../src/music/math';
 import { BAND_COUNT, extractBand } from '../dsp/bands';
 import {
-  clamp,
   convertPowerToDb,
   countFrames,
   evaluateCurve,

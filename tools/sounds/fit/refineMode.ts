@@ -1,5 +1,5 @@
+import { clamp } from '../../../src/music/math';
 import {
-  clamp,
   convertPowerToDb,
   countFrames,
   findMaximumIndex,

@@ -1,5 +1,6 @@
+import { convertDbToGain } from '../../../src/music/math';
 import { drawNormal } from '../dsp/random';
-import { convertDbToGain, evaluateCurve, mixSignals, type Curve } from '../dsp/signal';
+import { evaluateCurve, mixSignals, type Curve } from '../dsp/signal';
 import type { Take } from './take';
 import type { Voice } from './voice';
 

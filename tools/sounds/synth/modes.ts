@@ -1,4 +1,5 @@
-import { convertDbToGain, countFrames, NEPERS_PER_60_DB } from '../dsp/signal';
+import { convertDbToGain } from '../../../src/music/math';
+import { countFrames, NEPERS_PER_60_DB } from '../dsp/signal';
 import type { Mode } from '../model/types';
 
 /** A gliding mode holds its frequency for this many frames at a time. */

@@ -1,13 +1,7 @@
+import { convertDbToGain } from '../../../src/music/math';
 import { BAND_COUNT, extractBand, getBandCentreHz } from '../dsp/bands';
 import { createRandom, drawNormal, type Random } from '../dsp/random';
-import {
-  applyEnvelope,
-  applyGain,
-  convertDbToGain,
-  countFrames,
-  measureEnergy,
-  SAMPLE_RATE,
-} from '../dsp/signal';
+import { applyEnvelope, applyGain, countFrames, measureEnergy, SAMPLE_RATE } from '../dsp/signal';
 import { computeSpectrum } from '../dsp/spectrum';
 import { BOUNCE_STEP_SECONDS, FIRST_BOUNCE_BAND, SILENCE_DB, type Noise } from '../model/types';
 

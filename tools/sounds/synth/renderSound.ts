@@ -1,10 +1,10 @@
 import type { Sound } from '../../../src/library/sounds/types';
+import { convertDbToGain } from '../../../src/music/math';
 import { LAYER_LEVELS_DB } from '../../../src/music/velocity';
 import {
   applyEnvelope,
   applyGain,
   applyHighPass,
-  convertDbToGain,
   countFrames,
   evaluateCurve,
   measureBlockPowers,

@@ -1,8 +1,8 @@
+import { convertDbToGain } from '../../../src/music/math';
 import { findNearestBand, measureBandEnergies } from '../dsp/bands';
 import type { Random } from '../dsp/random';
 import {
   applyEnvelope,
-  convertDbToGain,
   countFrames,
   findMaximumIndex,
   getSum,

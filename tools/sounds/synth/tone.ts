@@ -1,5 +1,6 @@
+import { convertDbToGain } from '../../../src/music/math';
 import { drawNormal, type Random } from '../dsp/random';
-import { convertDbToGain, countFrames, SAMPLE_RATE } from '../dsp/signal';
+import { countFrames, SAMPLE_RATE } from '../dsp/signal';
 import type { Tone } from '../model/types';
 
 const ATTACK_SECONDS = 0.002;

@@ -1,6 +1,6 @@
+import { convertDbToGain } from '../../../src/music/math';
 import type { Random } from '../dsp/random';
 import {
-  convertDbToGain,
   countFrames,
   findMaximumIndex,
   measureLevelDb,

@@ -1,9 +1,9 @@
-import { getStepsPerBeat, type Meter } from '../../../music/edits/phraseEdits';
+import { type Meter } from '../../../music/edits/phraseEdits';
 import { clamp } from '../../../music/math';
-import { hasTripletGrid } from '../../../music/meter';
+import { hasTripletGrid, getStepsPerBeat } from '../../../music/meter';
 import { MAX_ROW_COUNT } from '../../../music/rhythm';
 import { TOUCH_TARGET_SIZE } from '../../theme';
-import type { ViewSize } from '../useViewSize';
+import type { ViewSize } from '../../useViewSize';
 
 /** All lengths are in points. */
 export const GROUP_GAP = 6;

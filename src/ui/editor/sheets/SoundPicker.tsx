@@ -1,11 +1,8 @@
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  addInstrumentRow,
-  findSoundInstrument,
-  replaceRowSound,
-} from '../../../library/randomizers/instrumentRows';
+import { addInstrumentRow, replaceRowSound } from '../../../library/randomizers/instrumentRows';
+import { findSoundInstrument } from '../../../library/sounds/catalog';
 import type { SoundFamily } from '../../../library/sounds/types';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { auditionSound } from '../../../state/transport/transportCommands';

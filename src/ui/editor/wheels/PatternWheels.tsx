@@ -5,6 +5,7 @@ import { chooseRow } from '../../../state/editor/previewCommands';
 import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
 import { useAppDispatch } from '../../storeHooks';
 import { spacing } from '../../theme';
+import { useViewSize } from '../../useViewSize';
 import { useWindowLayout } from '../../useWindowLayout';
 import { listBarRows } from '../barRows';
 import { AddRowButton } from '../controls/AddRowButton';
@@ -12,7 +13,6 @@ import { ChipGroup } from '../controls/ChipGroup';
 import { EuclideanSlider } from '../controls/EuclideanSlider';
 import { RotateButton } from '../controls/RotateButton';
 import type { BarEditorProps } from '../editorProps';
-import { useViewSize } from '../useViewSize';
 import { Wheel } from './Wheel';
 
 export function PatternWheels({ rhythm, selection, onOpenSheet }: BarEditorProps): ReactElement {
