@@ -6,4 +6,5 @@
   <link rel="icon" href="data:," />
   <script type="module" src="./main.ts"></script>
   <div id="root"></div>
+  <aside id="dev-panel"></aside>
 </html>

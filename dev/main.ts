@@ -1,5 +1,14 @@
 import { createWebServices } from '../src/platform/web/webServices';
 import { mountApp } from '../web/mountApp';
+import { combineMidiPorts } from './midi/combineMidiPorts';
+import { ScriptedMidi } from './midi/scriptedMidi';
+import { LocalLinkSession } from './link/localLinkSession';
+import { mountDevPanel } from './mountDevPanel';
 
-// The only entry point that may hand stand-ins to the app. Audio and storage are the real ones.
-mountApp(createWebServices());
+// The only entry point that hands stand-ins to the app. Every other service is the real one.
+const services = createWebServices();
+const scriptedMidi = new ScriptedMidi();
+const link = new LocalLinkSession();
+
+mountApp({ ...services, midi: combineMidiPorts(services.midi, scriptedMidi), link });
+mountDevPanel(scriptedMidi, link);

@@ -1,20 +1,15 @@
 import { clamp } from '../music/math';
 import { getBeatsPerBar } from '../music/meter';
-import { planBar } from '../music/planBar';
+import { findTrainerTempo } from '../music/practice';
 import { changeTempoAtTime, getBeatAtTime, getTimeAtBeat, type Timeline } from '../music/timeline';
 import { getNextBar } from '../music/transport/advance';
-import type { Bar, GrooveSettings, Repertoire } from '../music/transport/bar';
+import type { Bar } from '../music/transport/bar';
 import { findTempoChange } from '../music/transport/songOrder';
-import { resolveRowSound, type RowSound } from './rhythmSounds';
+import { listBarHits, listClicks, type PlanInputs } from './barHits';
+import type { RowSound } from './rhythmSounds';
 
 /** A grace note precedes its bar line by at most this. */
 const MAX_ANTICIPATION_SECONDS = 0.1;
-
-export interface PlanInputs {
-  repertoire: Repertoire;
-  settings: GrooveSettings;
-  seed: number;
-}
 
 export interface TimedHit {
   /** Unique among all runs of the transport, and stable when the bar is planned again. */
@@ -25,18 +20,29 @@ export interface TimedHit {
   rowSound: RowSound;
 }
 
-export interface BarPosition {
-  bar: Bar;
-  /** Beats since the bar line. */
-  beat: number;
-  bpm: number;
-}
-
-/** Beats count from the start of the transport. */
-interface QueuedBar {
+/** A bar on the audio clock. Beats count from the first bar line of the run. */
+export interface PlacedBar {
   bar: Bar;
   startBeat: number;
   timeline: Timeline;
+}
+
+export interface BarPosition extends PlacedBar {
+  /** Beats since the bar line. */
+  beat: number;
+  /** Positive during a count-in, and while waiting for the bar line of an external clock. */
+  beatsUntilStart: number;
+}
+
+export interface RunOptions {
+  /** Makes the hit keys and the jamming of each run of the transport different. */
+  runIndex: number;
+  firstBar: Bar;
+  bpm: number;
+  countInBeats: number;
+}
+
+interface QueuedBar extends PlacedBar {
   hits: (Omit<TimedHit, 'time'> & { beat: number })[];
 }
 
@@ -44,14 +50,15 @@ interface QueuedBar {
 export class BarQueue {
   /** Starts with the bar being heard. Empty once the last bar is over. */
   private bars: QueuedBar[];
+  /** While true, neither a song nor the tempo trainer changes the tempo. */
+  private hasExternalTimeline = false;
 
   constructor(
-    private readonly runIndex: number,
-    firstBar: Bar,
-    bpm: number,
+    readonly run: RunOptions,
     private inputs: PlanInputs,
   ) {
-    this.bars = [this.createQueuedBar(firstBar, 0, { bpm, originBeat: 0, originTime: 0 })];
+    const timeline = { bpm: run.bpm, originBeat: 0, originTime: 0 };
+    this.bars = [this.createQueuedBar(run.firstBar, 0, timeline)];
   }
 
   /** Drops the bars that are over at `time`. Returns null when none is left. */
@@ -62,8 +69,9 @@ export class BarQueue {
     }
     if (!this.bars[0]) return null;
     const { bar, startBeat, timeline } = this.bars[0];
-    const beat = getBeatAtTime(timeline, time) - startBeat;
-    return { bar, beat: clamp(beat, 0, getBeatsPerBar(bar.rhythm.timeSig)), bpm: timeline.bpm };
+    const runBeat = getBeatAtTime(timeline, time);
+    const beat = clamp(runBeat - startBeat, 0, getBeatsPerBar(bar.rhythm.timeSig));
+    return { bar, startBeat, timeline, beat, beatsUntilStart: Math.max(0, -runBeat) };
   }
 
   setCurrentBar(bar: Bar, inputs: PlanInputs = this.inputs): void {
@@ -72,25 +80,42 @@ export class BarQueue {
     if (current) this.bars = [this.createQueuedBar(bar, current.startBeat, current.timeline)];
   }
 
+  /** `originTime` is when the count-in starts or, without one, the first bar. */
   setStartTime(originTime: number): void {
-    this.updateTimeline(({ bpm }) => ({ bpm, originBeat: 0, originTime }));
+    this.updateTimeline(({ bpm }) => ({ bpm, originBeat: -this.run.countInBeats, originTime }));
   }
 
   setTempo(bpm: number, time: number): void {
     this.updateTimeline((timeline) => changeTempoAtTime(timeline, bpm, time));
   }
 
+  /** Moves every bar onto `timeline`. With null, the bars continue from the last one received. */
+  setExternalTimeline(timeline: Timeline | null): void {
+    if (timeline) this.bars = this.bars.map((queued) => ({ ...queued, timeline }));
+    else if (this.hasExternalTimeline) this.bars = this.bars.slice(0, 1);
+    this.hasExternalTimeline = timeline !== null;
+  }
+
+  /** Lists the bars from the current one to the one that is playing at `endTime`. */
+  listBars(endTime: number): QueuedBar[] {
+    const bars: QueuedBar[] = [];
+    // The loop also visits the bars that it appends.
+    for (const queued of this.bars) {
+      bars.push(queued);
+      if (getEndTime(queued) > endTime) break;
+      if (queued === this.bars.at(-1)) this.appendNextBar(queued);
+    }
+    return bars;
+  }
+
   /** Lists the hits from the start of the current bar until `endTime`, in time order. */
   listHits(endTime: number): TimedHit[] {
     const timedHits: TimedHit[] = [];
-    // The loop also visits the bars that it appends.
-    for (const queued of this.bars) {
+    for (const queued of this.listBars(endTime + MAX_ANTICIPATION_SECONDS)) {
       for (const { key, beat, midiVelocity, rowSound } of queued.hits) {
         const time = getTimeAtBeat(queued.timeline, beat);
         if (time <= endTime) timedHits.push({ key, time, midiVelocity, rowSound });
       }
-      if (getEndTime(queued) > endTime + MAX_ANTICIPATION_SECONDS) break;
-      if (queued === this.bars.at(-1)) this.appendNextBar(queued);
     }
     return timedHits.sort((a, b) => a.time - b.time);
   }
@@ -104,30 +129,39 @@ export class BarQueue {
     const bar = getNextBar(previous.bar, this.inputs.repertoire, this.inputs.settings);
     if (!bar) return;
     const startBeat = getEndBeat(previous);
-    const bpm = findTempoChange(previous.bar, bar);
+    const bpm = this.findNewTempo(previous, bar);
     const timeline = bpm
       ? { bpm, originBeat: startBeat, originTime: getEndTime(previous) }
       : previous.timeline;
     this.bars.push(this.createQueuedBar(bar, startBeat, timeline));
   }
 
+  private findNewTempo(previous: PlacedBar, bar: Bar): number | null {
+    if (this.hasExternalTimeline) return null;
+    return (
+      findTempoChange(previous.bar, bar) ??
+      findTrainerTempo(this.inputs.practice.trainer, bar, previous.timeline.bpm)
+    );
+  }
+
   private createQueuedBar(bar: Bar, startBeat: number, timeline: Timeline): QueuedBar {
-    // Each run of the transport jams differently.
-    const seed = this.inputs.seed + this.runIndex;
-    const hits = planBar(bar, this.inputs.settings, seed).flatMap((hit) => {
-      const rowSound = resolveRowSound(bar.rhythm.tracks[hit.rowIndex]!, hit.rowIndex, hit.stroke);
-      if (!rowSound) return [];
-      const key = `${this.runIndex}:${startBeat}:${hit.id}`;
-      return { key, beat: startBeat + hit.beat, midiVelocity: hit.midiVelocity, rowSound };
-    });
+    const { runIndex, countInBeats } = this.run;
+    const countIn = startBeat === 0 ? listClicks(bar, -countInBeats, 0) : [];
+    const barHits = listBarHits(bar, { ...this.inputs, seed: this.inputs.seed + runIndex });
+    const hits = [...countIn, ...barHits].map(({ id, beat, midiVelocity, rowSound }) => ({
+      key: `${runIndex}:${startBeat}:${id}`,
+      beat: startBeat + beat,
+      midiVelocity,
+      rowSound,
+    }));
     return { bar, startBeat, timeline, hits };
   }
 }
 
-function getEndBeat({ bar, startBeat }: QueuedBar): number {
+export function getEndBeat({ bar, startBeat }: PlacedBar): number {
   return startBeat + getBeatsPerBar(bar.rhythm.timeSig);
 }
 
-function getEndTime(queued: QueuedBar): number {
-  return getTimeAtBeat(queued.timeline, getEndBeat(queued));
+export function getEndTime(placedBar: PlacedBar): number {
+  return getTimeAtBeat(placedBar.timeline, getEndBeat(placedBar));
 }

@@ -17,23 +17,24 @@ export interface MixerLevels {
 }
 
 export interface RowChannel {
-  /** Equal for voices that share a bus and can damp one another. */
+  /** Equal for voices that can damp one another. */
   key: string;
   pan: number;
 }
 
-interface RowBus {
+interface PanBus {
   node: AudioNode;
   voiceCount: number;
 }
 
-/** Row buses -> mix -> (dry + reverb) -> master volume -> soft clipper -> destination. */
+/** Pan buses -> mix -> (dry + reverb) -> master volume -> soft clipper -> destination. */
 export class Mixer {
   private readonly context: AudioContext;
   private readonly mix: BusNode;
   private readonly reverbSend: BusNode;
   private readonly master: BusNode;
-  private readonly rowBuses = new Map<string, RowBus>();
+  /** By pan position. */
+  private readonly panBuses = new Map<number, PanBus>();
 
   constructor(output: AudioOutput, levels: MixerLevels) {
     this.context = output.context;
@@ -63,27 +64,27 @@ export class Mixer {
     this.master.gain.setTargetAtTime(getMasterGain(levels), now, LEVEL_SMOOTHING_SECONDS);
   }
 
-  /** Each call must be paired with `releaseRowBus`. */
-  acquireRowBus(channel: RowChannel): AudioNode {
-    const bus = this.rowBuses.get(channel.key) ?? this.createRowBus(channel);
+  /** Each call must be paired with `releasePanBus`. */
+  acquirePanBus(pan: number): AudioNode {
+    const bus = this.panBuses.get(pan) ?? this.createPanBus(pan);
     bus.voiceCount++;
     return bus.node;
   }
 
-  releaseRowBus(channel: RowChannel): void {
-    const bus = this.rowBuses.get(channel.key)!;
+  releasePanBus(pan: number): void {
+    const bus = this.panBuses.get(pan)!;
     bus.voiceCount--;
     if (bus.voiceCount > 0) return;
     bus.node.disconnect();
-    this.rowBuses.delete(channel.key);
+    this.panBuses.delete(pan);
   }
 
-  private createRowBus(channel: RowChannel): RowBus {
+  private createPanBus(pan: number): PanBus {
     const panner = this.context.createStereoPanner();
-    panner.pan.value = channel.pan;
+    panner.pan.value = pan;
     panner.connect(this.mix);
     const bus = { node: panner, voiceCount: 0 };
-    this.rowBuses.set(channel.key, bus);
+    this.panBuses.set(pan, bus);
     return bus;
   }
 }

@@ -1,26 +1,35 @@
 import type { Sound } from '../library/sounds/types';
 import type { Rhythm } from '../music/rhythm';
+import { clampTempo } from '../music/tempo';
+import type { TempoSource } from '../music/tempoSource';
 import type { TransportCommand } from '../music/transport/commands';
 import { getFirstBar, type StartRequest } from '../music/transport/start';
 import { getTransportStatus, type TransportStatus } from '../music/transport/status';
 import type { AudioOutput } from '../ports/audioOutput';
 import type { Ticker } from '../ports/ticker';
-import type { PlanInputs } from './barQueue';
+import { CLICK_SOUNDS, type PlanInputs } from './barHits';
+import { HostClockMapper } from './hostClockMapper';
+import { MidiSender, type MidiOutOptions } from './midiOut/midiSender';
 import { Mixer, type MixerLevels } from './mixer';
 import { Playhead } from './playhead';
-import { listSounds, resolveRowSound } from './rhythmSounds';
+import { listSounds, resolveSingleSound, type RowSound } from './rhythmSounds';
 import { Sampler } from './sampler';
 import { Scheduler } from './scheduler';
 import { SoundLoader } from './soundLoader';
+import { TempoFollower } from './tempoFollower';
 
 const TICK_INTERVAL_MS = 40;
-/** Keeps single sounds off the buses of the rhythm's rows, so that they do not damp it. */
-const SINGLE_SOUND_ROW_INDEX = -1;
+/** A browser that takes longer to start audio is waiting for a tap. */
+const ACTIVATION_TIMEOUT_MS = 1500;
+/** The reported tempo ignores smaller changes of an external one, so that it does not flicker. */
+const TEMPO_HYSTERESIS_BPM = 0.7;
 
 export interface PlayerStatus extends TransportStatus {
   /** True while a start is waiting for samples or for the audio device. */
   isStarting: boolean;
-  /** The tempo being played, which a song can change. */
+  /** True while an external clock sets the tempo, whether playing or not. */
+  isFollowing: boolean;
+  /** The tempo being played, rounded. A song, the trainer or an external clock can change it. */
   bpm: number;
 }
 
@@ -34,6 +43,8 @@ export interface PlayerOptions {
   inputs: PlanInputs;
   levels: MixerLevels;
   onStatusChange(status: PlayerStatus): void;
+  /** Reports that the platform will not start audio before the user touches the app. */
+  onAudioBlockedChange(isBlocked: boolean): void;
   onError(error: PlayerError): void;
 }
 
@@ -47,12 +58,16 @@ export class Player {
   private readonly mixer: Mixer;
   private readonly loader: SoundLoader;
   private readonly sampler: Sampler;
+  private readonly clockMapper: HostClockMapper;
+  private readonly follower: TempoFollower;
+  private readonly midiSender: MidiSender;
   private readonly scheduler: Scheduler;
   private bpm: number;
   private inputs: PlanInputs;
   private pendingStart: StartRequest | null = null;
   private stopTicker: (() => void) | null = null;
   private lastStatusJson = '';
+  private strokeCount = 0;
 
   constructor(private readonly options: PlayerOptions) {
     const { output } = options;
@@ -65,55 +80,95 @@ export class Player {
       onError: (sound) => options.onError({ type: 'sampleLoadFailed', soundId: sound.id }),
     });
     this.sampler = new Sampler(output, this.mixer, this.loader.cache);
-    this.scheduler = new Scheduler(output, this.sampler);
+    this.clockMapper = new HostClockMapper(output, options.ticker);
+    this.follower = new TempoFollower(this.clockMapper);
+    this.midiSender = new MidiSender(this.clockMapper);
+    this.scheduler = new Scheduler(output, this.sampler, this.follower);
     output.addInterruptionListener?.(() => this.stop());
   }
 
-  /** Replaces whatever is playing. It starts synchronously if samples and device are ready. */
-  async start(request: StartRequest): Promise<void> {
+  /**
+   * Replaces whatever is playing. It starts synchronously if samples and device are ready. With
+   * `usesSourcePosition`, it joins the position of the tempo source, as MIDI Start and Continue do.
+   */
+  async start(request: StartRequest, usesSourcePosition = false): Promise<void> {
     const rhythm = getFirstBar(request, this.inputs.repertoire)?.rhythm;
-    const sounds = listSounds(rhythm ? [rhythm] : []);
+    const sounds = [...listSounds(rhythm ? [rhythm] : []), ...this.listClickSounds()];
     this.pendingStart = request;
     if (!this.isReady(sounds)) {
       this.scheduler.stop();
-      this.publishStatus();
+      this.publishChanges();
       await this.prepareOutput(sounds);
       if (this.pendingStart !== request) return;
     }
     this.pendingStart = null;
     // The rhythm or song may have been edited or deleted during the wait.
     const firstBar = getFirstBar(request, this.inputs.repertoire);
-    if (firstBar && this.output.isActive()) this.scheduler.start(firstBar, this.bpm, this.inputs);
+    if (firstBar && this.output.isActive()) {
+      if (this.usesHostClock()) this.clockMapper.updateOffset();
+      this.scheduler.start(firstBar, this.bpm, this.inputs, usesSourcePosition);
+    }
     this.startClocks();
-    this.publishStatus();
+    this.publishChanges();
   }
 
   stop(): void {
     this.pendingStart = null;
     this.scheduler.stop();
-    this.publishStatus();
+    this.publishChanges();
   }
 
   sendCommand(command: TransportCommand): void {
     this.scheduler.sendCommand(command);
-    this.publishStatus();
+    this.publishChanges();
   }
 
-  /** Plays one stroke now, whatever the transport is doing. */
+  /** Plays one stroke as soon as it has loaded, whatever the transport is doing. */
   async playSound(soundId: string, midiVelocity: number): Promise<void> {
-    const rowSound = resolveRowSound({ soundId }, SINGLE_SOUND_ROW_INDEX, null);
+    const rowSound = resolveSingleSound(soundId);
     if (!rowSound) return;
     if (!this.isReady([rowSound.sound])) await this.prepareOutput([rowSound.sound]);
-    if (!this.output.isActive()) return;
-    const time = this.output.context.currentTime;
-    this.sampler.playHit({ key: `${soundId}:${time}`, time, midiVelocity, rowSound });
-    this.startClocks();
+    if (this.output.isActive()) this.playHit(rowSound, midiVelocity);
   }
 
+  /** Plays one stroke now or never, because a late note is a wrong note. */
+  playNote(rowSound: RowSound, midiVelocity: number): void {
+    if (this.isClockRunning()) this.playHit(rowSound, midiVelocity);
+    else void this.activateOutput();
+  }
+
+  /** While an external clock is followed, this is a request that the clock may ignore. */
   setTempo(bpm: number): void {
     if (bpm === this.bpm) return;
     this.bpm = bpm;
+    this.follower.requestTempo(bpm);
     this.scheduler.setTempo(bpm);
+    if (!this.follower.hasSource()) return;
+    this.lastStatusJson = '';
+    this.followTempoSource();
+  }
+
+  setTempoSource(source: TempoSource | null): void {
+    this.follower.setSource(source);
+    if (source) this.startListening();
+    this.followTempoSource();
+  }
+
+  /** Reads the tempo source now instead of on the next tick, for example after a tempo event. */
+  followTempoSource(): void {
+    this.clockMapper.updateOffset();
+    if (this.isClockRunning()) this.scheduler.followTempoSource();
+    this.publishChanges();
+  }
+
+  setMidiOut(options: MidiOutOptions | null): void {
+    this.midiSender.setOptions(options);
+    if (options) this.startListening();
+  }
+
+  /** Sets the output latency that the platform does not report. It moves MIDI out and sync. */
+  setExtraLatency(latencyMs: number): void {
+    this.clockMapper.extraLatencySeconds = latencyMs / 1000;
   }
 
   setInputs(inputs: PlanInputs): void {
@@ -125,9 +180,15 @@ export class Player {
     this.mixer.setLevels(levels);
   }
 
-  /** Loads the rhythms in the background. `activeRhythms` has priority in the cache. */
-  preloadRhythms(activeRhythms: Rhythm[], standbyRhythms: Rhythm[]): void {
-    this.loader.preloadSounds([listSounds(activeRhythms), listSounds(standbyRhythms)]);
+  /** Loads sounds in the background. `soundGroups` is in descending priority for the cache. */
+  preloadSounds(soundGroups: Sound[][]): void {
+    this.loader.preloadSounds([this.listClickSounds(), ...soundGroups]);
+  }
+
+  /** Makes `playNote` ready: starts the audio clock, and preloads every layer and round robin. */
+  prepareForNotes(): void {
+    this.loader.enableFullPreloading();
+    void this.activateOutput();
   }
 
   /** Resolves when every layer and round robin of `rhythm` has loaded or failed. */
@@ -135,46 +196,90 @@ export class Player {
     return this.loader.loadAllSamples(listSounds([rhythm]));
   }
 
+  private listClickSounds(): Sound[] {
+    const { hasClick, countInBars } = this.inputs.practice;
+    return hasClick || countInBars > 0 ? CLICK_SOUNDS : [];
+  }
+
+  private playHit(rowSound: RowSound, midiVelocity: number): void {
+    const time = this.output.context.currentTime;
+    this.sampler.playHit({ key: `stroke:${this.strokeCount++}`, time, midiVelocity, rowSound });
+    this.startClocks();
+  }
+
   private isReady(sounds: Sound[]): boolean {
     return this.output.isActive() && this.loader.arePlayable(sounds);
   }
 
+  private isClockRunning(): boolean {
+    return this.output.isActive() && this.output.context.currentTime > 0;
+  }
+
+  private usesHostClock(): boolean {
+    return this.follower.hasSource() || this.midiSender.isEnabled();
+  }
+
   private async prepareOutput(sounds: Sound[]): Promise<void> {
-    await Promise.allSettled([this.output.activate(), this.loader.loadPrimarySamples(sounds)]);
+    await Promise.all([this.activateOutput(), this.loader.loadPrimarySamples(sounds)]);
     if (!this.output.isActive()) this.options.onError({ type: 'audioUnavailable' });
+  }
+
+  private async activateOutput(): Promise<void> {
+    const { onAudioBlockedChange } = this.options;
+    const timer = setTimeout(() => onAudioBlockedChange(true), ACTIVATION_TIMEOUT_MS);
+    await Promise.allSettled([this.output.activate()]);
+    clearTimeout(timer);
+    onAudioBlockedChange(false);
+  }
+
+  /** The offset between the two clocks can be measured only while the audio clock runs. */
+  private startListening(): void {
+    if (!this.isClockRunning()) void this.activateOutput();
+    this.startTicker();
   }
 
   /** Called once the first voices are queued, so that the clock cannot overtake them. */
   private startClocks(): void {
-    if (this.output.isActive() && this.output.context.currentTime === 0)
-      void this.prepareOutput([]);
+    if (this.output.isActive() && !this.isClockRunning()) void this.prepareOutput([]);
+    this.startTicker();
+  }
+
+  private startTicker(): void {
     this.stopTicker ??= this.options.ticker.startTicking(() => this.handleTick(), TICK_INTERVAL_MS);
   }
 
   private handleTick(): void {
     // A change of output device can halt the clock without an interruption event.
     if (!this.output.isActive()) this.scheduler.stop();
+    if (this.usesHostClock()) this.followTempoSource();
+    else this.publishChanges();
     this.scheduler.refillVoices();
     this.sampler.releaseEndedVoices();
     this.loader.enableFullPreloading();
-    this.publishStatus();
 
     const isIdle = !this.scheduler.getPosition() && !this.sampler.hasVoices();
-    if (isIdle || !this.output.isActive()) {
+    if ((isIdle || !this.output.isActive()) && !this.usesHostClock()) {
       this.stopTicker?.();
       this.stopTicker = null;
     }
   }
 
-  private publishStatus(): void {
-    this.playhead.updatePosition();
+  /** Brings MIDI out, the playhead and the store up to date. */
+  private publishChanges(): void {
     const position = this.scheduler.getPosition();
-    this.bpm = position?.bpm ?? this.bpm;
+    const bars = position && this.isClockRunning() ? this.scheduler.bars : null;
+    this.midiSender.sendDueMessages(bars, this.output.context.currentTime);
+    this.playhead.updatePosition();
+
+    const sourceBpm = this.follower.readTempo();
+    const playedBpm = sourceBpm ?? position?.timeline.bpm ?? this.bpm;
+    if (Math.abs(playedBpm - this.bpm) > TEMPO_HYSTERESIS_BPM) this.bpm = clampTempo(playedBpm);
     const isAudition =
       this.pendingStart?.type === 'rhythm' && this.pendingStart.section === 'audition';
     const status: PlayerStatus = {
       ...getTransportStatus(position?.bar ?? null),
       isStarting: this.pendingStart !== null && !isAudition,
+      isFollowing: sourceBpm !== null,
       bpm: this.bpm,
     };
     const statusJson = JSON.stringify(status);

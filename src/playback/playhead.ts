@@ -5,6 +5,8 @@ import type { BarPosition } from './barQueue';
 
 /** The audio clock advances in blocks, so a timer can fire just before it reaches a step. */
 const MIN_TIMER_DELAY_MS = 5;
+/** Covers the start delay of an ordinary start, which is not a wait. */
+const START_MARGIN_BEATS = 0.125;
 
 export interface PlayheadPosition {
   bar: Bar;
@@ -12,6 +14,8 @@ export interface PlayheadPosition {
   /** On the grid of the rhythm's groove. */
   stepIndex: number;
   isFill: boolean;
+  /** Whole beats of count-in, or of waiting for an external clock's bar line. Otherwise 0. */
+  beatsUntilStart: number;
 }
 
 /** Follows the audio clock step by step, outside the store, so that a step renders no screen. */
@@ -40,14 +44,18 @@ export class Playhead {
     const barPosition = this.getBarPosition();
     if (!barPosition) return this.setPosition(null);
 
-    const { bar, beat, bpm } = barPosition;
+    const { bar, beat, timeline } = barPosition;
     const stepsPerBeat = getStepsPerBeat(bar.rhythm);
     const stepIndex = Math.min(Math.floor(beat * stepsPerBeat), bar.rhythm.stepsPerBar - 1);
     const isFill = bar.section === 'groove' && findActivePattern(bar, this.getSettings()) !== null;
-    this.setPosition({ bar, stepIndex, beatIndex: Math.floor(stepIndex / stepsPerBeat), isFill });
+    const beatIndex = Math.floor(stepIndex / stepsPerBeat);
+    const beatsUntilStart = Math.ceil(
+      Math.max(0, barPosition.beatsUntilStart - START_MARGIN_BEATS),
+    );
+    this.setPosition({ bar, stepIndex, beatIndex, isFill, beatsUntilStart });
 
     if (this.listeners.size === 0) return;
-    const msUntilNextStep = (((stepIndex + 1) / stepsPerBeat - beat) * 60_000) / bpm;
+    const msUntilNextStep = (((stepIndex + 1) / stepsPerBeat - beat) * 60_000) / timeline.bpm;
     this.timer = setTimeout(
       () => this.updatePosition(),
       Math.max(MIN_TIMER_DELAY_MS, msUntilNextStep),
@@ -56,7 +64,11 @@ export class Playhead {
 
   private setPosition(position: PlayheadPosition | null): void {
     const previous = this.position;
-    if (position?.bar === previous?.bar && position?.stepIndex === previous?.stepIndex) return;
+    const isUnchanged =
+      position?.bar === previous?.bar &&
+      position?.stepIndex === previous?.stepIndex &&
+      position?.beatsUntilStart === previous?.beatsUntilStart;
+    if (isUnchanged) return;
     this.position = position;
     for (const listener of this.listeners) listener();
   }

@@ -1,5 +1,6 @@
 import { findInstrument, resolveStroke } from '../library/sounds/catalog';
 import type { Sound } from '../library/sounds/types';
+import type { RowStroke } from '../midi/noteMap';
 import { convertDbToGain } from '../music/math';
 import { getRowIndex } from '../music/phrase';
 import type { Rhythm, Track } from '../music/rhythm';
@@ -15,6 +16,8 @@ export interface RowSound {
   sound: Sound;
   gain: number;
   channel: RowChannel;
+  /** Null for a sound outside any rhythm, such as the click. MIDI out does not send it. */
+  rowStroke: RowStroke | null;
 }
 
 /** Returns undefined when `track.soundId` is not in the catalogue. */
@@ -29,8 +32,21 @@ export function resolveRowSound(
   return {
     sound,
     gain: convertDbToGain(MIX_GAIN_DB + sound.gainDb + (track.levelDb ?? 0)),
-    channel: { key: `${rowIndex}:${sound.instrumentId}:${pan}`, pan },
+    channel: { key: `${rowIndex}:${sound.instrumentId}`, pan },
+    rowStroke: { rowIndex, rowSoundId: track.soundId, stroke },
   };
+}
+
+/** Takes a sound off the channels of the playing rhythm, so that neither damps the other. */
+export function detachFromRhythm(rowSound: RowSound): RowSound {
+  const channel = { ...rowSound.channel, key: `detached:${rowSound.channel.key}` };
+  return { ...rowSound, channel, rowStroke: null };
+}
+
+/** Returns undefined when `soundId` is not in the catalogue. */
+export function resolveSingleSound(soundId: string): RowSound | undefined {
+  const rowSound = resolveRowSound({ soundId }, 0, null);
+  return rowSound && detachFromRhythm(rowSound);
 }
 
 /** Lists each sound that the grooves, fills, intros and endings of `rhythms` can play. */

@@ -1,5 +1,5 @@
 import { clamp } from '../music/math';
-import { getLayerIndex, ROUND_ROBIN_COUNT } from '../music/velocity';
+import { getLayerIndex, getVelocityGain, ROUND_ROBIN_COUNT } from '../music/velocity';
 import type { AudioOutput } from '../ports/audioOutput';
 import type { TimedHit } from './barQueue';
 import type { Mixer } from './mixer';
@@ -24,6 +24,10 @@ export interface SyncWindow {
   createUntil: number;
   /** Existing voices due by this time are cancelled unless they match a hit. */
   verifyUntil: number;
+  /** Returns how far a queued voice may be from its hit without being replaced, in seconds. */
+  getTimeTolerance(secondsUntilHit: number): number;
+  /** A new hit that is overdue by at most this is played at once. */
+  maxLatenessSeconds: number;
 }
 
 /** Keeps the voices on the audio clock equal to a list of hits that can change at any moment. */
@@ -55,8 +59,9 @@ export class Sampler {
     const commitTime = window.getCommitTime();
     this.commitVoices(commitTime);
     // A queued hit that a change moves before `commitTime` is played at once instead of being lost.
+    const earliestTime = commitTime - window.maxLatenessSeconds;
     const playableHits = hits
-      .filter(({ key, time }) => this.pending.has(key) || time >= commitTime)
+      .filter(({ key, time }) => this.pending.has(key) || time >= earliestTime)
       .filter(({ key }) => !this.committedKeys.has(key))
       .slice(0, this.output.limits.maxQueuedVoiceCount);
 
@@ -77,6 +82,7 @@ export class Sampler {
 
   /** Plays a hit that is not part of the plan. */
   playHit(hit: TimedHit): void {
+    if (this.committed.length >= this.output.limits.maxQueuedVoiceCount) return;
     const roundRobinIndex = getNextRoundRobin(this.lastRoundRobins, getLayerKey(hit));
     const spec = this.createSpec(hit, roundRobinIndex, hit.time);
     if (!spec) return;
@@ -84,11 +90,15 @@ export class Sampler {
     this.updateDamping(hit.time);
   }
 
+  cancelPendingVoices(commitTime: number): void {
+    this.commitVoices(commitTime);
+    for (const scheduled of this.pending.values()) this.cancelVoice(scheduled);
+  }
+
   /** Cancels every voice that has not started and fades out the others. */
   stopVoices(): void {
     const now = this.output.context.currentTime;
-    this.commitVoices(now);
-    for (const scheduled of this.pending.values()) this.cancelVoice(scheduled);
+    this.cancelPendingVoices(now);
     this.releaseCommittedVoices((voice) => voice.spec.startTime > now);
     for (const { voice } of this.committed) {
       if (isDampingFinal(voice, now)) continue;
@@ -116,7 +126,8 @@ export class Sampler {
     if (existing && existing.voice.spec.startTime < commitTime) return existing;
 
     const spec = this.createSpec(hit, roundRobinIndex, commitTime);
-    if (existing && spec && areSpecsEqual(existing.voice.spec, spec)) return existing;
+    const tolerance = window.getTimeTolerance(hit.time - commitTime);
+    if (existing && spec && areSpecsEqual(existing.voice.spec, spec, tolerance)) return existing;
     if (existing) this.cancelVoice(existing);
     if (!spec || hit.time > window.createUntil) return undefined;
 
@@ -130,7 +141,7 @@ export class Sampler {
     roundRobinIndex: number,
     earliestTime: number,
   ): VoiceSpec | undefined {
-    const { sound, gain, channel } = hit.rowSound;
+    const { sound, channel } = hit.rowSound;
     const sample = selectSample(
       this.cache,
       sound,
@@ -141,7 +152,8 @@ export class Sampler {
     const idealStartTime = this.roundToFrame(hit.time - sound.leadInSeconds);
     const startTime = Math.max(idealStartTime, this.roundToFrame(earliestTime));
     const offsetSeconds = clamp(startTime - idealStartTime, 0, sound.leadInSeconds);
-    return { buffer: sample.buffer, channel, gain: gain * sample.gain, startTime, offsetSeconds };
+    const gain = hit.rowSound.gain * sample.gain * getVelocityGain(hit.midiVelocity);
+    return { buffer: sample.buffer, channel, gain, startTime, offsetSeconds };
   }
 
   /** A start between two frames makes browsers interpolate the sample, which dulls it. */

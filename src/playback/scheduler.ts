@@ -1,11 +1,15 @@
 import { clamp } from '../music/math';
+import { getBeatsPerBar } from '../music/meter';
+import { getBeatAtTime, getTimeAtBeat } from '../music/timeline';
 import { refreshBar } from '../music/transport/advance';
 import type { Bar } from '../music/transport/bar';
 import { applyCommand, type TransportCommand } from '../music/transport/commands';
 import { findTempoChange } from '../music/transport/songOrder';
 import type { AudioOutput } from '../ports/audioOutput';
-import { BarQueue, type BarPosition, type PlanInputs } from './barQueue';
+import type { PlanInputs } from './barHits';
+import { BarQueue, type BarPosition } from './barQueue';
 import type { Sampler } from './sampler';
+import { MAX_DRIFT_SECONDS, type TempoFollower } from './tempoFollower';
 
 /** Time allowed for replacing the nearest voices after a change. */
 const REPLACEMENT_BUDGET_SECONDS = 0.004;
@@ -24,17 +28,30 @@ const LOOKAHEAD_PER_IDLE_SECOND = 8;
 /** Voices are added in batches, once this share of the lookahead has been played. */
 const REFILL_SHARE = 0.08;
 
+/** An external clock drifts all the time, so a voice is corrected finely only when it is near. */
+const DRIFT_WINDOW_SECONDS = 0.25;
+const NEAR_DRIFT_TOLERANCE_SECONDS = 0.0005;
+const FAR_DRIFT_TOLERANCE_SECONDS = 0.02;
+/** A larger relative change of an external tempo replaces every voice at once. */
+const MAX_TEMPO_DRIFT = 0.02;
+
+/** MIDI Start arrives on the downbeat, too late to schedule it. It is played late up to this. */
+const MAX_START_LATENESS_SECONDS = 0.1;
+
 /** Queues voices far ahead of the audio clock, and replaces them whenever the plan changes. */
 export class Scheduler {
-  private bars: BarQueue | null = null;
+  /** Null when stopped. */
+  bars: BarQueue | null = null;
   private runCount = 0;
   private queuedUntil = 0;
   private lastChangeTime = -Infinity;
   private reducedLookahead = 0;
+  private isFollowing = false;
 
   constructor(
     private readonly output: AudioOutput,
     private readonly sampler: Sampler,
+    private readonly follower: TempoFollower,
   ) {}
 
   /** Returns the position being heard, or null when stopped. */
@@ -42,20 +59,40 @@ export class Scheduler {
     return this.bars?.advanceTo(this.getTime()) ?? null;
   }
 
-  /** A song's own tempo takes precedence over `defaultBpm`. */
-  start(firstBar: Bar, defaultBpm: number, inputs: PlanInputs): void {
+  /**
+   * A song's own tempo takes precedence over `defaultBpm`, and an external clock over both. With
+   * `usesSourcePosition`, playback joins that clock's position instead of waiting for its bar line.
+   */
+  start(firstBar: Bar, defaultBpm: number, inputs: PlanInputs, usesSourcePosition: boolean): void {
     this.stop();
+    const isAudition = firstBar.section === 'audition';
+    const beatsPerBar = getBeatsPerBar(firstBar.rhythm.timeSig);
+    const countInBars = isAudition || usesSourcePosition ? 0 : inputs.practice.countInBars;
+    const countInBeats = countInBars * beatsPerBar;
     const bpm = firstBar.song?.tempo ?? defaultBpm;
-    this.bars = new BarQueue(this.runCount++, firstBar, bpm, inputs);
+    this.bars = new BarQueue({ runIndex: this.runCount++, firstBar, bpm, countInBeats }, inputs);
+
     // The clock is read after planning. One that has not started cannot pass the downbeat.
     const now = this.getTime();
     const startTime = now === 0 ? 0 : now + this.output.limits.minLeadSeconds;
     this.bars.setStartTime(startTime);
+    if (!isAudition) {
+      const timeline = usesSourcePosition
+        ? this.follower.lockToSourcePosition(beatsPerBar)
+        : this.follower.lockToNextBar(beatsPerBar, this.getCommitTime(), countInBeats);
+      this.bars.setExternalTimeline(timeline);
+      this.isFollowing = timeline !== null;
+    }
+    if (usesSourcePosition) {
+      this.bars.advanceTo(startTime - MAX_START_LATENESS_SECONDS);
+      this.syncVoices(() => startTime, startTime, startTime, MAX_START_LATENESS_SECONDS);
+    }
     this.replaceVoices(() => startTime);
   }
 
   stop(): void {
     this.bars = null;
+    this.isFollowing = false;
     this.sampler.stopVoices();
   }
 
@@ -72,15 +109,37 @@ export class Scheduler {
     const bar = refreshBar(position.bar, inputs.repertoire);
     this.bars?.setCurrentBar(bar, inputs);
     const editedBpm = findTempoChange(position.bar, bar);
-    if (editedBpm) this.bars?.setTempo(editedBpm, this.getCommitTime());
+    if (editedBpm && !this.isFollowing) this.bars?.setTempo(editedBpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
   }
 
   setTempo(bpm: number): void {
     const position = this.getPosition();
-    if (!position || position.bpm === bpm) return;
+    if (!position || position.timeline.bpm === bpm || this.isFollowing) return;
     this.bars?.setTempo(bpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
+  }
+
+  /** Reads the external clock, if there is one, and moves the voices that no longer match it. */
+  followTempoSource(): void {
+    const position = this.getPosition();
+    if (!position || position.bar.section === 'audition') return;
+    const now = this.getTime();
+    const timeline = this.follower.followSource(position, now);
+    this.bars?.setExternalTimeline(timeline);
+    this.isFollowing = timeline !== null;
+    if (!timeline) return;
+
+    const shiftSeconds = getTimeAtBeat(timeline, getBeatAtTime(position.timeline, now)) - now;
+    const hasJumped = Math.abs(shiftSeconds) > MAX_DRIFT_SECONDS;
+    // Otherwise every hit that a forward jump skips would be played at once.
+    if (hasJumped) this.sampler.cancelPendingVoices(this.getCommitTime());
+    if (hasJumped || Math.abs(timeline.bpm / position.timeline.bpm - 1) > MAX_TEMPO_DRIFT) {
+      this.replaceVoices(this.getCommitTime);
+    } else {
+      const driftUntil = now + DRIFT_WINDOW_SECONDS;
+      this.syncVoices(this.getCommitTime, driftUntil, driftUntil);
+    }
   }
 
   /** Makes the next refill check every queued voice, for example after a sample has loaded. */
@@ -116,9 +175,16 @@ export class Scheduler {
     this.syncVoices(getCommitTime, this.queuedUntil, verifyUntil);
   }
 
-  private syncVoices(getCommitTime: () => number, createUntil: number, verifyUntil: number): void {
-    const hits = this.bars?.listHits(verifyUntil) ?? [];
-    this.sampler.syncVoices(hits, { getCommitTime, createUntil, verifyUntil });
+  private syncVoices(
+    getCommitTime: () => number,
+    createUntil: number,
+    verifyUntil: number,
+    maxLatenessSeconds = 0,
+  ): void {
+    const hits = this.bars?.listHits(verifyUntil + this.getTimeTolerance(Infinity)) ?? [];
+    const { getTimeTolerance } = this;
+    const window = { getCommitTime, getTimeTolerance, createUntil, verifyUntil };
+    this.sampler.syncVoices(hits, { ...window, maxLatenessSeconds });
   }
 
   private getLookaheadEnd(): number {
@@ -126,6 +192,12 @@ export class Scheduler {
     const regrown = this.reducedLookahead + (now - this.lastChangeTime) * LOOKAHEAD_PER_IDLE_SECOND;
     return now + Math.min(regrown, this.output.limits.lookaheadSeconds);
   }
+
+  private readonly getTimeTolerance = (secondsUntilHit: number): number => {
+    if (!this.isFollowing) return 0;
+    const isNear = secondsUntilHit <= DRIFT_WINDOW_SECONDS;
+    return isNear ? NEAR_DRIFT_TOLERANCE_SECONDS : FAR_DRIFT_TOLERANCE_SECONDS;
+  };
 
   /** A change leaves the voices that start before this time alone. */
   private readonly getCommitTime = (): number =>

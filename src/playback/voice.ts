@@ -17,13 +17,14 @@ export interface Damping {
   durationSeconds: number;
 }
 
-export function areSpecsEqual(a: VoiceSpec, b: VoiceSpec): boolean {
+export function areSpecsEqual(a: VoiceSpec, b: VoiceSpec, toleranceSeconds: number): boolean {
   return (
     a.buffer === b.buffer &&
     a.channel.key === b.channel.key &&
+    a.channel.pan === b.channel.pan &&
     a.gain === b.gain &&
-    a.startTime === b.startTime &&
-    a.offsetSeconds === b.offsetSeconds
+    Math.abs(a.startTime - b.startTime) <= toleranceSeconds &&
+    Math.abs(a.offsetSeconds - b.offsetSeconds) <= toleranceSeconds
   );
 }
 
@@ -43,7 +44,7 @@ export class Voice {
     this.envelope = output.context.createGain();
     this.envelope.gain.value = spec.gain;
     this.source.connect(this.envelope);
-    this.envelope.connect(mixer.acquireRowBus(spec.channel));
+    this.envelope.connect(mixer.acquirePanBus(spec.channel.pan));
     this.source.start(spec.startTime, spec.offsetSeconds);
   }
 
@@ -69,6 +70,6 @@ export class Voice {
   release(): void {
     this.output.releaseSource(this.source);
     this.envelope.disconnect();
-    this.mixer.releaseRowBus(this.spec.channel);
+    this.mixer.releasePanBus(this.spec.channel.pan);
   }
 }

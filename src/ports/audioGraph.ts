@@ -4,6 +4,7 @@ export interface AudioBuffer {
   readonly length: number;
   readonly duration: number;
   readonly numberOfChannels: number;
+  getChannelData(channelIndex: number): Float32Array;
   copyToChannel(source: Float32Array<ArrayBuffer>, channelIndex: number): void;
 }
 

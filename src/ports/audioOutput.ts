@@ -24,6 +24,11 @@ export interface AudioOutput {
    * may be true while the clock is still at 0, in which case `activate` starts the clock.
    */
   isActive(): boolean;
+  /**
+   * Returns the host-clock time at which a frame is heard minus its audio-clock time, in seconds.
+   * A single reading may be too high by up to one device buffer.
+   */
+  readHostTimeOffset(): number;
   /** Reports a phone call, the loss of audio focus or the removal of the output device. */
   addInterruptionListener?(listener: () => void): void;
 }

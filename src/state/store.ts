@@ -1,10 +1,16 @@
-import { configureStore, type Middleware, type Store } from '@reduxjs/toolkit';
+import { configureStore, type Middleware } from '@reduxjs/toolkit';
 import { Player } from '../playback/player';
 import type { Playhead } from '../playback/playhead';
 import type { Services } from '../ports/services';
+import { connectAudioServices } from './audio/connectAudioServices';
+import { connectCrashReporter } from './crashReports/connectCrashReporter';
+import { connectLink } from './link/connectLink';
+import { connectMidi } from './midi/connectMidi';
 import { noticeCleared, noticeRaised, type Notice } from './notices/noticesSlice';
-import { rootReducer, type AppDispatch, type RootState } from './rootReducer';
+import { connectOfflineCache } from './offline/connectOfflineCache';
+import { rootReducer, type AppStore } from './rootReducer';
 import { changeTempo } from './settings/settingsCommands';
+import { connectShareLinks } from './sharing/connectShareLinks';
 import { loadRecords, type LoadResult } from './storage/loadRecords';
 import { recordsChanged } from './storage/recordsSlice';
 import { RecordWriter } from './storage/recordWriter';
@@ -13,9 +19,7 @@ import { handleKey } from './transport/keyCommands';
 import { createPlanInputs, syncPlayerWithStore } from './transport/playerSync';
 import { statusChanged } from './transport/transportSlice';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-
-/** Loads the stored records and connects the store to the player, storage and the keyboard. */
+/** Loads the stored records and connects the store to the player and the services. */
 export function createAppStore(services: Services): { store: AppStore; playhead: Playhead } {
   const { storage } = services;
   const loadResult = loadRecords(storage);
@@ -35,6 +39,10 @@ export function createAppStore(services: Services): { store: AppStore; playhead:
       store.dispatch(statusChanged(status));
       store.dispatch(changeTempo(bpm));
     },
+    onAudioBlockedChange: (isBlocked) =>
+      store.dispatch(
+        isBlocked ? noticeRaised({ type: 'audioBlocked' }) : noticeCleared('audioBlocked'),
+      ),
     onError: (error) => store.dispatch(noticeRaised(error)),
   });
 
@@ -47,19 +55,26 @@ export function createAppStore(services: Services): { store: AppStore; playhead:
     return result;
   };
 
+  const dependencies = { player, recordWriter, services };
   const store: AppStore = configureStore({
     reducer: rootReducer,
     preloadedState: initialState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { player, recordWriter } },
+        thunk: { extraArgument: dependencies },
         // These development checks walk every stored rhythm on each action.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(writeRecords),
   });
 
+  connectCrashReporter(store, dependencies);
   syncPlayerWithStore(player, store, seed);
+  connectAudioServices(store, dependencies);
+  connectMidi(store, dependencies);
+  connectLink(store, dependencies);
+  connectShareLinks(store, dependencies);
+  connectOfflineCache(store, dependencies);
   storage.addExternalChangeListener?.((key) =>
     store.dispatch(reloadRecord(key, storage.getString(key))),
   );

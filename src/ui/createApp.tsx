@@ -7,14 +7,19 @@ import { Provider } from 'react-redux';
 import type { Services } from '../ports/services';
 import { flushRecords } from '../state/storage/storageCommands';
 import { createAppStore } from '../state/store';
+import { CrashBoundary } from './crash/CrashBoundary';
+import { connectLanguage } from './language/connectLanguage';
 import { AppTabs } from './navigation/AppTabs';
 import { OverlayHost } from './overlay/OverlayHost';
+import { IncomingShareSheet } from './sharing/IncomingShareSheet';
 import { i18n } from './text/i18n';
+import { TransferSheets } from './transfer/TransferSheets';
 import { PlayheadContext } from './usePlayhead';
 
 /** Builds the app on an entry point's services and returns its root component. */
 export function createApp(services: Services): ComponentType {
   const { store, playhead } = createAppStore(services);
+  connectLanguage(store, services.languageTags);
   // A backgrounded app can be killed before a delayed write runs.
   AppState.addEventListener('change', () => store.dispatch(flushRecords()));
 
@@ -26,9 +31,13 @@ export function createApp(services: Services): ComponentType {
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar barStyle="light-content" />
-                <OverlayHost>
-                  <AppTabs />
-                </OverlayHost>
+                <CrashBoundary>
+                  <OverlayHost>
+                    <AppTabs />
+                    <TransferSheets />
+                    <IncomingShareSheet />
+                  </OverlayHost>
+                </CrashBoundary>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </PlayheadContext>

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { SampleCache } from '../../src/playback/sampleCache';
+import { listSounds } from '../../src/playback/rhythmSounds';
 import { createRhythm, createTrack } from '../support/builders';
 import { flushPromises } from '../support/simulatedOutput';
 import { createTestPlayer, START_GROOVE } from '../support/testPlayer';
@@ -27,7 +28,7 @@ test('a substitute sample plays at the level of the layer that it replaces', asy
 
 test('queued voices switch to their own samples once those have loaded', async () => {
   const { player, output, stopAt } = createTestPlayer(DUO);
-  player.preloadRhythms([DUO], []);
+  player.preloadSounds([listSounds([DUO])]);
   await player.start(START_GROOVE);
   output.advanceClock(0.1);
   await flushPromises();

@@ -1,6 +1,9 @@
+import { ScriptedMidi } from '../../dev/midi/scriptedMidi';
+import type { Services } from '../../src/ports/services';
 import type { KeyValueStorage } from '../../src/ports/storage';
 import { encodeRecord } from '../../src/state/storage/recordFormat';
 import { createAppStore } from '../../src/state/store';
+import { MemoryFiles } from './memoryFiles';
 import { SimulatedOutput } from './simulatedOutput';
 
 export class MemoryStorage implements KeyValueStorage {
@@ -32,13 +35,25 @@ export class MemoryStorage implements KeyValueStorage {
 }
 
 /** The app's real store and player. Passing the same `storage` again simulates a restart. */
-export function createTestApp(storage = new MemoryStorage()) {
-  const output = new SimulatedOutput();
+export function createTestApp(storage = new MemoryStorage(), services: Partial<Services> = {}) {
+  const output = (services.audio as SimulatedOutput | undefined) ?? new SimulatedOutput();
+  const midi = new ScriptedMidi();
+  const files = new MemoryFiles();
   const { store, playhead } = createAppStore({
     audio: output,
     ticker: output,
     storage,
+    midi,
+    files,
+    languageTags: ['en'],
+    playbackSession: null,
+    audioRouting: null,
+    link: null,
+    shareLinks: null,
     keyboard: null,
+    offlineCache: null,
+    crashReporter: null,
+    ...services,
   });
-  return { store, playhead, output, storage };
+  return { store, playhead, output, storage, midi, files };
 }

@@ -1,7 +1,9 @@
+import { NO_PRACTICE, type PracticeOptions } from '../../src/music/practice';
 import type { Rhythm } from '../../src/music/rhythm';
 import type { Song } from '../../src/music/song';
 import type { GrooveSettings } from '../../src/music/transport/bar';
 import type { StartRequest } from '../../src/music/transport/start';
+import { NEUTRAL_MIX, type InstrumentMix } from '../../src/playback/instrumentMix';
 import type { MixerLevels } from '../../src/playback/mixer';
 import { Player, type PlayerError, type PlayerStatus } from '../../src/playback/player';
 import { createRepertoire, PLAIN_SETTINGS } from './builders';
@@ -18,13 +20,20 @@ interface TestPlayerOptions {
   bpm?: number;
   settings?: Partial<GrooveSettings>;
   levels?: Partial<MixerLevels>;
+  mix?: Partial<InstrumentMix>;
+  practice?: Partial<PracticeOptions>;
   song?: Song;
 }
 
-export function createInputs(rhythm: Rhythm, { settings, song }: TestPlayerOptions = {}) {
+export function createInputs(
+  rhythm: Rhythm,
+  { settings, song, mix, practice }: TestPlayerOptions = {},
+) {
   return {
     repertoire: createRepertoire([rhythm], song && [song]),
     settings: { ...PLAIN_SETTINGS, ...settings },
+    mix: { ...NEUTRAL_MIX, ...mix },
+    practice: { ...NO_PRACTICE, ...practice },
     seed: 0,
   };
 }
@@ -40,6 +49,7 @@ export function createTestPlayer(rhythm: Rhythm, options: TestPlayerOptions = {}
     inputs: createInputs(rhythm, options),
     levels: { masterVolume: 127, reverb: 0, ...options.levels },
     onStatusChange: (status) => statuses.push(status),
+    onAudioBlockedChange: () => {},
     onError: (error) => errors.push(error),
   });
 

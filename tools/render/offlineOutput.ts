@@ -83,6 +83,14 @@ export class OfflineOutput implements AudioOutput, Ticker {
     return this.isActivated;
   }
 
+  getHostTimeMs(): number {
+    return (this.context.currentTime + this.readHostTimeOffset()) * 1000;
+  }
+
+  readHostTimeOffset(): number {
+    return 0;
+  }
+
   startTicking(callback: () => void, intervalMs: number): () => void {
     const interval = intervalMs / 1000;
     this.tick = { callback, interval, nextTime: this.context.currentTime + interval };

@@ -1,13 +1,15 @@
 import { encodeMidiFile, type MidiNote } from '../../src/formats/midiFile';
 import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
-import { getSlotNote } from '../../src/midi/noteMap';
+import { getStrokeNote } from '../../src/midi/noteMap';
 import { getBeatsPerBar } from '../../src/music/meter';
 import { planBar } from '../../src/music/planBar';
+import { NO_PRACTICE } from '../../src/music/practice';
 import type { Rhythm } from '../../src/music/rhythm';
 import type { Song } from '../../src/music/song';
 import { getNextBar } from '../../src/music/transport/advance';
 import type { GrooveSettings, Repertoire } from '../../src/music/transport/bar';
 import { getFirstBar, type StartRequest } from '../../src/music/transport/start';
+import { NEUTRAL_MIX } from '../../src/playback/instrumentMix';
 import type { MixerLevels } from '../../src/playback/mixer';
 import { Player, type PlayerError } from '../../src/playback/player';
 import { DEFAULT_SETTINGS } from '../../src/state/settings/settingsSchema';
@@ -51,10 +53,13 @@ export async function renderRhythm(
     inputs: {
       repertoire: createRepertoire(rhythm, options),
       settings: options,
+      mix: NEUTRAL_MIX,
+      practice: NO_PRACTICE,
       seed: options.seed,
     },
     levels: options,
     onStatusChange: () => {},
+    onAudioBlockedChange: () => {},
     onError: (error) => errors.push(error),
   });
   await player.loadRhythm(rhythm);
@@ -81,7 +86,10 @@ export function renderRhythmToMidi(
     for (const { beat, rowIndex, stroke, midiVelocity } of planBar(bar, options, options.seed)) {
       notes.push({
         beat: bar.barIndex * beatsPerBar + beat,
-        noteNumber: getSlotNote(rowIndex, rhythm.tracks[rowIndex]!.soundId, stroke),
+        noteNumber: getStrokeNote(
+          { rowIndex, rowSoundId: rhythm.tracks[rowIndex]!.soundId, stroke },
+          'slots',
+        ),
         velocity: midiVelocity,
       });
     }

@@ -58,6 +58,7 @@ export function createPhoneAudio(): AudioOutput {
       hasSession = true;
     },
     isActive: () => hasSession && context.state === 'running',
+    readHostTimeOffset: () => performance.now() / 1000 - context.currentTime,
     addInterruptionListener(listener) {
       const handleInterruption = (): void => {
         hasSession = false;

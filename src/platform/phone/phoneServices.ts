@@ -1,20 +1,25 @@
 import type { Services } from '../../ports/services';
-import type { Ticker } from '../../ports/ticker';
 import { createMmkvStorage } from '../mmkvStorage';
-import { createPhoneAudio } from './phoneAudio';
-
-const intervalTicker: Ticker = {
-  startTicking(callback, intervalMs) {
-    const timer = setInterval(callback, intervalMs);
-    return () => clearInterval(timer);
-  },
-};
+import { createPhoneAudioServices } from './phoneAudioServices';
+import { createPhoneCrashReporter } from './phoneCrashReporter';
+import { createPhoneFiles } from './phoneFiles';
+import { listPhoneLanguageTags } from './phoneLanguages';
+import { createPhoneLink } from './phoneLink';
+import { createPhoneMidi } from './phoneMidi';
+import { createPhoneShareLinks } from './phoneShareLinks';
 
 export function createPhoneServices(): Services {
   return {
-    audio: createPhoneAudio(),
-    ticker: intervalTicker,
+    // First, so that it can report a failure of any other service.
+    crashReporter: createPhoneCrashReporter(),
+    ...createPhoneAudioServices(),
     storage: createMmkvStorage(),
+    midi: createPhoneMidi(),
+    link: createPhoneLink(),
+    files: createPhoneFiles(),
+    shareLinks: createPhoneShareLinks(),
+    languageTags: listPhoneLanguageTags(),
     keyboard: null,
+    offlineCache: null,
   };
 }

@@ -12,6 +12,8 @@ export function createWebAudio(): AudioOutput {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   // Otherwise the first voice would start the clock before the rest of the downbeat is queued.
   void context.suspend();
+  // The library's types describe its native class. On the web, `context` is the browser's own.
+  const browserContext = context.context as unknown as globalThis.AudioContext;
   // Without this, Safari silences Web Audio while the iPhone's mute switch is on.
   const { audioSession } = navigator as { audioSession?: { type: string } };
   if (audioSession) audioSession.type = 'playback';
@@ -20,7 +22,7 @@ export function createWebAudio(): AudioOutput {
     context,
     limits: {
       lookaheadSeconds: 4,
-      minLeadSeconds: getDeviceBufferSeconds(context),
+      minLeadSeconds: getDeviceBufferSeconds(browserContext),
       maxQueuedVoiceCount: 1200,
       sampleCacheBytes: 40_000_000,
     },
@@ -42,13 +44,18 @@ export function createWebAudio(): AudioOutput {
       return context.resume();
     },
     isActive: () => context.state === 'running' || context.currentTime === 0,
+    readHostTimeOffset() {
+      const { contextTime, performanceTime } = browserContext.getOutputTimestamp();
+      if (contextTime && performanceTime) return performanceTime / 1000 - contextTime;
+      // There is no timestamp until the first frame has been heard. Safari lacks `outputLatency`.
+      const latency = browserContext.baseLatency + (browserContext.outputLatency ?? 0);
+      return performance.now() / 1000 - context.currentTime + latency;
+    },
   };
 }
 
 /** The largest step by which the audio clock advances. */
-function getDeviceBufferSeconds(context: AudioContext): number {
-  // The library's types describe its native class. On the web, `context` is the browser's own.
-  const { baseLatency, sampleRate } = context.context as unknown as globalThis.AudioContext;
+function getDeviceBufferSeconds({ baseLatency, sampleRate }: globalThis.AudioContext): number {
   const quantumSeconds = RENDER_QUANTUM_FRAMES / sampleRate;
   return (
     Math.ceil(Math.max(baseLatency, MIN_DEVICE_BUFFER_SECONDS) / quantumSeconds) * quantumSeconds

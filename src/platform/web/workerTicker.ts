@@ -4,6 +4,7 @@ import type { Ticker } from '../../ports/ticker';
 export function createWorkerTicker(): Ticker {
   const worker = new Worker(new URL('./tickWorker.ts', import.meta.url), { type: 'module' });
   return {
+    getHostTimeMs: () => performance.now(),
     startTicking(callback, intervalMs) {
       worker.addEventListener('message', callback);
       worker.postMessage(intervalMs);

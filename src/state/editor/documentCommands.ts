@@ -2,11 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import { addInstrumentRow } from '../../library/randomizers/instrumentRows';
 import type { Rhythm } from '../../music/rhythm';
 import { createCopyName } from '../copyName';
-import {
-  selectPlayableRhythm,
-  selectSoundSetSoundIds,
-  selectUserRhythms,
-} from '../rhythms/rhythmSelectors';
+import { selectPlayableRhythm, selectUserRhythms } from '../rhythms/rhythmSelectors';
+import { selectSoundSetSoundIds } from '../midi/soundModuleSelectors';
 import type { Command } from '../rootReducer';
 import { recordsChanged } from '../storage/recordsSlice';
 import { applyRhythmTempo, stopPlayback } from '../transport/transportCommands';

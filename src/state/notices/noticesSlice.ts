@@ -3,7 +3,7 @@ import type { PlayerError } from '../../playback/player';
 
 export type Notice =
   | PlayerError
-  | { type: 'saveFailed' | 'storageBlocked' }
+  | { type: 'saveFailed' | 'storageBlocked' | 'audioBlocked' }
   | { type: 'damagedRecords' | 'newerRecords'; count: number };
 
 /** Messages shown above the transport bar, at most one of each type. */

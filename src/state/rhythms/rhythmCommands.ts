@@ -4,17 +4,26 @@ import { changeSetting } from '../settings/settingsCommands';
 import { recordsChanged } from '../storage/recordsSlice';
 import { applyRhythmTempo, auditionRhythm, switchRhythm } from '../transport/transportCommands';
 import { selectIsPlaying } from '../transport/transportSelectors';
+import { playTabSet } from '../transport/transportSlice';
 import { selectIsFavourite } from './rhythmSelectors';
 
-/** While playing, switches at the next bar line. While stopped, auditions one bar. */
+/** Makes the rhythm current and, while stopped, auditions one bar. */
 export function pickRhythm(rhythm: Rhythm): Command {
+  return (dispatch) => {
+    dispatch(setCurrentRhythm(rhythm));
+    dispatch(auditionRhythm(rhythm.id));
+  };
+}
+
+/** While playing, switches at the next bar line. */
+export function setCurrentRhythm(rhythm: Rhythm): Command {
   return (dispatch, getState) => {
     dispatch(changeSetting('rhythmId', rhythm.id));
+    dispatch(playTabSet('grooves'));
     if (selectIsPlaying(getState())) {
       dispatch(switchRhythm({ rhythmId: rhythm.id, padIndex: null }));
     } else {
       dispatch(applyRhythmTempo(rhythm));
-      dispatch(auditionRhythm(rhythm.id));
     }
   };
 }

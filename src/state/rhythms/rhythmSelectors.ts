@@ -4,7 +4,6 @@ import {
   DEFAULT_RHYTHM_ID,
   findBuiltInRhythm,
 } from '../../library/rhythms/catalog';
-import { SOUND_SETS } from '../../library/sounds/soundSets';
 import type { BankId, Rhythm } from '../../music/rhythm';
 import type { RootState } from '../rootReducer';
 import type { BrowserBankId } from '../settings/settingsSchema';
@@ -17,7 +16,8 @@ export function selectRhythm(state: RootState, rhythmId: string): Rhythm | undef
 /** Finds a rhythm as it sounds: the editor's draft takes precedence over the saved version. */
 export function selectPlayableRhythm(state: RootState, rhythmId: string): Rhythm | undefined {
   const { draft } = state.editor;
-  return draft?.id === rhythmId ? draft : selectRhythm(state, rhythmId);
+  if (draft?.id === rhythmId) return draft;
+  return selectRhythm(state, rhythmId) ?? state.transfer.preview?.rhythms[rhythmId];
 }
 
 /** The rhythm chosen on the Grooves tab, or the default one if that has been deleted. */
@@ -56,14 +56,6 @@ export function selectBankRhythms(state: RootState, bankId: BrowserBankId): Rhyt
   if (bankId === 'user') return selectUserRhythms(state);
   return bankId === 'favourites' ? selectFavouriteRhythms(state) : listBuiltInBank(bankId);
 }
-
-/** The sounds of the sound set chosen in Settings. */
-export const selectSoundSetSoundIds = createSelector(
-  [(state: RootState) => state.records.settings.soundSetId, selectCurrentRhythm],
-  (soundSetId, rhythm) =>
-    SOUND_SETS.find(({ id }) => id === soundSetId)?.soundIds ??
-    rhythm.tracks.map(({ soundId }) => soundId),
-);
 
 function isFavourite(rhythm: Rhythm, stars: Record<string, true>): boolean {
   return rhythm.favourite || stars[rhythm.id] === true;

@@ -5,7 +5,7 @@ import { findPartIndex } from '../../music/transport/songOrder';
 import { selectRhythm } from '../rhythms/rhythmSelectors';
 import type { Command } from '../rootReducer';
 import { auditionRhythm } from '../transport/transportCommands';
-import { changeSong, suggestTempo } from './songCommands';
+import { changeSong, suggestTempoIfStopped } from './songCommands';
 import { selectSong, selectSongTempo } from './songSelectors';
 
 /** Appends a part and returns its id. The first part also sets the tempo of a song without one. */
@@ -46,7 +46,7 @@ export function deletePart(songId: string, partId: string): Command {
 /** Plays one bar at `bpm`, or at the current tempo if that is locked. No effect while playing. */
 export function auditionPart(rhythmId: string, bpm: number): Command {
   return (dispatch) => {
-    dispatch(suggestTempo(bpm));
+    dispatch(suggestTempoIfStopped(bpm));
     dispatch(auditionRhythm(rhythmId));
   };
 }

@@ -6,7 +6,7 @@ import { assignOrders } from '../../music/songOrdering';
 import { findPlayablePart } from '../../music/transport/songOrder';
 import { createCopyName } from '../copyName';
 import type { Command } from '../rootReducer';
-import { changeTempo } from '../settings/settingsCommands';
+import { suggestTempo } from '../settings/settingsCommands';
 import { recordsChanged } from '../storage/recordsSlice';
 import { stopPlayback } from '../transport/transportCommands';
 import { createRepertoire, selectIsPlaying } from '../transport/transportSelectors';
@@ -73,11 +73,9 @@ export function deleteSong(songId: string): Command {
   };
 }
 
-/** Sets the transport's tempo, unless it is playing or the tempo is locked. */
-export function suggestTempo(bpm: number): Command {
+export function suggestTempoIfStopped(bpm: number): Command {
   return (dispatch, getState) => {
-    const state = getState();
-    if (!selectIsPlaying(state) && !state.records.settings.tempoLock) dispatch(changeTempo(bpm));
+    if (!selectIsPlaying(getState())) dispatch(suggestTempo(bpm));
   };
 }
 
@@ -114,6 +112,6 @@ function applyStartTempo(): Command {
     const state = getState();
     const song = selectCurrentSong(state);
     const bpm = song && findPlayablePart(song, 0, createRepertoire(state))?.song.tempo;
-    if (bpm) dispatch(suggestTempo(bpm));
+    if (bpm) dispatch(suggestTempoIfStopped(bpm));
   };
 }

@@ -1,23 +1,29 @@
+import type { Sound } from '../../library/sounds/types';
 import type { Rhythm } from '../../music/rhythm';
 import { getOrderedParts } from '../../music/song';
-import type { PlanInputs } from '../../playback/barQueue';
+import type { PlanInputs } from '../../playback/barHits';
 import type { Player } from '../../playback/player';
+import { listSounds } from '../../playback/rhythmSounds';
+import { selectSoundModuleSounds } from '../midi/soundModuleSelectors';
 import { PAD_INDICES, selectPadRhythm } from '../pads/padSelectors';
+import { selectInstrumentMix, selectPracticeOptions } from '../practice/practiceSelectors';
 import { selectPlayableRhythm } from '../rhythms/rhythmSelectors';
-import type { RootState } from '../rootReducer';
+import type { AppStore, RootState } from '../rootReducer';
+import { watchValues } from '../watchValues';
 import { createRepertoire, selectTransportRhythm, selectTransportSong } from './transportSelectors';
 
-interface ObservableStore {
-  getState(): RootState;
-  subscribe(listener: () => void): unknown;
-}
-
 export function createPlanInputs(state: RootState, seed: number): PlanInputs {
-  return { repertoire: createRepertoire(state), settings: state.records.settings, seed };
+  return {
+    repertoire: createRepertoire(state),
+    settings: state.records.settings,
+    mix: selectInstrumentMix(state),
+    practice: selectPracticeOptions(state),
+    seed,
+  };
 }
 
-/** Pushes state changes to the player during the dispatch, before any screen renders. */
-export function syncPlayerWithStore(player: Player, store: ObservableStore, seed: number): void {
+/** Pushes state changes to the player. */
+export function syncPlayerWithStore(player: Player, store: AppStore, seed: number): void {
   watchValues(
     store,
     ({ records }) => [records.settings.bpm],
@@ -31,18 +37,18 @@ export function syncPlayerWithStore(player: Player, store: ObservableStore, seed
     ({ records }) => [records.settings.masterVolume, records.settings.reverb],
     ({ records }) => player.setLevels(records.settings),
   );
-
-  const preloadRhythms = (state: RootState): void =>
-    player.preloadRhythms(listActiveRhythms(state), listStandbyRhythms(state));
   watchValues(
     store,
-    (state) => [...listActiveRhythms(state), ...listStandbyRhythms(state)],
-    preloadRhythms,
+    ({ records }) => [records.settings.extraLatencyMs],
+    ({ records }) => player.setExtraLatency(records.settings.extraLatencyMs),
   );
-  preloadRhythms(store.getState());
+  watchValues(store, listPreloadDependencies, (state) =>
+    player.preloadSounds(listSoundGroups(state)),
+  );
 }
 
-function listPlanDependencies({ records, editor }: RootState): unknown[] {
+function listPlanDependencies(state: RootState): unknown[] {
+  const { records, editor, transfer } = state;
   const { swing, feel, jamLevel, fillEvery, tripletFills } = records.settings;
   return [
     swing,
@@ -53,6 +59,26 @@ function listPlanDependencies({ records, editor }: RootState): unknown[] {
     records.rhythms,
     records.songs,
     editor.draft,
+    transfer.preview,
+    selectInstrumentMix(state),
+    selectPracticeOptions(state),
+  ];
+}
+
+function listPreloadDependencies(state: RootState): unknown[] {
+  return [
+    selectPracticeOptions(state),
+    selectSoundModuleSounds(state),
+    ...listActiveRhythms(state),
+    ...listStandbyRhythms(state),
+  ];
+}
+
+function listSoundGroups(state: RootState): Sound[][] {
+  return [
+    listSounds(listActiveRhythms(state)),
+    selectSoundModuleSounds(state),
+    listSounds(listStandbyRhythms(state)),
   ];
 }
 
@@ -69,21 +95,4 @@ function listStandbyRhythms(state: RootState): Rhythm[] {
     ...parts.map((part) => selectPlayableRhythm(state, part.rhythmId)),
     ...PAD_INDICES.map((padIndex) => selectPadRhythm(state, padIndex)),
   ].filter((rhythm) => rhythm !== undefined);
-}
-
-/** Calls `onChange` whenever an element of `listValues(state)` changes. */
-function watchValues(
-  store: ObservableStore,
-  listValues: (state: RootState) => unknown[],
-  onChange: (state: RootState) => void,
-): void {
-  let previous = listValues(store.getState());
-  store.subscribe(() => {
-    const values = listValues(store.getState());
-    const isUnchanged =
-      values.length === previous.length &&
-      values.every((value, index) => value === previous[index]);
-    previous = values;
-    if (!isUnchanged) onChange(store.getState());
-  });
 }

@@ -5,7 +5,7 @@ import type { TransportCommand } from '../../music/transport/commands';
 import type { StartRequest } from '../../music/transport/start';
 import { getMidiVelocity } from '../../music/velocity';
 import type { Command } from '../rootReducer';
-import { changeTempo } from '../settings/settingsCommands';
+import { suggestTempo } from '../settings/settingsCommands';
 import { createStartRequest, selectIsPlaying } from './transportSelectors';
 
 export function togglePlayback(): Command {
@@ -72,15 +72,19 @@ export function setPartLooping(isLooping: boolean): Command {
   return sendCommand({ type: 'loopPart', isLooping });
 }
 
-/** Moves the tempo into the rhythm's range, unless the tempo is locked. */
+/** Moves the tempo into the rhythm's range. */
 export function applyRhythmTempo(rhythm: Rhythm): Command {
-  return (dispatch, getState) => {
-    const { bpm, tempoLock } = getState().records.settings;
-    if (!tempoLock) dispatch(changeTempo(chooseTempo(rhythm, bpm)));
-  };
+  return (dispatch, getState) =>
+    dispatch(suggestTempo(chooseTempo(rhythm, getState().records.settings.bpm)));
 }
 
-function startPlayback(request: StartRequest): Command {
+/** Starts at the position of the external clock, as MIDI Start and Continue ask. */
+export function joinTempoSource(): Command {
+  return (_dispatch, getState, { player }) =>
+    void player.start(createStartRequest(getState(), false), true);
+}
+
+export function startPlayback(request: StartRequest): Command {
   return (_dispatch, _getState, { player }) => void player.start(request);
 }
 

@@ -14,11 +14,11 @@ export function selectIsPlaying({ transport: { status } }: RootState): boolean {
 export function createRepertoire(state: RootState): Repertoire {
   return {
     findRhythm: (rhythmId) => selectPlayableRhythm(state, rhythmId),
-    findSong: (songId) => state.records.songs[songId],
+    findSong: (songId) => selectPlayableSong(state, songId),
   };
 }
 
-/** What Play starts: the selection of the active tab, or else the current rhythm. */
+/** What Play starts: the selection of `playTab`, or else the current rhythm. */
 export function createStartRequest(state: RootState, withIntro: boolean): StartRequest {
   const song = selectSongToStart(state);
   if (song) return { type: 'song', songId: song.id, withIntro };
@@ -29,7 +29,7 @@ export function createStartRequest(state: RootState, withIntro: boolean): StartR
 export function selectTransportSong(state: RootState): Song | undefined {
   const { playingCue, song } = state.transport.status;
   if (!playingCue) return selectSongToStart(state);
-  return song ? state.records.songs[song.songId] : undefined;
+  return song ? selectPlayableSong(state, song.songId) : undefined;
 }
 
 /** The rhythm that is playing or, while stopped, the one that Play would start with. */
@@ -39,17 +39,22 @@ export function selectTransportRhythm(state: RootState): Rhythm | undefined {
   return getFirstBar(createStartRequest(state, false), createRepertoire(state))?.rhythm;
 }
 
+function selectPlayableSong({ records, transfer }: RootState, songId: string): Song | undefined {
+  const previewSong = transfer.preview?.song;
+  return previewSong?.id === songId ? previewSong : records.songs[songId];
+}
+
 function selectSongToStart({ transport, records }: RootState): Song | undefined {
-  const { activeTab, selectedSongId } = transport;
-  return activeTab === 'songs' && selectedSongId ? records.songs[selectedSongId] : undefined;
+  const { playTab, selectedSongId } = transport;
+  return playTab === 'songs' && selectedSongId ? records.songs[selectedSongId] : undefined;
 }
 
 function createStartCue(state: RootState): RhythmCue {
-  const { activeTab } = state.transport;
+  const { playTab } = state.transport;
   const { draft } = state.editor;
-  if (activeTab === 'editor' && draft) return { rhythmId: draft.id, padIndex: null };
+  if (playTab === 'editor' && draft) return { rhythmId: draft.id, padIndex: null };
 
-  const padIndex = activeTab === 'pads' ? selectCurrentPadIndex(state) : undefined;
+  const padIndex = playTab === 'pads' ? selectCurrentPadIndex(state) : undefined;
   if (padIndex !== undefined) {
     const rhythm = selectPadRhythm(state, padIndex);
     if (rhythm) return { rhythmId: rhythm.id, padIndex };

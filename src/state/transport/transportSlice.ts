@@ -6,16 +6,18 @@ export type TabName = 'grooves' | 'songs' | 'pads' | 'editor' | 'settings';
 
 interface TransportSliceState {
   status: Omit<PlayerStatus, 'bpm'>;
-  /** Decides what Play starts. */
   activeTab: TabName;
+  /** The tab whose selection Play starts: the active one, unless MIDI has selected on another. */
+  playTab: TabName;
   selectedPadIndex: number | null;
   selectedSongId: string | null;
   fillNextChange: boolean;
 }
 
 const initialState: TransportSliceState = {
-  status: { ...STOPPED_STATUS, isStarting: false },
+  status: { ...STOPPED_STATUS, isStarting: false, isFollowing: false },
   activeTab: 'grooves',
+  playTab: 'grooves',
   selectedPadIndex: null,
   selectedSongId: null,
   fillNextChange: false,
@@ -30,12 +32,18 @@ export const transportSlice = createSlice({
     },
     tabActivated(state, { payload }: PayloadAction<TabName>) {
       state.activeTab = payload;
+      state.playTab = payload;
+    },
+    playTabSet(state, { payload }: PayloadAction<TabName>) {
+      state.playTab = payload;
     },
     padSelected(state, { payload }: PayloadAction<number>) {
       state.selectedPadIndex = payload;
+      state.playTab = 'pads';
     },
     songSelected(state, { payload }: PayloadAction<string | null>) {
       state.selectedSongId = payload;
+      if (payload !== null) state.playTab = 'songs';
     },
     fillNextChangeSet(state, { payload }: PayloadAction<boolean>) {
       state.fillNextChange = payload;
@@ -43,5 +51,11 @@ export const transportSlice = createSlice({
   },
 });
 
-export const { statusChanged, tabActivated, padSelected, songSelected, fillNextChangeSet } =
-  transportSlice.actions;
+export const {
+  statusChanged,
+  tabActivated,
+  playTabSet,
+  padSelected,
+  songSelected,
+  fillNextChangeSet,
+} = transportSlice.actions;

@@ -5,7 +5,7 @@ import { redoEdit, undoEdit } from '../../state/editor/editCommands';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
-import { SegmentedControl } from './controls/SegmentedControl';
+import { SegmentedControl } from '../controls/SegmentedControl';
 import type { SheetName } from './editorProps';
 import { StepGrid } from './grid/StepGrid';
 import { EditorSheet } from './sheets/EditorSheet';

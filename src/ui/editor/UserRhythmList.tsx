@@ -13,6 +13,7 @@ import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
 import { ScreenHeader } from '../controls/ScreenHeader';
+import { ImportMidiButton } from '../import/ImportMidiButton';
 import { RhythmList } from '../rhythm/RhythmList';
 import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { RhythmRow } from '../rhythm/RhythmRow';
@@ -65,6 +66,7 @@ export function UserRhythmList({ isSidePane, onOpen }: UserRhythmListProps): Rea
           icon={Copy}
           onPress={() => setIsPickerOpen(true)}
         />
+        <ImportMidiButton onOpen={onOpen} />
       </View>
       {isPickerOpen && (
         <RhythmPicker
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
   footer: {
     width: '100%',
     maxWidth: 480,
+    gap: spacing.sm,
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -8,6 +8,7 @@ import { describeRhythm } from '../rhythm/describeRhythm';
 import { InstrumentChips } from '../rhythm/InstrumentChips';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { spacing } from '../theme';
+import { TransferButtons } from '../transfer/TransferButtons';
 
 interface RhythmDetailsProps {
   rhythm: Rhythm;
@@ -44,6 +45,7 @@ export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactE
         </AppText>
       )}
       <InstrumentChips soundIds={rhythm.tracks.map(({ soundId }) => soundId)} />
+      <TransferButtons subject={{ type: 'rhythm', rhythm }} />
     </View>
   );
 }

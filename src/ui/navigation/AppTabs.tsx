@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { tabActivated, type TabName } from '../../state/transport/transportSlice';
+import { CrashBoundary } from '../crash/CrashBoundary';
 import { EditorScreen } from '../editor/EditorScreen';
 import { GroovesScreen } from '../grooves/GroovesScreen';
 import { PadsScreen } from '../pads/PadsScreen';
@@ -30,7 +31,7 @@ export function AppTabs(): ReactElement {
           screenOptions={{ headerShown: false }}
           screenLayout={({ children }) => (
             <View role="main" style={styles.screen}>
-              {children}
+              <CrashBoundary>{children}</CrashBoundary>
             </View>
           )}
           screenListeners={({ route }) => ({ focus: () => dispatch(tabActivated(route.name)) })}

@@ -1,56 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SOUND_SETS } from '../../library/sounds/soundSets';
-import { selectSoundSetSoundIds } from '../../state/rhythms/rhythmSelectors';
-import { CURRENT_RHYTHM_SOUND_SET_ID } from '../../state/settings/settingsSchema';
-import { AppText } from '../controls/AppText';
-import { Chip } from '../controls/Chip';
+import { AudioSection } from '../audio/AudioSection';
 import { ScreenHeader } from '../controls/ScreenHeader';
-import { InstrumentChips } from '../rhythm/InstrumentChips';
-import { useAppSelector, useSetting } from '../storeHooks';
+import { LanguageSection } from '../language/LanguageSection';
+import { MidiSections } from '../midi/MidiSections';
+import { OfflineSection } from '../offline/OfflineSection';
+import { BackupSection } from '../sharing/BackupSection';
 import { spacing } from '../theme';
-import { TempoLockSwitch } from '../transport/TempoLockSwitch';
+import { useWindowLayout } from '../useWindowLayout';
+import { SoundSetSection } from './SoundSetSection';
+import { TempoSection } from './TempoSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [soundSetId, setSoundSetId] = useSetting('soundSetId');
-  const soundIds = useAppSelector(selectSoundSetSoundIds);
-  const soundSets = [
-    { id: CURRENT_RHYTHM_SOUND_SET_ID, name: t('settings.currentRhythm') },
-    ...SOUND_SETS,
-  ];
+  const { isWide } = useWindowLayout();
   return (
     <>
       <ScreenHeader title={t('common.tabs.settings')} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <AppText variant="strong">{t('settings.playback')}</AppText>
-        <TempoLockSwitch />
-
-        <AppText variant="strong" style={styles.sectionTitle}>
-          {t('settings.soundSet')}
-        </AppText>
-        <View role="radiogroup" aria-label={t('settings.soundSet')} style={styles.chips}>
-          {soundSets.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={id === soundSetId}
-              onPress={() => setSoundSetId(id)}
-            />
-          ))}
+      <ScrollView contentContainerStyle={[styles.content, isWide && styles.columns]}>
+        <View style={isWide && styles.column}>
+          <MidiSections />
+          <SoundSetSection />
         </View>
-        <AppText variant="caption" color="textMuted">
-          {t('settings.soundSetDetail')}
-        </AppText>
-        <InstrumentChips soundIds={soundIds} />
+        <View style={isWide && styles.column}>
+          <TempoSection />
+          <AudioSection />
+          <BackupSection />
+          <LanguageSection />
+          <OfflineSection />
+        </View>
       </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  sectionTitle: { marginTop: spacing.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { Chip } from '../controls/Chip';
 import { Switch } from '../controls/Switch';
 import { TextField } from '../controls/TextField';
 import { spacing } from '../theme';
-import { StepperSlider } from './StepperSlider';
+import { StepperSlider } from '../controls/StepperSlider';
 import { TempoHints, TempoSlider } from './TempoSlider';
 
 const COMMON_BAR_COUNTS = [2, 4, 8, 16, 32];

@@ -16,6 +16,7 @@ import { selectOrderedSongIds, selectSong } from '../../state/songs/songSelector
 import { ActionMenu, type MenuAction } from '../overlay/ActionMenu';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTransferActions } from '../transfer/useTransferActions';
 import { createMoveActions } from './moveActions';
 import { NamePrompt } from '../overlay/NamePrompt';
 
@@ -81,6 +82,7 @@ function SongMenu({
   const dispatch = useAppDispatch();
   const songIds = useAppSelector(selectOrderedSongIds);
   const songId = song.id;
+  const transferActions = useTransferActions({ type: 'song', song });
 
   const listActions: MenuAction[] = [
     {
@@ -111,6 +113,7 @@ function SongMenu({
       icon: Copy,
       onSelect: () => dispatch(duplicateSong(songId)),
     },
+    ...transferActions,
     {
       label: t('common.delete'),
       icon: Trash,

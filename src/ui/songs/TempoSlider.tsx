@@ -5,7 +5,7 @@ import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import { AppText } from '../controls/AppText';
 import type { SliderProps } from '../controls/Slider';
 import { JazzChartTempo } from '../rhythm/JazzChartTempo';
-import { StepperSlider } from './StepperSlider';
+import { StepperSlider } from '../controls/StepperSlider';
 
 export function TempoSlider(
   props: Pick<SliderProps, 'label' | 'value' | 'onChange'>,

@@ -1,14 +1,5 @@
 import { createInstance } from 'i18next';
-import { common } from './en/common';
-import { editor } from './en/editor';
-import { grooves } from './en/grooves';
-import { pads } from './en/pads';
-import { settings } from './en/settings';
-import { songs } from './en/songs';
-import { strokes } from './en/strokes';
-import { transport } from './en/transport';
-
-const en = { common, editor, grooves, pads, settings, songs, strokes, transport };
+import { en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

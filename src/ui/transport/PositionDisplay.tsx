@@ -1,23 +1,20 @@
-import Unlink from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getBeatsPerBar } from '../../music/meter';
 import { selectTransportRhythm } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
+import { SyncIndicator } from '../link/SyncIndicator';
 import { useAppSelector } from '../storeHooks';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
 
 export function PositionDisplay(): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <BarCounter />
       <BeatIndicator />
-      <View accessible role="img" aria-label={t('transport.syncOff')}>
-        <Unlink size={14} color={colors.textMuted} />
-      </View>
+      <SyncIndicator />
     </View>
   );
 }
@@ -28,9 +25,11 @@ function BarCounter(): ReactElement {
   const section = usePlayhead(({ bar }) => bar.section);
   const barIndex = usePlayhead(({ bar }) => bar.barIndex) ?? 0;
   const isFill = usePlayhead((position) => position.isFill);
+  const beatsUntilStart = usePlayhead((position) => position.beatsUntilStart);
 
   function getLabel(): string {
     if (isStarting) return t('transport.loading');
+    if (beatsUntilStart) return t('transport.startsIn', { count: beatsUntilStart });
     if (section === 'intro' || section === 'ending') return t(`transport.${section}`);
     return t('transport.bar', { number: barIndex + 1 });
   }
@@ -49,8 +48,8 @@ function BarCounter(): ReactElement {
 
 function BeatIndicator(): ReactElement {
   const timeSig = useAppSelector((state) => selectTransportRhythm(state)?.timeSig ?? '4/4');
-  const currentBeatIndex = usePlayhead(({ bar, beatIndex }) =>
-    bar.section === 'audition' ? null : beatIndex,
+  const currentBeatIndex = usePlayhead(({ bar, beatIndex, beatsUntilStart }) =>
+    bar.section === 'audition' || beatsUntilStart > 0 ? null : beatIndex,
   );
   return (
     <View aria-hidden style={styles.beats}>

@@ -7,7 +7,7 @@ import { getAllowedGrids, hasTripletGrid } from '../../../music/meter';
 import type { Rhythm } from '../../../music/rhythm';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { useAppDispatch } from '../../storeHooks';
-import { SegmentedControl } from '../controls/SegmentedControl';
+import { SegmentedControl } from '../../controls/SegmentedControl';
 import { Field } from './Field';
 
 export function GridField({

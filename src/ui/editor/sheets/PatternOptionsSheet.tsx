@@ -8,7 +8,7 @@ import { applyEdit } from '../../../state/editor/editCommands';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch } from '../../storeHooks';
-import { SegmentedControl } from '../controls/SegmentedControl';
+import { SegmentedControl } from '../../controls/SegmentedControl';
 import { getPatternName } from '../editorLabels';
 import type { EditorSheetProps } from '../editorProps';
 import { Field } from './Field';

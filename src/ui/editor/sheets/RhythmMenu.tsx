@@ -9,6 +9,7 @@ import { MAX_ROW_COUNT } from '../../../music/rhythm';
 import { redoEdit } from '../../../state/editor/editCommands';
 import { ActionMenu, type MenuAction } from '../../overlay/ActionMenu';
 import { useAppDispatch } from '../../storeHooks';
+import { useTransferActions } from '../../transfer/useTransferActions';
 import { useWindowLayout } from '../../useWindowLayout';
 import type { EditorSheetProps } from '../editorProps';
 import { RANDOMIZERS } from '../randomizers';
@@ -18,6 +19,7 @@ export function RhythmMenu({ document, onOpenSheet, onClose }: EditorSheetProps)
   const dispatch = useAppDispatch();
   const { isWide, isShort } = useWindowLayout();
   const { rhythm, redoStack } = document;
+  const transferActions = useTransferActions({ type: 'rhythm', rhythm });
 
   // The menu takes the actions for which the window has no room.
   const actions: MenuAction[] = [];
@@ -43,6 +45,7 @@ export function RhythmMenu({ document, onOpenSheet, onClose }: EditorSheetProps)
       onSelect: () => onOpenSheet('addRow'),
     },
     { label: t('editor.rename'), icon: Pencil, onSelect: () => onOpenSheet('rename') },
+    ...transferActions,
     {
       label: t('common.delete'),
       icon: Trash,

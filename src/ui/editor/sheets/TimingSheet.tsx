@@ -8,7 +8,7 @@ import { applyEdit, changeRhythmTempo } from '../../../state/editor/editCommands
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch, useSetting } from '../../storeHooks';
 import { EditSlider } from '../controls/EditSlider';
-import { SegmentedControl } from '../controls/SegmentedControl';
+import { SegmentedControl } from '../../controls/SegmentedControl';
 import type { EditorSheetProps } from '../editorProps';
 import { FeelField } from './FeelField';
 import { Field } from './Field';

@@ -14,7 +14,7 @@ import { Button } from '../../controls/Button';
 import { IconButton } from '../../controls/IconButton';
 import { useAppDispatch } from '../../storeHooks';
 import { colors, spacing } from '../../theme';
-import { SegmentedControl } from '../controls/SegmentedControl';
+import { SegmentedControl } from '../../controls/SegmentedControl';
 
 /** Chooses the bar of a fill, intro or ending, and how to hear it. */
 export function PatternToolbar({ document }: { document: EditorDocument }): ReactElement {

@@ -4,7 +4,11 @@ export const common = {
   back: 'Back',
   delete: 'Delete',
   save: 'Save',
+  export: 'Export',
+  share: 'Share',
   off: 'Off',
+  decrease: 'Decrease: {{label}}',
+  increase: 'Increase: {{label}}',
   missingRhythm: 'Missing rhythm',
   bars_one: '{{count}} bar',
   bars_other: '{{count}} bars',
@@ -59,6 +63,10 @@ export const common = {
     sampleLoadFailed: {
       title: 'Could not load {{instrument}}',
       detail: 'The other sounds play on. Play tries again.',
+    },
+    audioBlocked: {
+      title: 'Tap anywhere to turn on the sound',
+      detail: 'The browser keeps a page silent until you touch it.',
     },
     audioUnavailable: {
       title: 'No sound output',

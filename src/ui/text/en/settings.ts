@@ -1,6 +1,7 @@
 export const settings = {
-  playback: 'Playback',
+  tempoSync: 'Tempo and sync',
   soundSet: 'Sound set',
-  soundSetDetail: 'A new rhythm starts with these instruments. Tap one to hear it.',
+  soundSetDetail:
+    'The sound module plays these instruments, and a new rhythm starts with them. Tap one to hear it.',
   currentRhythm: 'Current rhythm',
 } as const;

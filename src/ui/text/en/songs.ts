@@ -64,6 +64,4 @@ export const songs = {
     tempo: 'Part tempo',
   },
   usualTempo: '{{name}} suits {{min}}–{{max}} BPM',
-  decrease: 'Decrease: {{label}}',
-  increase: 'Increase: {{label}}',
 } as const;

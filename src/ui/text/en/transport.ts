@@ -6,7 +6,7 @@ export const transport = {
   bar: 'Bar {{number}}',
   intro: 'Intro',
   ending: 'Ending',
-  syncOff: 'Sync off',
+  startsIn: 'In {{count}}',
   tempo: 'Tempo',
   bpm: 'BPM',
   slower: 'Slower',

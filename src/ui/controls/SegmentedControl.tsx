@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from '../../controls/AppText';
-import { Touchable } from '../../controls/Touchable';
-import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
-import { useWindowLayout } from '../../useWindowLayout';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
+import { useWindowLayout } from '../useWindowLayout';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../controls/IconButton';
-import { Slider, type SliderProps } from '../controls/Slider';
+import { IconButton } from './IconButton';
+import { Slider, type SliderProps } from './Slider';
 import { spacing } from '../theme';
 
 /** A slider with step buttons, for a range with more values than a finger can tell apart. */
@@ -15,13 +15,13 @@ export function StepperSlider(props: SliderProps & { min: number; max: number })
     <View style={styles.row}>
       <Slider {...props} style={styles.slider} />
       <IconButton
-        label={t('songs.decrease', { label })}
+        label={t('common.decrease', { label })}
         icon={Minus}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
       <IconButton
-        label={t('songs.increase', { label })}
+        label={t('common.increase', { label })}
         icon={Plus}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { LinkSession } from '../../src/ports/linkSession';
+
+export class LocalLinkSession implements LinkSession {
+  readonly isPlaceholder = true;
+}

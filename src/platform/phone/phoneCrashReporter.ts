@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { CrashReporter } from '../../ports/crashReporter';
+
+export function createPhoneCrashReporter(): CrashReporter | null {
+  return null;
+}

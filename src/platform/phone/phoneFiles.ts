@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { FileAccess } from '../../ports/files';
+
+export function createPhoneFiles(): FileAccess {
+  return {} as FileAccess;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { LinkSession } from '../../ports/linkSession';
+
+export function createPhoneLink(): LinkSession | null {
+  return null;
+}

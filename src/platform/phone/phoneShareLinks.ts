@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { ShareLinks } from '../../ports/shareLinks';
+
+export function createPhoneShareLinks(): ShareLinks | null {
+  return null;
+}

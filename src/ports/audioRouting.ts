@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export interface AudioRouting {
+  readonly isPlaceholder?: true;
+}

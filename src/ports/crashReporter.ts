@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export interface CrashReporter {
+  readonly isPlaceholder?: true;
+}

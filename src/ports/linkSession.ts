@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export interface LinkSession {
+  readonly isPlaceholder?: true;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export interface OfflineCache {
+  readonly isPlaceholder?: true;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export interface PlaybackSession {
+  readonly isPlaceholder?: true;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export interface ShareLinks {
+  readonly isPlaceholder?: true;
+}

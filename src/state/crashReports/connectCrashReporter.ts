@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type { AppStore, CommandDependencies } from '../rootReducer';
+
+export function connectCrashReporter(_store: AppStore, _dependencies: CommandDependencies): void {}

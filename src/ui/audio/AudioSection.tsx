@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AudioSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function LinkSettings(): null {
+  return null;
+}

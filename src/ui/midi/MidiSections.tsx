@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function MidiSections(): null {
+  return null;
+}

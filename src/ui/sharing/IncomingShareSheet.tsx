@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function IncomingShareSheet(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const link = { syncOff: 'Sync off' } as const;

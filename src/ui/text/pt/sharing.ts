@@ -1,0 +1,4 @@
+import type { sharing as en } from '../en/sharing';
+import type { Translation } from '../translation';
+
+export const sharing: Translation<typeof en> = {};

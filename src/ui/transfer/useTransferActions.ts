@@ -1,0 +1,23 @@
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { transferSheetSet, type TransferSubject } from '../../state/transfer/transferSlice';
+import type { MenuAction } from '../overlay/ActionMenu';
+import { useAppDispatch } from '../storeHooks';
+
+export function useTransferActions(subject: TransferSubject): MenuAction[] {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return [
+    {
+      label: t('common.export'),
+      icon: Download,
+      onSelect: () => dispatch(transferSheetSet({ type: 'export', subject })),
+    },
+    {
+      label: t('common.share'),
+      icon: Share2,
+      onSelect: () => dispatch(transferSheetSet({ type: 'share', subject })),
+    },
+  ];
+}
