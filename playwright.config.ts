@@ -17,6 +17,8 @@ export default defineConfig({
     baseURL: APP_URL ?? PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // The service worker downloads every sample, so only the offline tests allow it.
+    serviceWorkers: 'block',
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   webServer: APP_URL
