@@ -90,10 +90,14 @@ export class Mixer {
 }
 
 /** Volume follows the square law that General MIDI recommends for controller 7. */
-function getMasterGain({ masterVolume }: MixerLevels): number {
-  return (masterVolume / MAX_VOLUME) ** 2 / SOFT_CLIP_INPUT_RANGE;
+export function getVolumeGain({ masterVolume }: MixerLevels): number {
+  return (masterVolume / MAX_VOLUME) ** 2;
 }
 
-function getReverbGain({ reverb }: MixerLevels): number {
+function getMasterGain(levels: MixerLevels): number {
+  return getVolumeGain(levels) / SOFT_CLIP_INPUT_RANGE;
+}
+
+export function getReverbGain({ reverb }: MixerLevels): number {
   return (reverb / 100) * MAX_REVERB_GAIN;
 }

@@ -11,21 +11,26 @@ const HIGH_PASS_HZ = 220;
 const LOW_PASS_START_HZ = 7000;
 const LOW_PASS_END_HZ = 1500;
 
-/** Builds the stereo impulse response of a medium room. Each channel has unit energy. */
+/** Builds the stereo impulse response of a medium room. */
 export function createRoomImpulse(context: AudioContext): AudioBuffer {
-  const frameCount = Math.round(DURATION_SECONDS * context.sampleRate);
-  const buffer = context.createBuffer(2, frameCount, context.sampleRate);
+  const { sampleRate } = context;
+  const buffer = context.createBuffer(2, getImpulseFrameCount(sampleRate), sampleRate);
   for (const channelIndex of [0, 1]) {
-    buffer.copyToChannel(createTail(frameCount, context.sampleRate, channelIndex), channelIndex);
+    buffer.copyToChannel(createImpulseChannel(sampleRate, channelIndex), channelIndex);
   }
   return buffer;
 }
 
-function createTail(
-  frameCount: number,
+export function getImpulseFrameCount(sampleRate: number): number {
+  return Math.round(DURATION_SECONDS * sampleRate);
+}
+
+/** The result has unit energy. */
+export function createImpulseChannel(
   sampleRate: number,
-  seed: number,
+  channelIndex: number,
 ): Float32Array<ArrayBuffer> {
+  const frameCount = getImpulseFrameCount(sampleRate);
   const getCoefficient = (hz: number): number => 1 - Math.exp((-2 * Math.PI * hz) / sampleRate);
   const highPassCoefficient = getCoefficient(HIGH_PASS_HZ);
   let lowPassCoefficient = getCoefficient(LOW_PASS_START_HZ);
@@ -38,7 +43,8 @@ function createTail(
   let bass = 0;
   let energy = 0;
   for (let frame = Math.round(PRE_DELAY_SECONDS * sampleRate); frame < frameCount; frame++) {
-    lowPassed += lowPassCoefficient * (getKeyedRandom(seed * frameCount + frame) - 0.5 - lowPassed);
+    const noise = getKeyedRandom(channelIndex * frameCount + frame) - 0.5;
+    lowPassed += lowPassCoefficient * (noise - lowPassed);
     bass += highPassCoefficient * (lowPassed - bass);
     const value = (lowPassed - bass) * amplitude;
     tail[frame] = value;

@@ -55,6 +55,6 @@ export function selectSample(
   return nearestSample;
 }
 
-function getSamplePath(sound: Sound, layerIndex: number, roundRobinIndex: number): string {
+export function getSamplePath(sound: Sound, layerIndex: number, roundRobinIndex: number): string {
   return sound.samples[layerIndex * ROUND_ROBIN_COUNT + roundRobinIndex]!;
 }

@@ -1,11 +1,18 @@
 import { clamp } from '../music/math';
-import { getLayerIndex, getVelocityGain, ROUND_ROBIN_COUNT } from '../music/velocity';
+import { getLayerIndex } from '../music/velocity';
 import type { AudioOutput } from '../ports/audioOutput';
 import type { TimedHit } from './barQueue';
 import type { Mixer } from './mixer';
 import type { SampleCache } from './sampleCache';
 import { selectSample } from './sampleSelection';
-import { areSpecsEqual, Voice, type Damping, type VoiceSpec } from './voice';
+import { areSpecsEqual, Voice, type VoiceSpec } from './voice';
+import {
+  getHitGain,
+  getLayerKey,
+  getNextRoundRobin,
+  getStartFrame,
+  listDampings,
+} from './voiceRules';
 
 const STOP_FADE_SECONDS = 0.15;
 /** A played hit is remembered this long, so that a change which delays it cannot repeat it. */
@@ -149,31 +156,20 @@ export class Sampler {
       roundRobinIndex,
     );
     if (!sample) return undefined;
-    const idealStartTime = this.roundToFrame(hit.time - sound.leadInSeconds);
-    const startTime = Math.max(idealStartTime, this.roundToFrame(earliestTime));
+    const { sampleRate } = this.output.context;
+    const idealStartTime = getStartFrame(hit, sampleRate) / sampleRate;
+    const startTime = Math.max(idealStartTime, Math.round(earliestTime * sampleRate) / sampleRate);
     const offsetSeconds = clamp(startTime - idealStartTime, 0, sound.leadInSeconds);
-    const gain = hit.rowSound.gain * sample.gain * getVelocityGain(hit.midiVelocity);
+    const gain = getHitGain(hit) * sample.gain;
     return { buffer: sample.buffer, channel, gain, startTime, offsetSeconds };
   }
 
-  /** A start between two frames makes browsers interpolate the sample, which dulls it. */
-  private roundToFrame(time: number): number {
-    const { sampleRate } = this.output.context;
-    return Math.round(time * sampleRate) / sampleRate;
-  }
-
-  /** Fades each voice at the first later hit of its row that damps its stroke. */
   private updateDamping(commitTime: number): void {
-    const nextDampings = new Map<string, Damping>();
-    const latestFirst = sortByTime([...this.committed, ...this.pending.values()]).reverse();
-    for (const { hit, voice } of latestFirst) {
-      const { sound, channel } = hit.rowSound;
-      if (!isDampingFinal(voice, commitTime)) {
-        voice.setDamping(nextDampings.get(channel.key + sound.stroke));
-      }
-      const damping = { startTime: hit.time, durationSeconds: sound.dampSeconds };
-      for (const stroke of sound.damps) nextDampings.set(channel.key + stroke, damping);
-    }
+    const scheduledHits = sortByTime([...this.committed, ...this.pending.values()]);
+    const dampings = listDampings(scheduledHits.map(({ hit }) => hit));
+    scheduledHits.forEach(({ voice }, index) => {
+      if (!isDampingFinal(voice, commitTime)) voice.setDamping(dampings[index]);
+    });
   }
 
   private commitVoices(commitTime: number): void {
@@ -201,14 +197,6 @@ export class Sampler {
       this.committedKeys.delete(hit.key);
     }
   }
-}
-
-function getLayerKey(hit: TimedHit): string {
-  return `${hit.rowSound.sound.id}:${getLayerIndex(hit.midiVelocity)}`;
-}
-
-function getNextRoundRobin(lastRoundRobins: Map<string, number>, layerKey: string): number {
-  return ((lastRoundRobins.get(layerKey) ?? -1) + 1) % ROUND_ROBIN_COUNT;
 }
 
 function isDampingFinal(voice: Voice, commitTime: number): boolean {
