@@ -1,4 +1,5 @@
-// PLACEHOLDER
+import { getLocales } from 'react-native-localize';
+
 export function listPhoneLanguageTags(): string[] {
-  return ['en'];
+  return getLocales().map(({ languageTag }) => languageTag);
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findStyle } from '../../library/rhythms/catalog';
 import type { Rhythm } from '../../music/rhythm';
 import { AppText } from '../controls/AppText';
+import type { Language } from '../language/resolveLanguage';
 import { describeRhythm } from '../rhythm/describeRhythm';
 import { InstrumentChips } from '../rhythm/InstrumentChips';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
@@ -16,7 +17,7 @@ interface RhythmDetailsProps {
 }
 
 export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const style = findStyle(rhythm.style);
   const { tempoRange } = rhythm;
   return (
@@ -38,7 +39,7 @@ export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactE
           )}
         </View>
       </View>
-      {style && <AppText>{style.description.en}</AppText>}
+      {style && <AppText>{style.description[i18n.resolvedLanguage as Language]}</AppText>}
       {style?.evidence === 'unconfirmed' && (
         <AppText variant="caption" color="textMuted">
           {t('grooves.unconfirmedStyle')}

@@ -39,13 +39,19 @@ export const editor = {
     normal: 'normal',
     accent: 'accent',
   },
-  /** For stroke names that are wider than a cell. */
+  /** For stroke names that are wider than a cell in either language. */
   shortStrokes: {
     bacalhau: 'Bac.',
+    'brush-sweep': 'Sweep',
+    closed: 'Closed',
     'cross-stick': 'Cross',
     cupped: 'Cup',
+    jingles: 'Jingles',
+    muted: 'Muted',
     rimshot: 'Shot',
+    shake: 'Shake',
     stopped: 'Stp.',
+    thumb: 'Thumb',
   },
   grid: {
     pages: 'Part of the bar',
@@ -70,7 +76,7 @@ export const editor = {
     jamProbability: 'Jam probability',
     percent: '{{value}}%',
     level: 'Level',
-    decibels: '{{value}} dB',
+    decibels: '{{value, number}} dB',
     randomize: 'Randomize row',
     clear: 'Clear row',
     keepGroove: 'Keep the groove',

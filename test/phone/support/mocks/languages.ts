@@ -1,0 +1,3 @@
+jest.mock('react-native-localize', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+}));
