@@ -1,0 +1,4 @@
+jest.mock('../../../../src/platform/phone/specs/NativeMidi', () => {
+  const { FakeNativeMidi } = require('../../../support/fakeNativeMidi');
+  return { __esModule: true, default: new FakeNativeMidi() };
+});
