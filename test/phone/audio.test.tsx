@@ -3,16 +3,17 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 import { loadBundledSample } from '../../src/platform/phone/bundledSamples';
-import { createPhoneAudio } from '../../src/platform/phone/phoneAudio';
+import { createPhoneAudioServices } from '../../src/platform/phone/phoneAudioServices';
+import NativeAudioDevice from '../../src/platform/phone/specs/NativeAudioDevice';
 import { mountApp, pressByRole } from './support/mountApp';
 
 afterEach(() => jest.clearAllMocks());
 
 function sendSystemEvent(name: string, event: object) {
-  const [, listener] = jest
-    .mocked(AudioManager.addSystemEventListener)
-    .mock.calls.find(([type]) => type === name)!;
-  return act(() => listener(event as any));
+  const { calls } = jest.mocked(AudioManager.addSystemEventListener).mock;
+  return act(() => {
+    for (const [type, listener] of calls) if (type === name) listener(event as any);
+  });
 }
 
 test.each([
@@ -35,6 +36,22 @@ test('Play activates the audio session again after an interruption', async () =>
   expect(AudioManager.setAudioSessionActivity).toHaveBeenCalledWith(true);
 });
 
+test('a buffer size chosen in Settings goes to the device, and the size in use stays shown', async () => {
+  await mountApp();
+  await pressByRole('tab', 'Settings');
+  await pressByRole('radio', '256 frames');
+  expect(NativeAudioDevice.setPreferredBufferFrames).toHaveBeenLastCalledWith(256);
+  expect(screen.getByText('Buffer size: 1024 frames (21 ms)')).toBeOnTheScreen();
+});
+
+test('Settings names a connected host', async () => {
+  await mountApp();
+  await pressByRole('tab', 'Settings');
+  const [emitStatus] = jest.mocked(NativeAudioDevice.onStatusChange).mock.lastCall!;
+  await act(() => emitStatus({ ...NativeAudioDevice.getStatus(), connectedProtocol: 'audiobus' }));
+  expect(screen.getByText('Sound goes to Audiobus')).toBeOnTheScreen();
+});
+
 test('a released source moves to a muted bus, where the native graph can free it', () => {
   const source = {
     buffer: null,
@@ -43,7 +60,7 @@ test('a released source moves to a muted bus, where the native graph can free it
     connect: jest.fn(),
     disconnect: jest.fn(),
   };
-  createPhoneAudio().releaseSource(source);
+  createPhoneAudioServices().audio.releaseSource(source);
   expect(source.stop).toHaveBeenCalled();
   expect(source.connect.mock.calls[0][0].gain.value).toBe(0);
 });

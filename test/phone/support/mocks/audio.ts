@@ -8,3 +8,23 @@ jest.mock('react-native-audio-api', () => ({
     addSystemEventListener: jest.fn(),
   },
 }));
+
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
+jest.mock('../../../../src/platform/phone/specs/NativeAudioDevice', () => ({
+  getStatus: () => ({
+    offeredProtocol: 'interAppAudio',
+    connectedProtocol: 'none',
+    isInHostSession: false,
+    sampleRate: 48_000,
+    bufferFrames: 1024,
+    canSetBufferSize: true,
+    outputLatencySeconds: 0.01,
+  }),
+  publishOutput: jest.fn(),
+  setPreferredBufferFrames: jest.fn(),
+  onStatusChange: jest.fn(),
+}));

@@ -1,0 +1,4 @@
+<resources>
+    <string name="playback_channel">Reprodução</string>
+    <string name="playback_stop">Parar</string>
+</resources>

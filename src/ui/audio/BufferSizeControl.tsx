@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../controls/AppText';
+import { SegmentedControl } from '../controls/SegmentedControl';
+import { useSetting } from '../storeHooks';
+
+const SYSTEM_CHOICE = 0;
+const FRAME_COUNTS = [128, 256, 512, 1024];
+
+export function BufferSizeControl({ framesInUse }: { framesInUse: number }): ReactElement {
+  const { t } = useTranslation();
+  const [preferredFrames, setPreferredFrames] = useSetting('bufferFrames');
+  const isOverridden = preferredFrames !== SYSTEM_CHOICE && preferredFrames !== framesInUse;
+  return (
+    <>
+      <SegmentedControl
+        label={t('audio.bufferSize')}
+        options={[
+          { value: SYSTEM_CHOICE, label: t('audio.automatic') },
+          ...FRAME_COUNTS.map((frameCount) => ({
+            value: frameCount,
+            label: String(frameCount),
+            accessibleName: t('audio.bufferOption', { frameCount }),
+          })),
+        ]}
+        value={preferredFrames}
+        onChange={setPreferredFrames}
+      />
+      <AppText variant="caption" color="textMuted">
+        {t(isOverridden ? 'audio.bufferOverridden' : 'audio.bufferHint')}
+      </AppText>
+    </>
+  );
+}
