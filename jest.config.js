@@ -13,7 +13,7 @@ module.exports = {
   ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|lucide|moti|react-redux))',
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@sentry/react-native|immer|lucide|moti|react-redux))',
   ],
   testTimeout: 120_000,
 };

@@ -10,5 +10,10 @@ const services = createWebServices();
 const scriptedMidi = new ScriptedMidi();
 const link = new LocalLinkSession();
 
-mountApp({ ...services, midi: combineMidiPorts(services.midi, scriptedMidi), link });
+mountApp({
+  ...services,
+  midi: combineMidiPorts(services.midi, scriptedMidi),
+  link,
+  offlineCache: null,
+});
 mountDevPanel(scriptedMidi, link);

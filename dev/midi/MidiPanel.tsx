@@ -1,10 +1,10 @@
 import { useEffect, useState, type FormEvent, type ReactElement } from 'react';
 import {
   CLOCK,
-  CLOCK_PULSES_PER_BEAT,
   CONTINUE,
   CONTROL_CHANGE,
   encodeMessage,
+  getPulsePeriodMs,
   NOTE_ON,
   PROGRAM_CHANGE,
   START,
@@ -97,7 +97,7 @@ function startClock(midi: ScriptedMidi, bpm: number): () => void {
   const timer = setInterval(() => {
     while (nextTimestamp <= performance.now()) {
       midi.playBytes([CLOCK], nextTimestamp);
-      nextTimestamp += 60_000 / bpm / CLOCK_PULSES_PER_BEAT;
+      nextTimestamp += getPulsePeriodMs(bpm);
     }
   }, CLOCK_TIMER_MS);
   return () => clearInterval(timer);

@@ -14,7 +14,7 @@ export const PAD_ACTIONS = [
   'pad7',
   'pad8',
 ] as const;
-export const TRANSPORT_ACTIONS = [
+const TRANSPORT_ACTIONS = [
   'playOrStop',
   'introOrEnd',
   'intro',
@@ -29,6 +29,8 @@ export const TRANSPORT_ACTIONS = [
 export const MIDI_ACTIONS = [...TRANSPORT_ACTIONS, ...PAD_ACTIONS] as const;
 
 export type MidiAction = (typeof MIDI_ACTIONS)[number];
+
+export type ValueControl = 'rhythm' | 'volume' | 'swing' | 'bank' | 'reverb';
 
 export interface MidiTrigger {
   type: (typeof TRIGGER_TYPES)[number];
@@ -48,13 +50,13 @@ export interface ControlMapOptions {
 }
 
 /** Controllers that set a value, by controller number. */
-export const VALUE_CONTROLLERS = new Map([
+export const VALUE_CONTROLS = new Map<number, ValueControl>([
   [0, 'rhythm'],
   [7, 'volume'],
   [11, 'swing'],
   [32, 'bank'],
   [91, 'reverb'],
-] as const);
+]);
 
 const PAD_NOTES = {
   standard: [60, 62, 64, 65, 67, 61, 63, 66],
@@ -66,6 +68,10 @@ const TRIGGER_TYPES_BY_STATUS = new Map<number, MidiTrigger['type']>([
   [PROGRAM_CHANGE, 'program'],
   [CONTROL_CHANGE, 'controller'],
 ]);
+
+export function isPadAction(action: MidiAction): action is (typeof PAD_ACTIONS)[number] {
+  return PAD_ACTIONS.some((padAction) => padAction === action);
+}
 
 export function getMessageTrigger({ status, data1 }: MidiMessage): MidiTrigger | null {
   const type = TRIGGER_TYPES_BY_STATUS.get(status);

@@ -28,6 +28,10 @@ export interface MidiMessage {
   timestamp: number;
 }
 
+export function getPulsePeriodMs(bpm: number): number {
+  return 60_000 / CLOCK_PULSES_PER_BEAT / bpm;
+}
+
 export function createSystemMessage(status: number, timestamp: number): MidiMessage {
   return { status, data1: 0, data2: 0, channel: 0, timestamp };
 }

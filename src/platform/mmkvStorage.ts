@@ -4,8 +4,8 @@ import type { KeyValueStorage } from '../ports/storage';
 /** Part of the stored format. */
 export const STORAGE_ID = 'brazilian-drum-machine';
 
-export function createMmkvStorage(): KeyValueStorage {
-  const mmkv = createMMKV({ id: STORAGE_ID });
+export function createMmkvStorage(id: string = STORAGE_ID): KeyValueStorage {
+  const mmkv = createMMKV({ id });
   return {
     isPersistent: true,
     getAllKeys: () => mmkv.getAllKeys(),

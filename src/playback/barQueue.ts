@@ -42,8 +42,11 @@ export interface RunOptions {
   countInBeats: number;
 }
 
+type PlacedHit = Omit<TimedHit, 'time'> & { beat: number };
+
 interface QueuedBar extends PlacedBar {
-  hits: (Omit<TimedHit, 'time'> & { beat: number })[];
+  /** Planned on first use, so that joining a clock many bars in stays quick. */
+  hits?: PlacedHit[];
 }
 
 /** Places bars on the audio clock: the bar being heard, and those derived from it on demand. */
@@ -58,7 +61,8 @@ export class BarQueue {
     private inputs: PlanInputs,
   ) {
     const timeline = { bpm: run.bpm, originBeat: 0, originTime: 0 };
-    this.bars = [this.createQueuedBar(run.firstBar, 0, timeline)];
+    const firstBar = { bar: run.firstBar, startBeat: 0, timeline };
+    this.bars = [{ ...firstBar, hits: this.planHits(firstBar) }];
   }
 
   /** Drops the bars that are over at `time`. Returns null when none is left. */
@@ -77,7 +81,7 @@ export class BarQueue {
   setCurrentBar(bar: Bar, inputs: PlanInputs = this.inputs): void {
     this.inputs = inputs;
     const [current] = this.bars;
-    if (current) this.bars = [this.createQueuedBar(bar, current.startBeat, current.timeline)];
+    if (current) this.bars = [{ bar, startBeat: current.startBeat, timeline: current.timeline }];
   }
 
   /** `originTime` is when the count-in starts or, without one, the first bar. */
@@ -112,6 +116,7 @@ export class BarQueue {
   listHits(endTime: number): TimedHit[] {
     const timedHits: TimedHit[] = [];
     for (const queued of this.listBars(endTime + MAX_ANTICIPATION_SECONDS)) {
+      queued.hits ??= this.planHits(queued);
       for (const { key, beat, midiVelocity, rowSound } of queued.hits) {
         const time = getTimeAtBeat(queued.timeline, beat);
         if (time <= endTime) timedHits.push({ key, time, midiVelocity, rowSound });
@@ -133,7 +138,7 @@ export class BarQueue {
     const timeline = bpm
       ? { bpm, originBeat: startBeat, originTime: getEndTime(previous) }
       : previous.timeline;
-    this.bars.push(this.createQueuedBar(bar, startBeat, timeline));
+    this.bars.push({ bar, startBeat, timeline });
   }
 
   private findNewTempo(previous: PlacedBar, bar: Bar): number | null {
@@ -144,17 +149,16 @@ export class BarQueue {
     );
   }
 
-  private createQueuedBar(bar: Bar, startBeat: number, timeline: Timeline): QueuedBar {
+  private planHits({ bar, startBeat }: PlacedBar): PlacedHit[] {
     const { runIndex, countInBeats } = this.run;
     const countIn = startBeat === 0 ? listClicks(bar, -countInBeats, 0) : [];
     const barHits = listBarHits(bar, { ...this.inputs, seed: this.inputs.seed + runIndex });
-    const hits = [...countIn, ...barHits].map(({ id, beat, midiVelocity, rowSound }) => ({
+    return [...countIn, ...barHits].map(({ id, beat, midiVelocity, rowSound }) => ({
       key: `${runIndex}:${startBeat}:${id}`,
       beat: startBeat + beat,
       midiVelocity,
       rowSound,
     }));
-    return { bar, startBeat, timeline, hits };
   }
 }
 

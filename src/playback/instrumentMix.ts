@@ -1,7 +1,7 @@
 import { findSound } from '../library/sounds/catalog';
 import { convertDbToGain } from '../music/math';
 import type { Rhythm } from '../music/rhythm';
-import type { RowSound } from './rhythmSounds';
+import { resolveRowSound, type RowSound } from './rhythmSounds';
 
 /** The user's changes to one instrument, on top of each rhythm's own balance. */
 export interface MixStrip {
@@ -46,6 +46,13 @@ export function getStripId(instrumentId: string): string {
 export function listStripIds(rhythm: Rhythm): string[] {
   const sounds = rhythm.tracks.flatMap(({ soundId }) => findSound(soundId) ?? []);
   return [...new Set(sounds.map(({ instrumentId }) => getStripId(instrumentId)))];
+}
+
+/** Returns the default stroke of the first row on the strip, before the mix is applied. */
+export function findStripSound(rhythm: Rhythm, stripId: string): RowSound | undefined {
+  return rhythm.tracks
+    .map((track, rowIndex) => resolveRowSound(track, rowIndex, null))
+    .find((rowSound) => rowSound && getStripId(rowSound.sound.instrumentId) === stripId);
 }
 
 export function listAudibleStripIds(rhythm: Rhythm, mix: InstrumentMix): string[] {

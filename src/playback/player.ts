@@ -1,4 +1,5 @@
 import type { Sound } from '../library/sounds/types';
+import { clamp } from '../music/math';
 import type { Rhythm } from '../music/rhythm';
 import { clampTempo } from '../music/tempo';
 import type { TempoSource } from '../music/tempoSource';
@@ -128,13 +129,23 @@ export class Player {
     const rowSound = resolveSingleSound(soundId);
     if (!rowSound) return;
     if (!this.isReady([rowSound.sound])) await this.prepareOutput([rowSound.sound]);
-    if (this.output.isActive()) this.playHit(rowSound, midiVelocity);
+    if (this.output.isActive())
+      this.playHit(rowSound, midiVelocity, this.output.context.currentTime);
   }
 
-  /** Plays one stroke now or never, because a late note is a wrong note. */
-  playNote(rowSound: RowSound, midiVelocity: number): void {
-    if (this.isClockRunning()) this.playHit(rowSound, midiVelocity);
-    else void this.activateOutput();
+  /**
+   * Plays one stroke at once, or at `hostTimeMs` if another app has sent it ahead. It is dropped
+   * while the output is not running, because a late note is a wrong note.
+   */
+  playNote(rowSound: RowSound, midiVelocity: number, hostTimeMs: number): void {
+    if (!this.isClockRunning()) return void this.activateOutput();
+    let time = this.output.context.currentTime;
+    if (hostTimeMs > this.options.ticker.getHostTimeMs()) {
+      this.clockMapper.updateOffset();
+      const dueTime = this.clockMapper.toAudioTime(hostTimeMs / 1000);
+      time = clamp(dueTime, time, time + this.output.limits.lookaheadSeconds);
+    }
+    this.playHit(rowSound, midiVelocity, time);
   }
 
   /** While an external clock is followed, this is a request that the clock may ignore. */
@@ -148,9 +159,16 @@ export class Player {
     this.followTempoSource();
   }
 
-  setTempoSource(source: TempoSource | null): void {
+  setTempoSource(source: TempoSource): void {
     this.follower.setSource(source);
-    if (source) this.startListening();
+    this.startListening();
+    this.followTempoSource();
+  }
+
+  /** Has no effect if another source has replaced `source`. */
+  removeTempoSource(source: TempoSource): void {
+    if (!this.follower.isSource(source)) return;
+    this.follower.setSource(null);
     this.followTempoSource();
   }
 
@@ -201,8 +219,7 @@ export class Player {
     return hasClick || countInBars > 0 ? CLICK_SOUNDS : [];
   }
 
-  private playHit(rowSound: RowSound, midiVelocity: number): void {
-    const time = this.output.context.currentTime;
+  private playHit(rowSound: RowSound, midiVelocity: number, time: number): void {
     this.sampler.playHit({ key: `stroke:${this.strokeCount++}`, time, midiVelocity, rowSound });
     this.startClocks();
   }

@@ -6,6 +6,8 @@ export interface MidiDevice {
   name: string;
   /** The app receives from an input and sends to an output. */
   direction: 'input' | 'output';
+  /** True for the ports that the app itself offers to other apps. */
+  isVirtual?: boolean;
 }
 
 export interface MidiPortListener {

@@ -7,6 +7,7 @@ import type { LinkSession } from './linkSession';
 import type { MidiPort } from './midiPort';
 import type { OfflineCache } from './offlineCache';
 import type { PlaybackSession } from './playbackSession';
+import type { RenderSupport } from './renderSupport';
 import type { ShareLinks } from './shareLinks';
 import type { KeyValueStorage } from './storage';
 import type { Ticker } from './ticker';
@@ -18,6 +19,7 @@ export interface Services {
   storage: KeyValueStorage;
   midi: MidiPort;
   files: FileAccess;
+  renderSupport: RenderSupport;
   /** The device's languages as BCP 47 tags, most preferred first. */
   languageTags: string[];
   playbackSession: PlaybackSession | null;

@@ -13,7 +13,6 @@ import { linkSlice } from './link/linkSlice';
 import { midiSlice } from './midi/midiSlice';
 import { noticesSlice } from './notices/noticesSlice';
 import { offlineSlice } from './offline/offlineSlice';
-import { sharingSlice } from './sharing/sharingSlice';
 import { recordsSlice } from './storage/recordsSlice';
 import type { RecordWriter } from './storage/recordWriter';
 import { transferSlice } from './transfer/transferSlice';
@@ -28,7 +27,6 @@ export const rootReducer = combineSlices(
   linkSlice,
   audioRoutingSlice,
   transferSlice,
-  sharingSlice,
   offlineSlice,
 );
 

@@ -10,7 +10,6 @@ import { noticeCleared, noticeRaised, type Notice } from './notices/noticesSlice
 import { connectOfflineCache } from './offline/connectOfflineCache';
 import { rootReducer, type AppStore } from './rootReducer';
 import { changeTempo } from './settings/settingsCommands';
-import { connectShareLinks } from './sharing/connectShareLinks';
 import { loadRecords, type LoadResult } from './storage/loadRecords';
 import { recordsChanged } from './storage/recordsSlice';
 import { RecordWriter } from './storage/recordWriter';
@@ -73,7 +72,6 @@ export function createAppStore(services: Services): { store: AppStore; playhead:
   connectAudioServices(store, dependencies);
   connectMidi(store, dependencies);
   connectLink(store, dependencies);
-  connectShareLinks(store, dependencies);
   connectOfflineCache(store, dependencies);
   storage.addExternalChangeListener?.((key) =>
     store.dispatch(reloadRecord(key, storage.getString(key))),

@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { AppState, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,30 +7,28 @@ import type { Services } from '../ports/services';
 import { flushRecords } from '../state/storage/storageCommands';
 import { createAppStore } from '../state/store';
 import { CrashBoundary } from './crash/CrashBoundary';
-import { connectLanguage } from './language/connectLanguage';
+import { LanguageProvider } from './language/LanguageProvider';
 import { AppTabs } from './navigation/AppTabs';
 import { OverlayHost } from './overlay/OverlayHost';
 import { IncomingShareSheet } from './sharing/IncomingShareSheet';
-import { i18n } from './text/i18n';
 import { TransferSheets } from './transfer/TransferSheets';
 import { PlayheadContext } from './usePlayhead';
 
 /** Builds the app on an entry point's services and returns its root component. */
 export function createApp(services: Services): ComponentType {
   const { store, playhead } = createAppStore(services);
-  connectLanguage(store, services.languageTags);
   // A backgrounded app can be killed before a delayed write runs.
   AppState.addEventListener('change', () => store.dispatch(flushRecords()));
 
   return function App() {
     return (
       <Provider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <LanguageProvider languageTags={services.languageTags}>
           <PlayheadContext value={playhead}>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar barStyle="light-content" />
-                <CrashBoundary>
+                <CrashBoundary isRoot>
                   <OverlayHost>
                     <AppTabs />
                     <TransferSheets />
@@ -41,7 +38,7 @@ export function createApp(services: Services): ComponentType {
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </PlayheadContext>
-        </I18nextProvider>
+        </LanguageProvider>
       </Provider>
     );
   };

@@ -45,6 +45,10 @@ export function createTestApp(storage = new MemoryStorage(), services: Partial<S
     storage,
     midi,
     files,
+    renderSupport: {
+      loadSample: (path) => output.loadSample(path),
+      yieldToEventLoop: async () => {},
+    },
     languageTags: ['en'],
     playbackSession: null,
     audioRouting: null,

@@ -6,6 +6,7 @@ import { createPhoneFiles } from './phoneFiles';
 import { listPhoneLanguageTags } from './phoneLanguages';
 import { createPhoneLink } from './phoneLink';
 import { createPhoneMidi } from './phoneMidi';
+import { createPhoneRenderSupport } from './phoneRenderSupport';
 import { createPhoneShareLinks } from './phoneShareLinks';
 
 export function createPhoneServices(): Services {
@@ -17,6 +18,7 @@ export function createPhoneServices(): Services {
     midi: createPhoneMidi(),
     link: createPhoneLink(),
     files: createPhoneFiles(),
+    renderSupport: createPhoneRenderSupport(),
     shareLinks: createPhoneShareLinks(),
     languageTags: listPhoneLanguageTags(),
     keyboard: null,

@@ -6,15 +6,19 @@ import { createWebKeyboard } from './webKeyboard';
 import { createWebMidi } from './webMidi';
 import { createWebOfflineCache } from './webOfflineCache';
 import { createWebPlaybackSession } from './webPlaybackSession';
+import { createWebRenderSupport } from './webRenderSupport';
 import { createWebShareLinks } from './webShareLinks';
 import { createWebStorage } from './webStorage';
 import { createWorkerTicker } from './workerTicker';
 
 export function createWebServices(): Services {
+  // First, so that it can report a failure of any other service.
+  const crashReporter = createWebCrashReporter();
+  const audio = createWebAudio();
   return {
-    // First, so that it can report a failure of any other service.
-    crashReporter: createWebCrashReporter(),
-    audio: createWebAudio(),
+    crashReporter,
+    audio,
+    renderSupport: createWebRenderSupport(audio),
     ticker: createWorkerTicker(),
     playbackSession: createWebPlaybackSession(),
     storage: createWebStorage(),

@@ -119,7 +119,7 @@ function stopMissingRhythm(): Command {
   };
 }
 
-function createUserFields(
+export function createUserFields(
   name: string,
 ): Pick<Rhythm, 'id' | 'name' | 'bankId' | 'builtIn' | 'favourite' | 'updatedAt'> {
   const updatedAt = new Date().toISOString();

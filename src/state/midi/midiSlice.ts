@@ -2,17 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { MidiAction, MidiTrigger } from '../../midi/controlMap';
 import type { MidiDevice, MidiOpenResult } from '../../ports/midiPort';
 
-/** The last message that an enabled input sent. */
+/** The last note, program or controller that an enabled input sent. */
 export interface MidiActivity {
-  deviceId: string;
   channel: number;
-  /** Null for a message that cannot control the app, such as clock. */
-  trigger: MidiTrigger | null;
+  trigger: MidiTrigger;
   timestamp: number;
 }
 
 interface MidiState {
   access: 'closed' | 'opening' | MidiOpenResult;
+  hasPairingScreen: boolean;
   /** Names are unique for each direction. */
   devices: MidiDevice[];
   activity: MidiActivity | null;
@@ -22,6 +21,7 @@ interface MidiState {
 
 const initialState: MidiState = {
   access: 'closed',
+  hasPairingScreen: false,
   devices: [],
   activity: null,
   learningAction: null,
@@ -31,9 +31,13 @@ export const midiSlice = createSlice({
   name: 'midi',
   initialState,
   reducers: {
-    midiAccessChanged(state, { payload }: PayloadAction<MidiState['access']>) {
-      state.access = payload;
+    midiOpenRequested(state) {
+      state.access = 'opening';
     },
+    midiOpenFinished: (
+      state,
+      { payload }: PayloadAction<Pick<MidiState, 'access' | 'hasPairingScreen'>>,
+    ) => ({ ...state, ...payload }),
     midiDevicesChanged(state, { payload }: PayloadAction<MidiDevice[]>) {
       state.devices = numberRepeatedNames(payload);
     },
@@ -46,8 +50,13 @@ export const midiSlice = createSlice({
   },
 });
 
-export const { midiAccessChanged, midiDevicesChanged, midiActivitySeen, learningActionSet } =
-  midiSlice.actions;
+export const {
+  midiOpenRequested,
+  midiOpenFinished,
+  midiDevicesChanged,
+  midiActivitySeen,
+  learningActionSet,
+} = midiSlice.actions;
 
 /** Devices are remembered by name, so two of one model need different names. */
 function numberRepeatedNames(devices: MidiDevice[]): MidiDevice[] {

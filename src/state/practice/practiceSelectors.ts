@@ -39,3 +39,7 @@ export const selectPracticeOptions: (state: RootState) => PracticeOptions = crea
   ],
   (hasClick, countInBars, trainer, silentBars) => ({ hasClick, countInBars, trainer, silentBars }),
 );
+
+export const selectMutedStripIds = createSelector([createSettingSelector('mixStrips')], (strips) =>
+  Object.keys(strips).filter((stripId) => strips[stripId]!.isMuted),
+);

@@ -1,7 +1,13 @@
 import { pressPad } from '../pads/padCommands';
 import { PAD_INDICES } from '../pads/padSelectors';
 import type { Command } from '../rootReducer';
-import { requestEnding, requestFill, startWithIntro, togglePlayback } from './transportCommands';
+import {
+  requestEnding,
+  requestFill,
+  startOrEnd,
+  startWithIntro,
+  togglePlayback,
+} from './transportCommands';
 import { selectIsPlaying } from './transportSelectors';
 
 const KEY_COMMANDS = new Map<string, Command>([
@@ -12,8 +18,8 @@ const KEY_COMMANDS = new Map<string, Command>([
   ...PAD_INDICES.map((padIndex): [string, Command] => [String(padIndex + 1), pressPad(padIndex)]),
 ]);
 
-const leftPedalCommand = chooseByTransportState(startWithIntro(), requestEnding());
-const rightPedalCommand = chooseByTransportState(togglePlayback(), requestFill());
+const leftPedalCommand = startOrEnd();
+const rightPedalCommand = startOrFill();
 
 /** Page-turner pedals send one of these pairs. On other tabs the keys keep scrolling lists. */
 const PEDAL_COMMANDS = new Map<string, Command>([
@@ -36,7 +42,7 @@ export function handleKey(key: string): Command<boolean> {
   };
 }
 
-function chooseByTransportState(whileStopped: Command, whilePlaying: Command): Command {
+function startOrFill(): Command {
   return (dispatch, getState) =>
-    dispatch(selectIsPlaying(getState()) ? whilePlaying : whileStopped);
+    dispatch(selectIsPlaying(getState()) ? requestFill() : togglePlayback());
 }

@@ -29,6 +29,11 @@ export function startWithIntro(): Command {
   };
 }
 
+export function startOrEnd(): Command {
+  return (dispatch, getState) =>
+    dispatch(selectIsPlaying(getState()) ? requestEnding() : startWithIntro());
+}
+
 /** Starts at `partId`, or at the beginning without one. It replaces whatever is playing. */
 export function playSong(songId: string, partId?: string): Command {
   return startPlayback({ type: 'song', songId, partId });

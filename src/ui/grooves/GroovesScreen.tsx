@@ -10,6 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { TextField } from '../controls/TextField';
 import { Sheet } from '../overlay/Sheet';
+import { PracticeButton } from '../practice/PracticeButton';
 import { RhythmBrowser } from '../rhythm/RhythmBrowser';
 import { useAppSelector, useSetting } from '../storeHooks';
 import { spacing } from '../theme';
@@ -42,6 +43,7 @@ export function GroovesScreen(): ReactElement {
 function GrooveBrowser({ hasDetailsButton }: { hasDetailsButton: boolean }): ReactElement {
   const { t } = useTranslation();
   const [bankId, setBankId] = useSetting('bankId');
+  const [rhythmId] = useSetting('rhythmId');
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
@@ -50,6 +52,7 @@ function GrooveBrowser({ hasDetailsButton }: { hasDetailsButton: boolean }): Rea
       {query === null ? (
         <ScreenHeader title={t('common.tabs.grooves')}>
           <IconButton label={t('grooves.search')} icon={Search} onPress={() => setQuery('')} />
+          <PracticeButton />
           {hasDetailsButton && (
             <IconButton
               label={t('grooves.about')}
@@ -75,6 +78,7 @@ function GrooveBrowser({ hasDetailsButton }: { hasDetailsButton: boolean }): Rea
         bankId={bankId}
         onBankChange={setBankId}
         query={query ?? ''}
+        currentRhythmId={rhythmId}
         renderRow={(rhythm) => <GrooveRow rhythm={rhythm} />}
       />
       {isDetailsOpen && (

@@ -12,6 +12,7 @@ import type { TabName } from '../../state/transport/transportSlice';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { NoticeList } from '../notices/NoticeList';
+import { PracticeStatus } from '../practice/PracticeStatus';
 import { colors, radii, spacing } from '../theme';
 import { TransportBar } from '../transport/TransportBar';
 import { useWindowLayout } from '../useWindowLayout';
@@ -39,30 +40,33 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
   return (
     <>
       <NoticeList />
-      <View style={[styles.bar, isWide && styles.row, { paddingBottom: insets.bottom }]}>
-        <TransportBar style={isWide && styles.transportColumn} />
-        <View role="navigation" style={isWide && styles.tabColumn}>
-          <View role="tablist" style={styles.row}>
-            {state.routes.map((route, index) => {
-              const tabName = route.name as TabName;
-              const isSelected = index === state.index;
-              const color = isSelected ? 'accent' : 'textMuted';
-              const Icon = TAB_ICONS[tabName];
-              return (
-                <Touchable
-                  key={route.key}
-                  role="tab"
-                  aria-selected={isSelected}
-                  onPress={() => openTab(tabName)}
-                  style={styles.tab}
-                >
-                  <Icon size={22} color={colors[color]} />
-                  <AppText variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                    {t(`common.tabs.${tabName}`)}
-                  </AppText>
-                </Touchable>
-              );
-            })}
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <PracticeStatus />
+        <View style={isWide && styles.row}>
+          <TransportBar style={isWide && styles.transportColumn} />
+          <View role="navigation" style={isWide && styles.tabColumn}>
+            <View role="tablist" style={styles.row}>
+              {state.routes.map((route, index) => {
+                const tabName = route.name as TabName;
+                const isSelected = index === state.index;
+                const color = isSelected ? 'accent' : 'textMuted';
+                const Icon = TAB_ICONS[tabName];
+                return (
+                  <Touchable
+                    key={route.key}
+                    role="tab"
+                    aria-selected={isSelected}
+                    onPress={() => openTab(tabName)}
+                    style={styles.tab}
+                  >
+                    <Icon size={22} color={colors[color]} />
+                    <AppText variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                      {t(`common.tabs.${tabName}`)}
+                    </AppText>
+                  </Touchable>
+                );
+              })}
+            </View>
           </View>
         </View>
       </View>

@@ -3,10 +3,12 @@ import { MotiView } from 'moti';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { PAD_ACTIONS } from '../../midi/controlMap';
 import { getBeatsPerBar } from '../../music/meter';
 import { pressPad } from '../../state/pads/padCommands';
 import { selectPadRhythm, selectPadStatus } from '../../state/pads/padSelectors';
 import { AppText } from '../controls/AppText';
+import { useTriggerLabel } from '../midi/useTriggerLabel';
 import { getCurrentItemProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
@@ -31,6 +33,7 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
   const name = useAppSelector((state) => selectPadName(state, padIndex, t));
   const rhythm = useAppSelector((state) => selectPadRhythm(state, padIndex));
   const status = useAppSelector((state) => selectPadStatus(state, padIndex));
+  const triggerLabel = useTriggerLabel(PAD_ACTIONS[padIndex]!);
   const number = padIndex + 1;
 
   return (
@@ -66,6 +69,9 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
           {number}
           {status === 'queued' && <SwitchCountdown />}
           {status === 'playing' && ` · ${t('pads.playing')}`}
+          {status !== 'queued' && status !== 'playing' && triggerLabel && (
+            <AppText variant="small" color="textMuted">{` · ${triggerLabel}`}</AppText>
+          )}
         </AppText>
         <AppText
           variant={wheelSize === null ? 'label' : 'strong'}

@@ -1,9 +1,10 @@
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BROWSER_BANK_IDS, type BrowserBankId } from '../../state/settings/settingsSchema';
 import { Chip } from '../controls/Chip';
-import { spacing, TOUCH_TARGET_SIZE } from '../theme';
+import { useChipInView } from '../controls/useChipInView';
+import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 
 export interface BankSelectorProps {
@@ -14,14 +15,8 @@ export interface BankSelectorProps {
 export function BankSelector({ bankId, onBankChange }: BankSelectorProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isShort } = useWindowLayout();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { scrollViewRef, handleChipLayout } = useChipInView(bankId);
   const showsAllBanks = isWide && !isShort;
-
-  /** The selected bank is restored at launch and may be off screen. */
-  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
-    const x = Math.max(0, nativeEvent.layout.x - 2 * TOUCH_TARGET_SIZE);
-    scrollViewRef.current?.scrollTo({ x, animated: false });
-  }
 
   const chips = (
     <View
@@ -34,7 +29,7 @@ export function BankSelector({ bankId, onBankChange }: BankSelectorProps): React
           key={id}
           label={t(`common.banks.${id}`)}
           isSelected={id === bankId}
-          onLayout={id === bankId ? scrollToChip : undefined}
+          onLayout={(event) => handleChipLayout(id, event)}
           onPress={() => onBankChange(id)}
         />
       ))}

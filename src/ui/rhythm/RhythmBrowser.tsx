@@ -14,6 +14,7 @@ import { RhythmList } from './RhythmList';
 interface RhythmBrowserProps extends BankSelectorProps {
   /** When it is not blank, the matches from all banks replace the bank's rhythms. */
   query: string;
+  currentRhythmId?: string;
   renderRow(rhythm: Rhythm): ReactElement;
 }
 
@@ -21,6 +22,7 @@ export function RhythmBrowser({
   bankId,
   onBankChange,
   query,
+  currentRhythmId,
   renderRow,
 }: RhythmBrowserProps): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +50,7 @@ export function RhythmBrowser({
       <RhythmList
         key={isSearching ? 'search' : bankId}
         rhythms={rhythms}
+        currentRhythmId={isSearching ? undefined : currentRhythmId}
         renderRow={renderRow}
         emptyState={renderEmptyState()}
       />

@@ -1,20 +1,42 @@
-import type { ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
 import { spacing } from '../theme';
+import { useRowInView } from '../useRowInView';
 import { RHYTHM_ROW_HEIGHT } from './RhythmRow';
 
 interface RhythmListProps {
   rhythms: Rhythm[];
+  /** Scrolled into view whenever it or its index changes. */
+  currentRhythmId?: string;
   /** Must return a `RhythmRow`, whose height the list relies on. */
   renderRow(rhythm: Rhythm): ReactElement;
   emptyState: ReactElement;
 }
 
-export function RhythmList({ rhythms, renderRow, emptyState }: RhythmListProps): ReactElement {
+export function RhythmList({
+  rhythms,
+  currentRhythmId,
+  renderRow,
+  emptyState,
+}: RhythmListProps): ReactElement {
+  const listRef = useRef<FlatList<Rhythm>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [listHeight, setListHeight] = useState(0);
+  const rowIndex = useMemo(
+    () => rhythms.findIndex(({ id }) => id === currentRhythmId),
+    [rhythms, currentRhythmId],
+  );
+  useRowInView({ listRef, scrollOffsetRef, listHeight, rowHeight: RHYTHM_ROW_HEIGHT, rowIndex });
+
   return (
     <FlatList
+      ref={listRef}
       data={rhythms}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       renderItem={({ item }) => renderRow(item)}
       getItemLayout={(_, index) => ({
         index,

@@ -1,15 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { setMidiClockMode } from '../../state/settings/settingsCommands';
+import {
+  MAX_EXTRA_LATENCY_MS,
+  MIDI_CLOCK_MODES,
+  MIN_EXTRA_LATENCY_MS,
+} from '../../state/settings/settingsSchema';
+import { AppText } from '../controls/AppText';
+import { StepperSlider } from '../controls/StepperSlider';
 import { LinkSettings } from '../link/LinkSettings';
+import { useAppDispatch, useSetting } from '../storeHooks';
 import { TempoLockSwitch } from '../transport/TempoLockSwitch';
+import { ChoiceField } from './ChoiceField';
 import { SettingsSection } from './SettingsSection';
 
 export function TempoSection(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [clockMode] = useSetting('midiClock');
+  const [latencyMs, setLatencyMs] = useSetting('extraLatencyMs');
   return (
     <SettingsSection title={t('settings.tempoSync')}>
-      <LinkSettings />
       <TempoLockSwitch />
+      <LinkSettings />
+      <ChoiceField
+        label={t('midi.clock.title')}
+        values={MIDI_CLOCK_MODES}
+        getValueLabel={(mode) => t(`midi.clock.modes.${mode}`)}
+        value={clockMode}
+        onChange={(mode) => dispatch(setMidiClockMode(mode))}
+      />
+      <StepperSlider
+        label={t('midi.latency.label')}
+        min={MIN_EXTRA_LATENCY_MS}
+        max={MAX_EXTRA_LATENCY_MS}
+        value={latencyMs}
+        valueText={t('midi.latency.value', { latencyMs })}
+        onChange={setLatencyMs}
+      />
+      <AppText variant="caption" color="textMuted">
+        {t('midi.latency.detail')}
+      </AppText>
     </SettingsSection>
   );
 }

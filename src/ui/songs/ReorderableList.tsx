@@ -1,12 +1,12 @@
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { clamp } from '../../music/math';
 import { spacing } from '../theme';
+import { useRowInView } from '../useRowInView';
 import { useWebEventFilter } from './useWebEventFilter';
 
 /** In points at a font scale of 1, including the gap below the row. */
@@ -53,16 +53,14 @@ export const ReorderableList = memo(function ReorderableList({
   const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, fontScale));
   const currentIndex = currentId === null ? -1 : ids.indexOf(currentId);
 
-  useEffect(() => {
-    if (currentIndex === -1 || listHeight === 0 || isDraggingRef.current) return undefined;
-    // A phone cannot scroll to a new last row before the frame that lays it out.
-    const frameId = requestAnimationFrame(() => {
-      const rowTop = currentIndex * rowHeight;
-      const offset = clamp(scrollOffsetRef.current, rowTop + rowHeight - listHeight, rowTop);
-      listRef.current?.scrollToOffset({ offset, animated: false });
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, [currentIndex, listHeight, rowHeight]);
+  useRowInView({
+    listRef,
+    scrollOffsetRef,
+    listHeight,
+    rowHeight,
+    rowIndex: currentIndex,
+    isPausedRef: isDraggingRef,
+  });
 
   function changeDragging(nextIsDragging: boolean): void {
     // The event filter cannot wait for a render.

@@ -1,11 +1,12 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { transferSheetSet } from '../../state/transfer/transferSlice';
+import { createLazySheet } from '../crash/createLazySheet';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
 // Loaded on first use, so that their encoders do not delay the first sound.
 const SHEETS = {
-  export: lazy(() => import('../export/ExportSheet')),
-  share: lazy(() => import('../sharing/ShareSheet')),
+  export: createLazySheet(() => import('../export/ExportSheet')),
+  share: createLazySheet(() => import('../sharing/ShareSheet')),
 };
 
 /** The export and share sheets, which any tab can open. */
@@ -14,9 +15,5 @@ export function TransferSheets(): ReactElement | null {
   const sheet = useAppSelector((state) => state.transfer.sheet);
   if (!sheet) return null;
   const TransferSheet = SHEETS[sheet.type];
-  return (
-    <Suspense>
-      <TransferSheet subject={sheet.subject} onClose={() => dispatch(transferSheetSet(null))} />
-    </Suspense>
-  );
+  return <TransferSheet subject={sheet.subject} onClose={() => dispatch(transferSheetSet(null))} />;
 }

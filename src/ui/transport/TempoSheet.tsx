@@ -1,10 +1,12 @@
-import { useRef, type ReactElement } from 'react';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addTap, getTappedTempo } from '../../music/tempo';
 import { selectTransportRhythm } from '../../state/transport/transportSelectors';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlay/Sheet';
+import { PracticeSheet } from '../practice/PracticeSheet';
 import { JazzChartTempo } from '../rhythm/JazzChartTempo';
 import { useAppSelector, useSetting } from '../storeHooks';
 import { TempoField } from './TempoField';
@@ -16,6 +18,7 @@ export function TempoSheet({ onClose }: { onClose(): void }): ReactElement {
   const rhythm = useAppSelector(selectTransportRhythm);
   const rhythmBpm = rhythm?.tempo;
   const tapTimesRef = useRef<number[]>([]);
+  const [isPracticeOpen, setIsPracticeOpen] = useState(false);
 
   function registerTap(): void {
     tapTimesRef.current = addTap(tapTimesRef.current, Date.now());
@@ -27,6 +30,7 @@ export function TempoSheet({ onClose }: { onClose(): void }): ReactElement {
     onClose();
   }
 
+  if (isPracticeOpen) return <PracticeSheet initialPage="practice" onClose={onClose} />;
   return (
     <Sheet title={t('transport.tempo')} onClose={onClose}>
       {/* The key resets the typed text when the tempo changes in another way. */}
@@ -47,6 +51,11 @@ export function TempoSheet({ onClose }: { onClose(): void }): ReactElement {
         />
       )}
       <TempoLockSwitch />
+      <Button
+        label={t('practice.title')}
+        icon={SlidersVertical}
+        onPress={() => setIsPracticeOpen(true)}
+      />
     </Sheet>
   );
 }

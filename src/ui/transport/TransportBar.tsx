@@ -1,18 +1,14 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { togglePlayback } from '../../state/transport/transportCommands';
 import {
-  selectIsPlaying,
   selectTransportRhythm,
   selectTransportSong,
 } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
-import { IconButton } from '../controls/IconButton';
-import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { colors, spacing } from '../theme';
+import { useAppSelector } from '../storeHooks';
+import { spacing } from '../theme';
+import { PlayButton } from './PlayButton';
 import { PositionDisplay } from './PositionDisplay';
 import { TempoControl } from './TempoControl';
 
@@ -23,7 +19,7 @@ export function TransportBar({ style }: { style?: StyleProp<ViewStyle> }): React
   );
   return (
     <View role="region" aria-label={t('transport.label')} style={[styles.bar, style]}>
-      <PlayButton />
+      <PlayButton size={54} />
       <View style={styles.status}>
         <AppText variant="strong" numberOfLines={1}>
           {title ?? t('common.missingRhythm')}
@@ -35,25 +31,6 @@ export function TransportBar({ style }: { style?: StyleProp<ViewStyle> }): React
   );
 }
 
-function PlayButton(): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const isPlaying = useAppSelector(selectIsPlaying);
-  const hasRhythm = useAppSelector((state) => selectTransportRhythm(state) !== undefined);
-  return (
-    <IconButton
-      actsOnTouchDown
-      label={isPlaying ? t('transport.stop') : t('transport.play')}
-      icon={isPlaying ? Square : Play}
-      color="onAccent"
-      isIconFilled
-      disabled={!isPlaying && !hasRhythm}
-      onPress={() => dispatch(togglePlayback())}
-      style={styles.playButton}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
@@ -61,6 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  playButton: { width: 54, height: 54, backgroundColor: colors.accent },
   status: { flex: 1, gap: 2, marginLeft: spacing.md, marginRight: spacing.xs },
 });

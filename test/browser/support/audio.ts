@@ -46,6 +46,12 @@ export function waitForRecorder(page: Page) {
   return page.waitForFunction('recording.isReady', null, { polling: 20 });
 }
 
+export function createWav(samples: Int16Array) {
+  const wav = new WaveFile();
+  wav.fromScratch(1, SAMPLE_RATE, '16', samples);
+  return Buffer.from(wav.toBuffer());
+}
+
 /** Serves each sample as one impulse after its lead-in, so that every hit has an exact frame. */
 export async function serveImpulseSamples(page: Page) {
   await page.route('**/samples/*/*', (route) => {
@@ -57,9 +63,7 @@ export async function serveImpulseSamples(page: Page) {
     const samples = new Int16Array(SAMPLE_RATE / 10);
     samples[Math.round(leadInSeconds * SAMPLE_RATE)] =
       30_000 * convertDbToGain(LAYER_LEVELS_DB[Number(layer) - 1]);
-    const wav = new WaveFile();
-    wav.fromScratch(1, SAMPLE_RATE, '16', samples);
-    return route.fulfill({ body: Buffer.from(wav.toBuffer()) });
+    return route.fulfill({ body: createWav(samples) });
   });
 }
 

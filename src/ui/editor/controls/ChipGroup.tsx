@@ -1,7 +1,8 @@
-import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../controls/AppText';
 import { Touchable } from '../../controls/Touchable';
+import { useChipInView } from '../../controls/useChipInView';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 
 interface ChipGroupProps<Value> {
@@ -27,15 +28,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
   children,
 }: ChipGroupProps<Value>): ReactElement {
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const chipOffsetsRef = useRef(new Map<Value | undefined, number>());
-
-  // The choice can change elsewhere, such as on the wheel, while its chip is out of view.
-  useEffect(() => {
-    const offset = chipOffsetsRef.current.get(value) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - 2 * TOUCH_TARGET_SIZE) });
-  }, [value]);
-
+  const { scrollViewRef, handleChipLayout } = useChipInView(value);
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, isWrapped && styles.wrapped]}>
       {options.map((option) => (
@@ -43,9 +36,7 @@ export function ChipGroup<Value extends string | number>({
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
-          onLayout={({ nativeEvent }) =>
-            chipOffsetsRef.current.set(option.value, nativeEvent.layout.x)
-          }
+          onLayout={(event) => handleChipLayout(option.value, event)}
           onPress={() => onChange(option.value)}
           style={[styles.chip, option.value === value && { borderColor: option.color }]}
         >

@@ -1,1 +1,41 @@
-export const practice = {} as const;
+export const practice = {
+  title: 'Mixer and practice',
+  pages: { mixer: 'Mixer', practice: 'Practice' },
+  mixer: {
+    mute: 'Mute {{name}}',
+    muteShort: 'Mute',
+    solo: 'Solo {{name}}',
+    soloShort: 'Solo',
+    level: 'Level',
+    pan: 'Pan',
+    centre: 'Centre',
+    left: 'L {{amount}}',
+    right: 'R {{amount}}',
+    otherRhythms: 'In other rhythms',
+    detail: 'These settings follow each instrument into every rhythm.',
+    reset: 'Reset mixer',
+  },
+  click: 'Click',
+  countIn: 'Count-in',
+  trainer: {
+    title: 'Tempo trainer',
+    detail: 'Moves the tempo up or down to a target as you play.',
+    synced: 'Paused while tempo sync sets the tempo.',
+    from: 'From',
+    target: 'Target',
+    step: 'Step',
+    interval: 'Every',
+  },
+  silentBars: {
+    title: 'Silent bars',
+    detail: 'The band drops out, and you keep the time.',
+    audible: 'Play for',
+    silent: 'Rest for',
+  },
+  status: {
+    muted: 'Muted: {{names}}',
+    solo: 'Solo: {{names}}',
+    trainer: 'Trainer to {{bpm}} BPM',
+    silentBars: 'Play {{audibleBarCount}}, rest {{silentBarCount}}',
+  },
+} as const;

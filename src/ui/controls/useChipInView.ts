@@ -1,0 +1,31 @@
+import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { TOUCH_TARGET_SIZE } from '../theme';
+
+type ScrollViewRef = RefObject<ComponentRef<typeof ScrollView> | null>;
+
+interface ChipInView<Value> {
+  scrollViewRef: ScrollViewRef;
+  handleChipLayout(value: Value, event: LayoutChangeEvent): void;
+}
+
+/** Keeps the selected chip of a scrolling row in view, since the selection can change elsewhere. */
+export function useChipInView<Value>(selectedValue: Value): ChipInView<Value> {
+  const scrollViewRef: ScrollViewRef = useRef(null);
+  const chipOffsetsRef = useRef(new Map<Value, number>());
+  useEffect(() => {
+    const offset = chipOffsetsRef.current.get(selectedValue);
+    if (offset !== undefined) scrollToChip(scrollViewRef, offset, true);
+  }, [selectedValue]);
+  return {
+    scrollViewRef,
+    handleChipLayout(value, { nativeEvent: { layout } }) {
+      chipOffsetsRef.current.set(value, layout.x);
+      if (value === selectedValue) scrollToChip(scrollViewRef, layout.x, false);
+    },
+  };
+}
+
+function scrollToChip(scrollViewRef: ScrollViewRef, offset: number, animated: boolean): void {
+  scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - 2 * TOUCH_TARGET_SIZE), animated });
+}
