@@ -4,8 +4,10 @@ import { getPatternGrid } from '../music/phrase';
 import {
   ACCENT,
   BUILT_IN_BANK_IDS,
+  GHOST,
   MAX_PATTERN_BARS,
   MAX_ROW_COUNT,
+  NORMAL,
   REST,
   TIME_SIGNATURES,
   type Pattern,
@@ -20,12 +22,18 @@ import {
   timestampSchema,
 } from './fieldSchemas';
 
-const gridSchema = v.picklist([16, 24]);
+export const gridSchema = v.picklist([16, 24]);
 const feelOffsetSchema = createRangeSchema(-0.5, 0.5);
+export const feelSchema = v.tuple([
+  v.literal(0),
+  feelOffsetSchema,
+  feelOffsetSchema,
+  feelOffsetSchema,
+]);
 
-const trackSchema = v.object({
+export const trackSchema = v.object({
   soundId: idSchema,
-  steps: v.array(createIntegerSchema(REST, ACCENT)),
+  steps: v.array(v.picklist([REST, GHOST, NORMAL, ACCENT])),
   jamProbability: createRangeSchema(0, 1),
   strokes: v.optional(v.array(v.nullable(v.string()))),
   levelDb: v.optional(createRangeSchema(-60, 24)),
@@ -60,7 +68,7 @@ export const rhythmSchema: v.GenericSchema<unknown, Rhythm> = v.pipe(
     style: v.optional(idSchema),
     tempo: v.optional(bpmSchema),
     tempoRange: v.optional(v.tuple([bpmSchema, bpmSchema])),
-    feel: v.optional(v.tuple([v.literal(0), feelOffsetSchema, feelOffsetSchema, feelOffsetSchema])),
+    feel: v.optional(feelSchema),
   }),
   v.check(
     (rhythm) => hasValidGrids(rhythm),
