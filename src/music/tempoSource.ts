@@ -21,12 +21,15 @@ export interface TempoSource {
 
 /** Returns the power of two that brings `sourceBpm` into the app's range: 0.5 is half time. */
 export function chooseTempoRatio(sourceBpm: number, currentRatio: number): number {
-  if (sourceBpm >= MIN_BPM && sourceBpm <= MAX_BPM) return 1;
-  const currentBpm = sourceBpm * currentRatio;
-  const isNearRange =
-    currentBpm >= MIN_BPM / RANGE_TOLERANCE && currentBpm <= MAX_BPM * RANGE_TOLERANCE;
-  if (isNearRange) return currentRatio;
-  return sourceBpm > MAX_BPM
-    ? 2 ** Math.floor(Math.log2(MAX_BPM / sourceBpm))
-    : 2 ** Math.ceil(Math.log2(MIN_BPM / sourceBpm));
+  const ratio = getTempoRatio(sourceBpm);
+  const nearbyRatios = [RANGE_TOLERANCE, 1 / RANGE_TOLERANCE].map((factor) =>
+    getTempoRatio(sourceBpm * factor),
+  );
+  return ratio !== 1 && nearbyRatios.includes(currentRatio) ? currentRatio : ratio;
+}
+
+function getTempoRatio(sourceBpm: number): number {
+  if (sourceBpm > MAX_BPM) return 2 ** Math.floor(Math.log2(MAX_BPM / sourceBpm));
+  if (sourceBpm < MIN_BPM) return 2 ** Math.ceil(Math.log2(MIN_BPM / sourceBpm));
+  return 1;
 }

@@ -26,6 +26,10 @@ export class TempoFollower {
     return this.source !== null;
   }
 
+  isSource(source: TempoSource): boolean {
+    return this.source === source;
+  }
+
   setSource(source: TempoSource | null): void {
     this.source = source;
     this.lock = null;
@@ -36,8 +40,11 @@ export class TempoFollower {
     return this.readSourceTimeline(1)?.bpm ?? null;
   }
 
+  /** Stays in half or double time only if the app would then play at `bpm`. */
   requestTempo(bpm: number): void {
-    this.source?.setTempo?.(bpm / this.tempoRatio);
+    const scaledBpm = bpm / this.tempoRatio;
+    const keepsRatio = chooseTempoRatio(scaledBpm, this.tempoRatio) === this.tempoRatio;
+    this.source?.setTempo?.(keepsRatio ? scaledBpm : bpm);
   }
 
   /** Puts beat 0 on the first bar line of the source that is `leadBeats` after `earliestTime`. */
