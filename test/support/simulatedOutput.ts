@@ -1,8 +1,8 @@
 import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import { SOUNDS } from '../../src/library/sounds/catalog';
 import type { Sound } from '../../src/library/sounds/types';
-import { OfflineOutput } from '../../tools/render/offlineOutput';
-import type { DecodedSample, RecordedSource } from '../../tools/render/recordedNodes';
+import { OfflineOutput } from './offlineAudio/offlineOutput';
+import type { DecodedSample, RecordedSource } from './offlineAudio/recordedNodes';
 
 export const SAMPLE_SECONDS = 1;
 

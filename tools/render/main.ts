@@ -1,17 +1,19 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, extname, join } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
-import { WaveFile } from 'wavefile';
+import { encodeWavFrames, encodeWavHeader } from '../../src/formats/wavFile';
 import { BUILT_IN_RHYTHMS, findBuiltInRhythm } from '../../src/library/rhythms/catalog';
 import { SOUNDS } from '../../src/library/sounds/catalog';
 import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import { MAX_BPM, MIN_BPM } from '../../src/music/tempo';
+import type { ByteSink } from '../../src/playback/export/writeAudioFiles';
 import { MAX_VOLUME } from '../../src/playback/mixer';
 import { DEFAULT_SETTINGS } from '../../src/state/settings/settingsSchema';
-import { renderRhythm, renderRhythmToMidi, type RenderOptions } from './renderRhythm';
+import { renderRhythmToMidi, renderRhythmToWav, type RenderOptions } from './renderRhythm';
 import { readSample } from './sampleFiles';
 
 const MAX_BAR_COUNT = 4000;
+const SAMPLE_FORMAT = { sampleRate: SAMPLE_RATE, channelCount: 1, bitDepth: 16 } as const;
 
 interface CommandOptions extends Partial<RenderOptions> {
   rhythm?: string;
@@ -30,25 +32,24 @@ function createIntegerParser(min: number, max: number): (text: string) => number
   };
 }
 
-function encodeWav(channels: Float32Array[]): Uint8Array {
-  const wav = new WaveFile();
-  const pcmChannels = channels.map(
-    (channel) => new Int16Array(channel.map((value) => Math.round(value * 32_767))),
-  );
-  wav.fromScratch(channels.length, SAMPLE_RATE, '16', pcmChannels);
-  return wav.toBuffer();
-}
-
-async function writeOutputFile(path: string, bytes: Uint8Array): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, bytes);
+/** The file is created by the first write, so a refused render leaves an existing one intact. */
+function createFileSink(path: string): ByteSink {
+  let isCreated = false;
+  return {
+    async appendBytes(bytes) {
+      if (!isCreated) await mkdir(dirname(path), { recursive: true });
+      await writeFile(path, bytes, { flag: isCreated ? 'a' : 'w' });
+      isCreated = true;
+    },
+  };
 }
 
 async function writeSounds(outputDirectory: string): Promise<void> {
   for (const path of SOUNDS.flatMap((sound) => sound.samples)) {
     const sample = await readSample(path);
-    const outputPath = join(outputDirectory, path.replace(/\.flac$/, '.wav'));
-    await writeOutputFile(outputPath, encodeWav([sample.getChannelData(0)]));
+    const sink = createFileSink(join(outputDirectory, path.replace(/\.flac$/, '.wav')));
+    await sink.appendBytes(encodeWavHeader(SAMPLE_FORMAT, sample.length));
+    await sink.appendBytes(encodeWavFrames([sample.getChannelData(0)], SAMPLE_FORMAT.bitDepth));
   }
 }
 
@@ -61,9 +62,9 @@ async function writeRhythm(
   if (!rhythm) throw new Error(`unknown rhythm id "${rhythmId}". --list prints the ids.`);
   switch (extname(outputPath).toLowerCase()) {
     case '.wav':
-      return writeOutputFile(outputPath, encodeWav(await renderRhythm(rhythm, options)));
+      return renderRhythmToWav(rhythm, options, createFileSink(outputPath));
     case '.mid':
-      return writeOutputFile(outputPath, renderRhythmToMidi(rhythm, options));
+      return createFileSink(outputPath).appendBytes(await renderRhythmToMidi(rhythm, options));
     default:
       throw new Error(`--out must end in .wav or .mid, but is "${outputPath}".`);
   }

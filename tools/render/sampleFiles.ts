@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OfflineAudioContext } from 'node-web-audio-api';
 import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
-import type { DecodedSample } from './recordedNodes';
+import type { AudioBuffer } from '../../src/ports/audioGraph';
 
 const SAMPLE_DIRECTORY = join(__dirname, '../../generated/public/samples');
 const decodingContext = new OfflineAudioContext(1, 1, SAMPLE_RATE);
 
-export async function readSample(path: string): Promise<DecodedSample> {
+export async function readSample(path: string): Promise<AudioBuffer> {
   const bytes = new Uint8Array(await readFile(join(SAMPLE_DIRECTORY, path)));
   return decodingContext.decodeAudioData(bytes.buffer);
 }

@@ -1,6 +1,75 @@
-// PLACEHOLDER
+import Download from 'lucide-react-native/icons/download';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { selectDefaultExportOptions, type ExportOptions } from '../../state/export/exportOptions';
+import { selectExportSummary } from '../../state/export/exportSummary';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlay/Sheet';
+import { useAppSelector } from '../storeHooks';
+import { spacing } from '../theme';
 import type { TransferSheetProps } from '../transfer/transferProps';
+import { ExportFields } from './ExportFields';
+import { ExportProgress } from './ExportProgress';
+import { ExportOmissions, ExportStatus } from './ExportStatus';
+import { useExportRun } from './useExportRun';
 
-export default function ExportSheet(_props: TransferSheetProps): null {
-  return null;
+export default function ExportSheet({ subject, onClose }: TransferSheetProps): ReactElement {
+  const { t } = useTranslation();
+  // An export depends on the records, and not on the transport, which changes at every bar.
+  const state = useAppSelector(
+    (latest) => latest,
+    (previous, latest) => previous.records === latest.records,
+  );
+  const [options, setOptions] = useState(() => selectDefaultExportOptions(state));
+  const summary = useMemo(
+    () => selectExportSummary(state, subject, options),
+    [state, subject, options],
+  );
+  const { percent, result, startExport, cancelExport, clearResult } = useExportRun(subject);
+  const isRhythm = subject.type === 'rhythm';
+  const { name } = isRhythm ? subject.rhythm : subject.song;
+
+  function changeOptions(changes: Partial<ExportOptions>): void {
+    if (percent !== null) return;
+    setOptions((current) => ({ ...current, ...changes }));
+    clearResult();
+  }
+
+  // One button in both states, so that it keeps the keyboard focus.
+  const footer = (
+    <View style={styles.footer}>
+      {percent === null ? (
+        <ExportStatus summary={summary} isRhythm={isRhythm} result={result} />
+      ) : (
+        <ExportProgress percent={percent} />
+      )}
+      {percent === null ? (
+        <Button
+          label={t('common.export')}
+          icon={Download}
+          tone="accent"
+          disabled={summary.refusal !== null}
+          onPress={() => void startExport(options)}
+        />
+      ) : (
+        <Button label={t('common.cancel')} onPress={cancelExport} />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet title={t('exporting.title', { name })} onClose={onClose} footer={footer}>
+      <ExportOmissions summary={summary} />
+      <View style={[styles.fields, percent !== null && styles.locked]}>
+        <ExportFields isRhythm={isRhythm} options={options} onChange={changeOptions} />
+      </View>
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  locked: { opacity: 0.4, pointerEvents: 'none' },
+  footer: { flex: 1, gap: spacing.md },
+});

@@ -1,1 +1,38 @@
-export const exporting = {} as const;
+export const exporting = {
+  title: 'Export “{{name}}”',
+  format: 'Format',
+  formats: { mix: 'WAV mix', stems: 'Stems', midi: 'MIDI file' },
+  formatHints: {
+    mix: 'One stereo file that sounds as the app plays.',
+    stems:
+      'A zip with a WAV for each instrument and one for the reverb. Together they make the mix.',
+    midi: 'The notes with their tempo, meter and feel, for a DAW.',
+  },
+  length: 'Length',
+  tempo: 'Tempo',
+  sampleRate: 'Sample rate',
+  sampleRates: { hz44100: '44.1 kHz', hz48000: '48 kHz' },
+  bitDepth: 'Bit depth',
+  bits: '{{bitDepth}}-bit',
+  noteMap: 'Note map',
+  noteMaps: { slots: 'By row', generalMidi: 'General MIDI' },
+  noteMapHints: {
+    slots: 'Keeps every stroke apart, for this app or your own drum rack.',
+    generalMidi: 'Plays on any General MIDI drum kit. Some strokes share a note.',
+  },
+  endings: { rhythm: 'Seamless loop', song: 'Rings out' },
+  size: 'About {{megabytes}} MB',
+  muted: 'Left out by the mixer: {{names}}',
+  skipped_one: '{{count}} part is skipped, because its rhythm is missing.',
+  skipped_other: '{{count}} parts are skipped, because their rhythms are missing.',
+  progress: 'Exporting',
+  delivered: 'Exported {{fileName}}',
+  failures: {
+    silent: 'Nothing would sound. Add some strokes or parts, or unmute an instrument.',
+    tooLong: 'An export can be at most {{minutes}} minutes long. Shorten the song.',
+    tooLarge: 'The file would be over {{gigabytes}} GB. Choose 16-bit or the mix, or export less.',
+    sampleLoadFailed: 'A sound could not be loaded. Check your connection and try again.',
+    writeFailed: 'The file could not be written. Free some storage and try again.',
+  },
+  labels: { intro: 'Intro', ending: 'Ending', reverb: 'Reverb' },
+} as const;

@@ -5,6 +5,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   copyFileAssets: jest.fn(async () => {}),
   exists: jest.fn(async () => true),
   mkdir: jest.fn(async () => {}),
+  readDir: jest.fn(async () => []),
   readFile: jest.fn(async () => ''),
   stat: jest.fn(async () => ({ size: 0 })),
   unlink: jest.fn(async () => {}),

@@ -4,7 +4,7 @@ import type {
   AudioNode,
   AudioParam,
   BufferSourceNode,
-} from '../../src/ports/audioGraph';
+} from '../../../src/ports/audioGraph';
 
 export interface DecodedSample extends AudioBuffer {
   getChannelData(channelIndex: number): Float32Array;

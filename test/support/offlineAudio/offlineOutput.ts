@@ -4,13 +4,13 @@ import type {
   AudioNode,
   BufferSourceNode,
   BusNode,
-} from '../../src/ports/audioGraph';
-import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
-import type { AudioLimits, AudioOutput } from '../../src/ports/audioOutput';
-import type { Ticker } from '../../src/ports/ticker';
+} from '../../../src/ports/audioGraph';
+import { SAMPLE_RATE } from '../../../src/library/sounds/sampleRate';
+import type { AudioLimits, AudioOutput } from '../../../src/ports/audioOutput';
+import type { Ticker } from '../../../src/ports/ticker';
 import { mixVoices, type PlayedVoice, type StereoChannels } from './mixVoices';
 import { RecordedGain, RecordedPanner, RecordedSource, type DecodedSample } from './recordedNodes';
-import { readSample } from './sampleFiles';
+import { readSample } from '../../../tools/render/sampleFiles';
 
 /**
  * An audio output and ticker on a clock that the caller advances. Voices are summed directly, in
