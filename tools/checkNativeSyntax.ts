@@ -6,9 +6,12 @@ import { execFileSync } from 'node:child_process';
 
 /** Stops before class resolution, which would need the Gradle plugins. */
 const PARSE_GROOVY_FILES = `
-  def unit = new org.codehaus.groovy.control.CompilationUnit()
-  args.each { unit.addSource(it, new File(it).text) }
-  unit.compile(org.codehaus.groovy.control.Phases.CONVERSION)
+  import org.codehaus.groovy.control.*
+  for (path in args) {
+    def unit = new CompilationUnit()
+    unit.addSource(new File(path))
+    unit.compile(Phases.CONVERSION)
+  }
 `;
 
 function listTrackedFiles(...patterns: string[]): string[] {

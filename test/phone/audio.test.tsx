@@ -66,21 +66,21 @@ test('a released source moves to a muted bus, where the native graph can free it
 });
 
 test('iOS decodes a sample in place in the app bundle', async () => {
-  const context = { decodeAudioData: jest.fn() };
-  await loadBundledSample(context as any, 'caixa-hit/v1_rr1.flac');
-  expect(context.decodeAudioData).toHaveBeenCalledWith(
+  const decoder = { decodeAudioData: jest.fn() };
+  await loadBundledSample(decoder, 'caixa-hit/v1_rr1.flac');
+  expect(decoder.decodeAudioData).toHaveBeenCalledWith(
     'file:///bundle/samples/caixa-hit/v1_rr1.flac',
   );
 });
 
 test('Android decodes a temporary copy of the asset', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  const context = { decodeAudioData: jest.fn() };
-  await loadBundledSample(context as any, 'caixa-hit/v1_rr1.flac');
+  const decoder = { decodeAudioData: jest.fn() };
+  await loadBundledSample(decoder, 'caixa-hit/v1_rr1.flac');
   platform.restore();
 
-  const copyPath = '/caches/caixa-hit_v1_rr1.flac';
+  const copyPath = '/caches/0_caixa-hit_v1_rr1.flac';
   expect(copyFileAssets).toHaveBeenCalledWith('samples/caixa-hit/v1_rr1.flac', copyPath);
-  expect(context.decodeAudioData).toHaveBeenCalledWith(`file://${copyPath}`);
+  expect(decoder.decodeAudioData).toHaveBeenCalledWith(`file://${copyPath}`);
   expect(unlink).toHaveBeenCalledWith(copyPath);
 });

@@ -15,7 +15,7 @@ export const audio: Translation<typeof en> = {
     playbackCapture: 'Os apps que você autorizar a gravar a tela ou o áudio também podem captá-lo.',
   },
   bufferSize: 'Tamanho do buffer',
-  bufferInUse: 'Tamanho do buffer: {{frameCount}} amostras ({{milliseconds}} ms)',
+  bufferInUse: 'Buffer: {{frameCount}} amostras ({{milliseconds}} ms)',
   bufferOption: '{{frameCount}} amostras',
   automatic: 'Auto',
   bufferHint: 'Um buffer menor responde mais rápido. Escolha um maior se o som estalar.',
