@@ -2,6 +2,9 @@ import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin, type Rolldown } from 'vite';
+import { createOfflinePlugins } from './web/offlinePlugins.mts';
+
+const PUBLIC_DIRECTORY = join(import.meta.dirname, 'generated/public');
 
 /** React Native libraries ship their browser implementations under these suffixes. */
 const extensions = [
@@ -51,8 +54,8 @@ const rolldownOptions = {
 
 export default defineConfig(({ mode }) => ({
   base: './',
-  publicDir: join(import.meta.dirname, 'generated/public'),
-  plugins: [react(), workletsPlugin],
+  publicDir: PUBLIC_DIRECTORY,
+  plugins: [react(), workletsPlugin, createOfflinePlugins(PUBLIC_DIRECTORY)],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: {
