@@ -1,9 +1,11 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { CrashReporter } from '../../src/ports/crashReporter';
-import { resetSelections } from '../../src/state/crashReports/crashCommands';
+import type { ShareLinks } from '../../src/ports/shareLinks';
+import { closePersistentSheets, resetSelections } from '../../src/state/crashReports/crashCommands';
 import { editRhythm } from '../../src/state/editor/documentCommands';
 import { changeTempo } from '../../src/state/settings/settingsCommands';
 import { DEFAULT_SETTINGS } from '../../src/state/settings/settingsSchema';
+import { transferSheetSet } from '../../src/state/transfer/transferSlice';
 import { playSong, stopPlayback } from '../../src/state/transport/transportCommands';
 import { songSelected } from '../../src/state/transport/transportSlice';
 import { createRhythm, createSong } from '../support/builders';
@@ -74,4 +76,14 @@ test('resetting the selections closes what was open while the song plays on', as
     transport: { selectedSongId: null, status: { state: 'playing' } },
     records: { settings: { rhythmId: DEFAULT_SETTINGS.rhythmId } },
   });
+});
+
+test('a retry closes the sheets that would crash again', () => {
+  const shareLinks = { dismissLink: vi.fn() } as Partial<ShareLinks> as ShareLinks;
+  const { store } = createTestApp(new MemoryStorage(), { shareLinks });
+  store.dispatch(transferSheetSet({ type: 'export', subject: { type: 'song', song: SONG } }));
+  store.dispatch(closePersistentSheets());
+
+  expect(store.getState().transfer.sheet).toBeNull();
+  expect(shareLinks.dismissLink).toHaveBeenCalled();
 });

@@ -11,10 +11,11 @@ export function reportError(error: unknown, source: ErrorTags['source']): Comman
     services.crashReporter?.reportError(error, { source });
 }
 
-/** Closes the sheets that are open in the store, which a remount would show again. */
-export function closeStoredSheets(): Command {
-  return (dispatch) => {
+/** Closes the sheets that a remount would open again: those of the store and of a share link. */
+export function closePersistentSheets(): Command {
+  return (dispatch, _getState, { services }) => {
     dispatch(transferSheetSet(null));
+    services.shareLinks?.dismissLink?.();
   };
 }
 

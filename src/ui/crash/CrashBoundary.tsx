@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { closeStoredSheets, reportError } from '../../state/crashReports/crashCommands';
+import { closePersistentSheets, reportError } from '../../state/crashReports/crashCommands';
 import { useAppDispatch } from '../storeHooks';
 import { CrashScreen } from './CrashScreen';
 import { RootCrashScreen } from './RootCrashScreen';
@@ -19,7 +19,7 @@ export function CrashBoundary({ isRoot, children }: CrashBoundaryProps): ReactEl
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => <Fallback onRetry={() => resetErrorBoundary()} />}
       onError={(error) => dispatch(reportError(error, 'screen'))}
-      onReset={() => dispatch(closeStoredSheets())}
+      onReset={() => dispatch(closePersistentSheets())}
     >
       {children}
     </ErrorBoundary>
