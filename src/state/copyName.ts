@@ -7,9 +7,12 @@ export function shortenName(name: string, maxLength: number): string {
   return name.slice(0, maxLength).replace(UNPAIRED_FINAL_SURROGATE, '').trimEnd();
 }
 
-/** Appends the lowest number from 2 that no sibling has, and shortens `name` to make room for it. */
 export function createCopyName(name: string, siblings: { name: string }[]): string {
-  const usedNames = new Set(siblings.map((sibling) => sibling.name));
+  return createUnusedName(name, new Set(siblings.map((sibling) => sibling.name)));
+}
+
+/** Appends the lowest number from 2 that gives an unused name, and shortens `name` to make room. */
+export function createUnusedName(name: string, usedNames: Set<string>): string {
   for (let number = 2; ; number++) {
     const suffix = ` (${number})`;
     const copyName = shortenName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
