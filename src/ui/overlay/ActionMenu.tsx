@@ -33,7 +33,7 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactE
         return (
           <Touchable key={label} disabled={disabled} onPress={selectAction} style={styles.action}>
             {Icon && <Icon size={20} color={colors[color]} />}
-            <AppText variant="strong" color={color}>
+            <AppText variant="strong" color={color} style={styles.label}>
               {label}
             </AppText>
           </Touchable>
@@ -53,4 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
 });

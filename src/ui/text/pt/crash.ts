@@ -8,6 +8,5 @@ export const crash: Translation<typeof en> = {
   retry: 'Tentar de novo',
   reset: 'Recomeçar',
   sheetTitle: 'Não foi possível abrir',
-  sheetDetail:
-    'Verifique a conexão e tente de novo. Se continuar acontecendo, feche e abra o aplicativo.',
+  sheetDetail: 'Verifique a conexão e tente de novo. Se continuar acontecendo, feche e abra o app.',
 };

@@ -9,7 +9,7 @@ export const practice: Translation<typeof en> = {
     muteShort: 'Mudo',
     solo: 'Solo: {{name}}',
     soloShort: 'Solo',
-    level: 'Nível',
+    level: 'Volume',
     pan: 'Pan',
     centre: 'Centro',
     left: 'E {{amount}}',
@@ -26,7 +26,7 @@ export const practice: Translation<typeof en> = {
     synced: 'Em pausa enquanto a sincronia define o andamento.',
     from: 'De',
     target: 'Meta',
-    step: 'Passo',
+    step: 'Variação',
     interval: 'A cada',
   },
   silentBars: {
