@@ -25,13 +25,24 @@ export function assignOrders<Item extends OrderedItem>(
   for (let radius = 0; ; radius++) {
     const startIndex = Math.max(0, itemIndex - radius);
     const endIndex = itemIndex + radius + 1;
+    const rangeItems = items.slice(startIndex, endIndex);
     const renumberedItems = distributeOrders(
-      items.slice(startIndex, endIndex),
+      rangeItems,
       items[startIndex - 1]?.order,
       items[endIndex]?.order,
     );
-    if (renumberedItems) return renumberedItems;
+    if (renumberedItems) return sortForWriting(renumberedItems, rangeItems);
   }
+}
+
+/**
+ * Songs are stored one at a time. In this sequence no item passes an unmoved neighbour, so an
+ * interruption after any write keeps the relative order of the unmoved items.
+ */
+function sortForWriting<Item extends OrderedItem>(items: Item[], previousItems: Item[]): Item[] {
+  const loweredItems = items.filter((item, index) => item.order < previousItems[index]!.order);
+  const raisedItems = items.filter((item, index) => item.order >= previousItems[index]!.order);
+  return [...loweredItems, ...raisedItems.reverse()];
 }
 
 /** Spaces `items` evenly between two exclusive bounds. Returns null if they do not fit. */

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../ports/storage';
+import { isDraftSaved } from './contentKeys';
 import { decodeRecord } from './recordFormat';
 import { applyRecordChanges, createEmptyRecords, type Records } from './recordsSlice';
 
@@ -22,7 +23,15 @@ export function loadRecords(storage: KeyValueStorage): LoadResult {
       quarantineRecord(storage, key, text);
     }
   }
+  omitSavedDrafts(result.records);
   return result;
+}
+
+/** A save that is interrupted after writing the rhythm leaves its draft, with the provisional name. */
+function omitSavedDrafts({ drafts, rhythms }: Records): void {
+  for (const draft of Object.values(drafts)) {
+    if (isDraftSaved(draft, rhythms[draft.id])) delete drafts[draft.id];
+  }
 }
 
 /** Moves damaged bytes to a key that no later save overwrites. */

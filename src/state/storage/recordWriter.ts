@@ -29,24 +29,72 @@ export class RecordWriter {
     let previousCount = Infinity;
     while (this.pendingChanges.size > 0 && this.pendingChanges.size < previousCount) {
       previousCount = this.pendingChanges.size;
-      for (const [key, change] of this.pendingChanges) {
-        if (this.tryWrite(key, change)) this.pendingChanges.delete(key);
-      }
+      this.writePendingChanges();
     }
     this.onFlush(this.pendingChanges.size > 0);
   }
 
-  private tryWrite(key: string, { collection, id, value }: RecordChange): boolean {
+  /**
+   * Writes `changes` in order, and reverts them if one fails. Returns the changes that remain in
+   * storage: all, none or, if reverting fails too, the first few.
+   */
+  writeAllOrRevert(changes: RecordChange[]): RecordChange[] {
+    const writes: { key: string; previousText: string | undefined }[] = [];
+    for (const change of changes) {
+      const key = getRecordKey(change.collection, change.id);
+      const previousText = this.storage.getString(key);
+      if (!this.tryWrite(key, encodeChange(change))) break;
+      writes.push({ key, previousText });
+    }
+    if (writes.length < changes.length) {
+      for (const { key, previousText } of [...writes].reverse()) {
+        if (!this.tryWrite(key, previousText)) break;
+        writes.pop();
+      }
+    }
+    for (const { key } of writes) this.pendingChanges.delete(key);
+    this.flushChanges();
+    return changes.slice(0, writes.length);
+  }
+
+  private writePendingChanges(): void {
+    let hasSongWriteFailed = false;
+    for (const [key, change] of this.pendingChanges) {
+      // A reorder renumbers songs in a sequence that is safe to interrupt, but not to permute.
+      const isSongWrite = change.collection === 'songs' && change.value !== null;
+      if ((isSongWrite && hasSongWriteFailed) || this.dependsOnPendingRhythm(change)) continue;
+      if (this.tryWrite(key, encodeChange(change))) this.pendingChanges.delete(key);
+      else if (isSongWrite) hasSongWriteFailed = true;
+    }
+  }
+
+  private dependsOnPendingRhythm({ collection, id, value }: RecordChange): boolean {
     // Until its rhythm is written, a draft is the only stored copy of the edit.
-    const isOnlyCopy =
-      collection === 'drafts' && this.pendingChanges.has(getRecordKey('rhythms', id));
-    if (value === null && isOnlyCopy) return false;
+    if (collection === 'drafts' && value === null)
+      return this.pendingChanges.has(getRecordKey('rhythms', id));
+    if (collection === 'pads' && value !== null) return this.isUnstoredRhythm(value);
+    if (collection === 'songs' && value !== null)
+      return value.parts.some(({ rhythmId }) => this.isUnstoredRhythm(rhythmId));
+    return false;
+  }
+
+  private isUnstoredRhythm(rhythmId: string): boolean {
+    const key = getRecordKey('rhythms', rhythmId);
+    return this.pendingChanges.has(key) && this.storage.getString(key) === undefined;
+  }
+
+  /** An undefined `text` removes the key. */
+  private tryWrite(key: string, text: string | undefined): boolean {
     try {
-      if (value === null) this.storage.remove(key);
-      else this.storage.set(key, encodeRecord(value));
+      if (text === undefined) this.storage.remove(key);
+      else this.storage.set(key, text);
       return true;
     } catch {
       return false;
     }
   }
+}
+
+function encodeChange({ value }: RecordChange): string | undefined {
+  return value === null ? undefined : encodeRecord(value);
 }

@@ -54,7 +54,7 @@ export const recordsSlice = createSlice({
     /** Changes made here. They are written to storage. */
     recordsChanged: (records, { payload }: PayloadAction<RecordChange[]>) =>
       applyRecordChanges(records, payload),
-    /** Changes that another instance of the app has already written. */
+    /** Changes that are already in storage, such as those of another browser tab. */
     recordsReloaded: (records, { payload }: PayloadAction<RecordChange[]>) =>
       applyRecordChanges(records, payload),
   },

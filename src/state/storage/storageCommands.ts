@@ -1,6 +1,6 @@
 import type { Command } from '../rootReducer';
 import { decodeRecord } from './recordFormat';
-import { recordsReloaded } from './recordsSlice';
+import { recordsReloaded, type RecordChange } from './recordsSlice';
 
 /** Writes every change that is delayed or has failed. */
 export function flushRecords(): Command {
@@ -15,5 +15,14 @@ export function reloadRecord(key: string, text: string | undefined): Command {
     const { collection, value } = decoded.change;
     const isOpenElsewhere = collection === 'drafts' && value !== null;
     if (collection !== 'settings' && !isOpenElsewhere) dispatch(recordsReloaded([decoded.change]));
+  };
+}
+
+/** Stores `changes` together. Returns false, with storage and state unchanged, if there is no room. */
+export function storeAllOrRevert(changes: RecordChange[]): Command<boolean> {
+  return (dispatch, _getState, { recordWriter }) => {
+    const storedChanges = recordWriter.writeAllOrRevert(changes);
+    dispatch(recordsReloaded(storedChanges));
+    return storedChanges.length === changes.length;
   };
 }
