@@ -1,6 +1,34 @@
-// PLACEHOLDER
+import FileMusic from 'lucide-react-native/icons/file-music';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deliverSharedFile } from '../../state/sharing/outgoingCommands';
+import { getShareLinks } from '../../state/sharing/sourceCommands';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlay/Sheet';
+import { useAppDispatch } from '../storeHooks';
 import type { TransferSheetProps } from '../transfer/transferProps';
+import { LinkActions } from './LinkActions';
+import { getProblem, ProblemText, type Problem } from './ProblemText';
 
-export default function ShareSheet(_props: TransferSheetProps): null {
-  return null;
+export default function ShareSheet({ subject, onClose }: TransferSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const shareLinks = dispatch(getShareLinks());
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const { name } = subject.type === 'song' ? subject.song : subject.rhythm;
+
+  function shareFile(): void {
+    setProblem(null);
+    dispatch(deliverSharedFile(subject)).catch((error) =>
+      setProblem(getProblem(error, 'writeFailed')),
+    );
+  }
+
+  return (
+    <Sheet title={t('sharing.share.title', { name })} onClose={onClose}>
+      {shareLinks && <LinkActions subject={subject} shareLinks={shareLinks} />}
+      <Button label={t('sharing.share.file')} icon={FileMusic} onPress={shareFile} />
+      {problem && <ProblemText problem={problem} />}
+    </Sheet>
+  );
 }

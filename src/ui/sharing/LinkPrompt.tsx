@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../controls/TextField';
+import { Sheet } from '../overlay/Sheet';
+import { SheetActions } from '../overlay/SheetActions';
+
+interface LinkPromptProps {
+  onSubmit(text: string): void;
+  onCancel(): void;
+}
+
+export function LinkPrompt({ onSubmit, onCancel }: LinkPromptProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const submitText = (): void => onSubmit(text);
+  return (
+    <Sheet
+      title={t('sharing.section.openLink')}
+      onClose={onCancel}
+      footer={
+        <SheetActions
+          confirmLabel={t('sharing.paste.open')}
+          onConfirm={submitText}
+          onCancel={onCancel}
+        />
+      }
+    >
+      <TextField
+        label={t('sharing.paste.label')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoFocus
+        enterKeyHint="go"
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+      />
+    </Sheet>
+  );
+}

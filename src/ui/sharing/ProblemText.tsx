@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentError, type DocumentProblem } from '../../formats/documentError';
+import { AppText } from '../controls/AppText';
+
+type PlatformProblemType = 'readFailed' | 'writeFailed' | 'sendFailed' | 'storageFull';
+
+export type Problem = DocumentProblem | { type: PlatformProblemType };
+
+/** `platformType` stands for any error other than a `DocumentError`. */
+export function getProblem(error: unknown, platformType: PlatformProblemType): Problem {
+  return error instanceof DocumentError ? error.problem : { type: platformType };
+}
+
+export function ProblemText({ problem }: { problem: Problem }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText role="alert" aria-live="polite" color="danger">
+      {describeProblem(problem, t)}
+    </AppText>
+  );
+}
+
+function describeProblem(problem: Problem, t: TFunction): string {
+  switch (problem.type) {
+    case 'tooLarge':
+      return t('sharing.problems.tooLarge', { maxMegabytes: problem.maxMegabytes });
+    case 'invalidField':
+      return t('sharing.problems.invalidField', { path: problem.path });
+    default:
+      return t(`sharing.problems.${problem.type}`);
+  }
+}

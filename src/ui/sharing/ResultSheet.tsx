@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../controls/AppText';
+import { Sheet } from '../overlay/Sheet';
+import { ProblemText, type Problem } from './ProblemText';
+
+interface ResultSheetProps {
+  title: string;
+  /** A message of success, or the reason why nothing was changed. */
+  result: string | Problem;
+  onClose(): void;
+}
+
+export function ResultSheet({ title, result, onClose }: ResultSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {typeof result === 'string' ? (
+        <AppText role="status" aria-live="polite">
+          {result}
+        </AppText>
+      ) : (
+        <>
+          <ProblemText problem={result} />
+          <AppText color="textMuted">{t('sharing.unchanged')}</AppText>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { SharedMusic } from '../../formats/sharedMusic';
+import {
+  createPreview,
+  playSharedMusic,
+  saveSharedMusic,
+  type SaveResult,
+} from '../../state/sharing/sharedMusicCommands';
+import { stopPreview } from '../../state/transfer/previewCommands';
+import { selectIsPlaying } from '../../state/transport/transportSelectors';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlay/Sheet';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { RhythmPreview, SongPreview } from './MusicPreview';
+import { ResultSheet } from './ResultSheet';
+import { UnknownSoundsText } from './UnknownSoundsText';
+
+interface SharedMusicSheetProps {
+  music: SharedMusic;
+  onClose(): void;
+}
+
+/** A rhythm or song that someone has sent. Nothing is stored before Save. */
+export function SharedMusicSheet({ music, onClose }: SharedMusicSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [preview] = useState(() => createPreview(music));
+  const [result, setResult] = useState<SaveResult | null>(null);
+  const isPlaying = useAppSelector(
+    (state) => state.transfer.preview === preview && selectIsPlaying(state),
+  );
+  useEffect(() => () => dispatch(stopPreview()), [dispatch]);
+
+  if (result?.status === 'storageFull') {
+    const title = t('common.notices.saveFailed.title');
+    return <ResultSheet title={title} result={{ type: result.status }} onClose={onClose} />;
+  }
+  if (result) {
+    const title = t(`sharing.preview.${result.status}Title`);
+    const message = t(`sharing.preview.${music.kind}Location`, { name: result.name });
+    return <ResultSheet title={title} result={message} onClose={onClose} />;
+  }
+
+  const rhythms = Object.values(preview.rhythms);
+  return (
+    <Sheet
+      title={t(`sharing.preview.${music.kind}`)}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t(isPlaying ? 'sharing.preview.stop' : 'sharing.preview.play')}
+            icon={isPlaying ? Square : Play}
+            onPress={() => dispatch(isPlaying ? stopPreview() : playSharedMusic(preview))}
+            style={styles.button}
+          />
+          <Button
+            label={t('common.save')}
+            tone="accent"
+            onPress={() => setResult(dispatch(saveSharedMusic(music)))}
+            style={styles.button}
+          />
+        </>
+      }
+    >
+      <UnknownSoundsText rhythms={rhythms} />
+      {preview.song ? (
+        <SongPreview song={preview.song} rhythms={preview.rhythms} />
+      ) : (
+        <RhythmPreview rhythm={rhythms[0]!} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findSound } from '../../library/sounds/catalog';
+import type { Rhythm } from '../../music/rhythm';
+import { AppText } from '../controls/AppText';
+
+/** Warns of rows whose sound this release lacks. They are kept, for a release that has it. */
+export function UnknownSoundsText({ rhythms }: { rhythms: Rhythm[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const soundIds = new Set(rhythms.flatMap(({ tracks }) => tracks.map(({ soundId }) => soundId)));
+  const count = [...soundIds].filter((soundId) => !findSound(soundId)).length;
+  if (count === 0) return null;
+  return (
+    <AppText variant="caption" color="danger">
+      {t('sharing.unknownSounds', { count })}
+    </AppText>
+  );
+}
