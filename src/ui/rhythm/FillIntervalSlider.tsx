@@ -7,7 +7,8 @@ export function FillIntervalSlider(
   props: Pick<SliderProps, 'value' | 'onChange' | 'style'>,
 ): ReactElement {
   const { t } = useTranslation();
-  const valueText = props.value === 0 ? t('common.off') : t('common.bars', { count: props.value });
+  const valueText =
+    props.value === 0 ? t('grooves.fillsOff') : t('grooves.fillInterval', { count: props.value });
   return (
     <Slider {...props} label={t('grooves.fillEvery')} max={MAX_FILL_EVERY} valueText={valueText} />
   );

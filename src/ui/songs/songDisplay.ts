@@ -33,7 +33,7 @@ export function describePart({ bars, jamLevel, fillEvery, tempo }: Part, t: TFun
     tempo ? t('songs.bpm', { bpm: tempo }) : '',
   ];
   const unbreakableSettings = settings.map((text) => text.replaceAll(' ', NO_BREAK_SPACE));
-  return joinFields([t('common.bars', { count: bars }), ...unbreakableSettings]);
+  return joinFields([t('common.shortBars', { count: bars }), ...unbreakableSettings]);
 }
 
 function joinFields(fields: (string | undefined)[]): string {

@@ -92,7 +92,7 @@ function PatternItem({
           <AppText variant="strong">{name}</AppText>
           <AppText variant="caption" color="textMuted">
             {t('editor.patterns.summary', {
-              bars: t('common.bars', { count: pattern?.bars ?? 1 }),
+              bars: t('common.shortBars', { count: pattern?.bars ?? 1 }),
               stepCount: (pattern ?? rhythm).stepsPerBar,
             })}
           </AppText>

@@ -12,6 +12,9 @@ export const common = {
   missingRhythm: 'Missing rhythm',
   bars_one: '{{count}} bar',
   bars_other: '{{count}} bars',
+  /** For lines that have no room for the whole word in Portuguese. */
+  shortBars_one: '{{count}} bar',
+  shortBars_other: '{{count}} bars',
   name: {
     label: 'Name',
     invalid: 'Enter a name of 1 to {{max}} characters',

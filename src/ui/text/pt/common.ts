@@ -15,6 +15,8 @@ export const common: Translation<typeof en> = {
   missingRhythm: 'Ritmo ausente',
   bars_one: '{{count}} compasso',
   bars_other: '{{count}} compassos',
+  shortBars_one: '{{count}} comp.',
+  shortBars_other: '{{count}} comp.',
   name: {
     label: 'Nome',
     invalid: 'Digite um nome de 1 a {{max}} caracteres',

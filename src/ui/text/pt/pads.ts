@@ -17,7 +17,7 @@ export const pads: Translation<typeof en> = {
   fill: 'Virada',
   intro: 'Intro',
   end: 'Final',
-  fillNextChange: 'Virada na próxima troca',
-  fillEveryChange: 'Virada em toda troca',
+  fillNextChange: 'Virar na próxima',
+  fillEveryChange: 'Virar em toda troca',
   midiMode: { notes: 'MIDI: Notas', pc: 'MIDI: Program Change' },
 };

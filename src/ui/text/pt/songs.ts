@@ -18,7 +18,7 @@ export const songs: Translation<typeof en> = {
   allPartsMissing: 'Nada para tocar. Edite uma parte e escolha um ritmo.',
   addPart: 'Nova parte',
   preview: 'Ouvir',
-  loopPart: 'Repetir parte',
+  loopPart: 'Repetir',
   timeline: 'Linha do tempo da música',
   bpm: '{{bpm}} BPM',
   actions: {
@@ -41,7 +41,7 @@ export const songs: Translation<typeof en> = {
   part: {
     menu: 'Opções da parte {{number}}',
     start: 'Começar na parte {{number}}',
-    jam: 'Improviso {{level}}',
+    jam: 'Improv. {{level}}',
     fillEvery: 'Virada a cada {{count}}',
     noFills: 'Sem viradas',
     deleteTitle: 'Excluir esta parte?',
