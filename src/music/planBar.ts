@@ -9,7 +9,10 @@ import { findActivePattern } from './transport/patterns';
 import { getMidiVelocity } from './velocity';
 
 export interface Hit {
-  /** Unique within the bar. It names the written position, so swing and feel do not change it. */
+  /**
+   * Unique within the bar. It names the row's sound and the written position, so swing, feel and
+   * the removal of another row do not change it.
+   */
   id: string;
   rowIndex: number;
   /** A stroke name, or null for the row's default sound. */
@@ -79,19 +82,26 @@ function createRowHits(
     return tripletBeats.includes(getBeatIndex(step)) ? swingOffsets : fullOffsets;
   }
 
-  return steps.flatMap((step) => createHits(step, rowIndex, getOffsets(step)));
+  const rowId = getRowId(rhythm, rowIndex);
+  return steps.flatMap((step) => createHits(step, rowIndex, rowId, getOffsets(step)));
+}
+
+function getRowId({ tracks }: Rhythm, rowIndex: number): string {
+  const { soundId } = tracks[rowIndex]!;
+  const repeatCount = tracks.slice(0, rowIndex).filter((track) => track.soundId === soundId).length;
+  return `${soundId}:${repeatCount}`;
 }
 
 function getBeatIndex(step: WrittenStep): number {
   return Math.floor(step.pulse / PULSES_PER_BEAT);
 }
 
-function createHits(step: WrittenStep, rowIndex: number, offsets: Feel): Hit[] {
+function createHits(step: WrittenStep, rowIndex: number, rowId: string, offsets: Feel): Hit[] {
   const notes = expandStep(step.stroke, step.velocity, step.lengthPulses / PULSES_PER_BEAT);
   return notes.map((note, noteIndex) => {
     const writtenBeat = step.pulse / PULSES_PER_BEAT + note.offsetBeats;
     return {
-      id: `${rowIndex}:${step.pulse}:${noteIndex}`,
+      id: `${rowId}:${step.pulse}:${noteIndex}`,
       rowIndex,
       stroke: isOrnament(step.stroke) ? null : step.stroke,
       beat: applyOffsets(writtenBeat, offsets),

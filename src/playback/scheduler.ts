@@ -1,5 +1,5 @@
 import { clamp } from '../music/math';
-import { getBeatsPerBar } from '../music/meter';
+import { getBeatsPerBar, getStepsPerBeat } from '../music/meter';
 import { getBeatAtTime, getTimeAtBeat } from '../music/timeline';
 import { refreshBar } from '../music/transport/advance';
 import type { Bar } from '../music/transport/bar';
@@ -35,6 +35,9 @@ const FAR_DRIFT_TOLERANCE_SECONDS = 0.02;
 /** A larger relative change of an external tempo replaces every voice at once. */
 const MAX_TEMPO_DRIFT = 0.02;
 
+/** No hit follows a jump of the phase sooner. It is longer than any sound's lead-in. */
+const JUMP_PAUSE_SECONDS = 0.05;
+
 /** MIDI Start arrives on the downbeat, too late to schedule it. It is played late up to this. */
 const MAX_START_LATENESS_SECONDS = 0.1;
 
@@ -47,6 +50,7 @@ export class Scheduler {
   private lastChangeTime = -Infinity;
   private reducedLookahead = 0;
   private isFollowing = false;
+  private resumeTime = 0;
 
   constructor(
     private readonly output: AudioOutput,
@@ -93,6 +97,7 @@ export class Scheduler {
   stop(): void {
     this.bars = null;
     this.isFollowing = false;
+    this.resumeTime = 0;
     this.sampler.stopVoices();
   }
 
@@ -131,9 +136,13 @@ export class Scheduler {
     if (!timeline) return;
 
     const shiftSeconds = getTimeAtBeat(timeline, getBeatAtTime(position.timeline, now)) - now;
-    const hasJumped = Math.abs(shiftSeconds) > MAX_DRIFT_SECONDS;
-    // Otherwise every hit that a forward jump skips would be played at once.
-    if (hasJumped) this.sampler.cancelPendingVoices(this.getCommitTime());
+    const stepSeconds = 60 / timeline.bpm / getStepsPerBeat(position.bar.rhythm);
+    const hasJumped = Math.abs(shiftSeconds) > Math.min(MAX_DRIFT_SECONDS, stepSeconds / 2);
+    if (hasJumped) {
+      // Otherwise the hits that a forward jump skips would be played at once, on top of others.
+      this.sampler.cancelPendingVoices(this.getCommitTime());
+      this.resumeTime = this.getCommitTime() + JUMP_PAUSE_SECONDS;
+    }
     if (hasJumped || Math.abs(timeline.bpm / position.timeline.bpm - 1) > MAX_TEMPO_DRIFT) {
       this.replaceVoices(this.getCommitTime);
     } else {
@@ -201,7 +210,10 @@ export class Scheduler {
 
   /** A change leaves the voices that start before this time alone. */
   private readonly getCommitTime = (): number =>
-    this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS;
+    Math.max(
+      this.resumeTime,
+      this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS,
+    );
 
   private getTime(): number {
     return this.output.context.currentTime;
