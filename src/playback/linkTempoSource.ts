@@ -1,7 +1,7 @@
-import { clamp } from '../music/math';
 import type { SourceTimeline, TempoSource } from '../music/tempoSource';
 import { getBeatAtTime, type Timeline } from '../music/timeline';
-import type { LinkSession, LinkSnapshot } from '../ports/linkSession';
+import { createClockOffsetReader } from '../ports/clockOffset';
+import type { LinkSession } from '../ports/linkSession';
 import type { Ticker } from '../ports/ticker';
 
 /** The app's own bar line is proposed again once it has drifted this far on Link's clock. */
@@ -9,21 +9,27 @@ const MAX_PROPOSAL_ERROR_SECONDS = 0.001;
 
 /** Follows a Link session that has peers, and keeps one without peers on the app's timeline. */
 export class LinkTempoSource implements TempoSource {
-  /** Host-clock time minus Link-clock time, in seconds. */
-  private clockOffset = 0;
+  /** Returns host-clock time minus Link-clock time, in seconds. */
+  private readonly readClockOffset: () => number;
   /** On Link's clock. Null if the session's timeline has changed since. */
   private lastProposal: SourceTimeline | null = null;
 
   constructor(
     private readonly session: LinkSession,
-    private readonly ticker: Ticker,
-  ) {}
+    ticker: Ticker,
+  ) {
+    this.readClockOffset = createClockOffsetReader(
+      () => ticker.getHostTimeMs() / 1000,
+      () => session.captureSnapshot(1).time,
+    );
+  }
 
   readTimeline(beatsPerBar: number): SourceTimeline | null {
-    const { peerCount, bpm, beat, time } = this.captureSnapshot(beatsPerBar);
+    const { peerCount, bpm, beat, time } = this.session.captureSnapshot(beatsPerBar);
     if (peerCount === 0) return null;
     this.lastProposal = null;
-    return { bpm, originBeat: beat, originTime: time + this.clockOffset, quantum: beatsPerBar };
+    const originTime = time + this.readClockOffset();
+    return { bpm, originBeat: beat, originTime, quantum: beatsPerBar };
   }
 
   setTempo(bpm: number): void {
@@ -36,24 +42,11 @@ export class LinkTempoSource implements TempoSource {
    * has that session's timeline and no peers, and a correction then would overwrite their tempo.
    */
   publishTimeline({ bpm, originTime }: Timeline, beatsPerBar: number): void {
-    const barLineTime = originTime - this.clockOffset;
+    const barLineTime = originTime - this.readClockOffset();
     const proposal = { bpm, originBeat: 0, originTime: barLineTime, quantum: beatsPerBar };
     if (this.lastProposal && haveSameBarLines(this.lastProposal, proposal)) return;
     this.lastProposal = proposal;
     this.session.proposeTimeline(bpm, barLineTime, beatsPerBar);
-  }
-
-  /**
-   * The snapshot is taken between two readings of the host clock, which bound the offset. Moving
-   * the estimate only as far as the bounds require tracks drift, and a slow call adds no error.
-   */
-  private captureSnapshot(quantum: number): LinkSnapshot {
-    const earliestTime = this.ticker.getHostTimeMs() / 1000;
-    const snapshot = this.session.captureSnapshot(quantum);
-    const latestTime = this.ticker.getHostTimeMs() / 1000;
-    const { time } = snapshot;
-    this.clockOffset = clamp(this.clockOffset, earliestTime - time, latestTime - time);
-    return snapshot;
   }
 }
 

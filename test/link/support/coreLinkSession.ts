@@ -14,6 +14,7 @@ const MAX_RESPONSE_BYTES = 512;
 /** The real C++ core in a child process. Calls block on a FIFO, so they are synchronous as in JSI. */
 export function startCoreLinkSession(): LinkSession {
   const directory = mkdtempSync(join(tmpdir(), 'link-core-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
   const requestPath = join(directory, 'requests');
   const responsePath = join(directory, 'responses');
   execFileSync('mkfifo', [requestPath, responsePath]);
@@ -25,7 +26,6 @@ export function startCoreLinkSession(): LinkSession {
   });
   const requests = openSync(requestPath, 'w');
   const responses = openSync(responsePath, 'r');
-  rmSync(directory, { recursive: true });
   onTestFinished(() => {
     events.removeAllListeners();
     closeSync(requests);

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'vitest';
 import type { LinkPeer } from './linkContract';
@@ -21,8 +22,18 @@ export function waitForSessionToAge() {
   return sleep(SESSION_AGE_MARGIN_MS);
 }
 
+/**
+ * LinkHut needs an audio server. In synchronous mode JACK skips no client on a loaded machine, but
+ * stalls for seconds after one is killed, so each test has its own server.
+ */
+async function startJackServer() {
+  startProgram('jackd', '--no-realtime --sync -d dummy --rate 48000 --period 1024'.split(' '));
+  await expect.poll(() => spawnSync('jack_lsp').status).toBe(0);
+}
+
 /** Starts Ableton's example app at 120 BPM with a four-beat quantum, and enables Link in it. */
 export async function startLinkHut(): Promise<LinkHut> {
+  await startJackServer();
   // A status line is "enabled | peers | quantum | start stop sync | tempo | beats | metronome".
   let statusFields: string[] = [];
   const { child, exited } = startProgram('LinkHut', [], (line) => {
