@@ -1,4 +1,6 @@
 module.exports = {
+  // Jest runs CommonJS, where `import()` must become `require`. Metro handles it itself.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
 };

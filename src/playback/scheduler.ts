@@ -131,9 +131,14 @@ export class Scheduler {
     if (!position || position.bar.section === 'audition') return;
     const now = this.getTime();
     const timeline = this.follower.followSource(position, now);
+    const wasFollowing = this.isFollowing;
     this.bars?.setExternalTimeline(timeline);
     this.isFollowing = timeline !== null;
-    if (!timeline) return;
+    if (!timeline) {
+      // The tempos of a song or the trainer apply again to the bars ahead.
+      if (wasFollowing) this.replaceVoices(this.getCommitTime);
+      return;
+    }
 
     const shiftSeconds = getTimeAtBeat(timeline, getBeatAtTime(position.timeline, now)) - now;
     const stepSeconds = 60 / timeline.bpm / getStepsPerBeat(position.bar.rhythm);
@@ -143,7 +148,8 @@ export class Scheduler {
       this.sampler.cancelPendingVoices(this.getCommitTime());
       this.resumeTime = this.getCommitTime() + JUMP_PAUSE_SECONDS;
     }
-    if (hasJumped || Math.abs(timeline.bpm / position.timeline.bpm - 1) > MAX_TEMPO_DRIFT) {
+    const hasNewTempo = Math.abs(timeline.bpm / position.timeline.bpm - 1) > MAX_TEMPO_DRIFT;
+    if (hasJumped || hasNewTempo || !wasFollowing) {
       this.replaceVoices(this.getCommitTime);
     } else {
       const driftUntil = now + DRIFT_WINDOW_SECONDS;

@@ -23,6 +23,8 @@ type TestApp = ReturnType<typeof createTestApp>;
 export async function runRandomSession(seed: number, commandCount: number) {
   let randomCount = 0;
   const getRandom = () => getKeyedRandom(seed, randomCount++);
+  // The app takes its jamming seed and its ids from here.
+  Math.random = getRandom;
   const output = new SimulatedOutput();
   const link = new LocalLinkSession(() => 1000 + output.context.currentTime);
   const records = Object.fromEntries(

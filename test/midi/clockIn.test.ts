@@ -128,6 +128,21 @@ test('playback goes on at the last tempo when the clock is unplugged', async () 
   expect(app.getSettings().bpm).toBe(90);
 });
 
+test("a song's own tempo applies to the next part once the clock is unplugged", async () => {
+  const song = createSong([{}, { rhythmId: 'bell', tempo: 240 }], { tempo: 120 });
+  const app = await createFollower({ 'songs/song-a': song });
+  app.store.dispatch(songSelected('song-a'));
+  app.sendBytes(0xfa);
+  app.sendBeats(2.9, 120);
+  app.output.advanceBy(0.6);
+  app.output.stallFor(0.3);
+  app.output.advanceBy(3);
+  const [first, second] = app.output
+    .listPlayedHits()
+    .filter(({ soundId }) => soundId === 'agogo-low');
+  expect(second.time - first.time).toBeCloseTo(0.25);
+});
+
 test.each([
   ['an edit of the BPM', changeTempo(150)],
   ['picking a slower rhythm', pickRhythm({ ...BELL, tempo: 60 })],
