@@ -27,7 +27,7 @@ test('a rhythm downloads as a loop of the chosen length and rate', async ({ page
 });
 
 test('a song names what it leaves out, shows progress and can be cancelled', async ({ page }) => {
-  const parts = [{ rhythmId: 'deleted' }, ...Array(8).fill({ rhythmId: 'baiao', bars: 64 })];
+  const parts = [{ rhythmId: 'deleted' }, ...Array(4).fill({ rhythmId: 'baiao', bars: 64 })];
   const strips = { zabumba: { levelDb: 0, pan: null, isMuted: true } };
   await openSongExport(page, createSong(parts), { 'settings/mixStrips': strips });
   const sheet = getExportSheet(page);

@@ -30,8 +30,11 @@ async function createFile(name: string, mimeType: string): Promise<OutgoingFile>
       parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>]));
     },
     async deliver() {
+      const file = new Blob(parts, { type: mimeType });
+      // A blob that the browser had no room for fails only when it is read.
+      await file.slice(-1).arrayBuffer();
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+      link.href = URL.createObjectURL(file);
       link.download = name;
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);

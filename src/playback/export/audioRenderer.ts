@@ -97,12 +97,16 @@ export class AudioRenderer {
       if (endFrame <= -this.reverbFrameCount) continue;
 
       const dry = createStereoChunk(endFrame - startFrame);
-      for (const voice of activeVoices) addVoice(dry, startFrame, voice, sampleRate);
+      for (const voice of activeVoices) {
+        addVoice(dry, startFrame, voice, sampleRate);
+        await task.yieldIfDue();
+      }
       const output = bus.type === 'reverb' ? createStereoChunk(endFrame - startFrame) : dry;
       await convolver?.addReverb(dry, output);
       if (startFrame < 0) continue;
 
       applyMasterStage(output, getVolumeGain(settings));
+      await task.yieldIfDue();
       await onChunk(output);
     }
   }

@@ -3,8 +3,8 @@ import { createImpulseChannel, getImpulseFrameCount } from '../roomImpulse';
 import type { ExportTask } from './exportTask';
 import type { StereoChunk } from './stereoChunk';
 
-/** The smallest power of two above the impulse's length. One transform is the longest unit of work. */
-const FFT_SIZE = 65_536;
+/** A larger size takes less time in all, but one transform blocks the thread for longer. */
+const FFT_SIZE = 131_072;
 
 /** The number of new frames that one transform can convolve. */
 export function getChunkFrameCount(sampleRate: number): number {

@@ -11,6 +11,9 @@ import {
 import type { ExportPlan } from './exportPlan';
 import type { ExportTask } from './exportTask';
 
+/** With the default origin, MS-DOS, `unzip` garbles accented names. */
+const UNIX_FILE_ATTRIBUTES = { os: 3, attrs: 0o644 << 16 };
+
 export type ByteSink = Pick<OutgoingFile, 'appendBytes'>;
 
 export interface WavSettings extends AudioSettings {
@@ -66,7 +69,7 @@ export async function writeStems(
     // Audio barely compresses. Level 0 is still deflate, because streaming readers reject a stored
     // entry whose size follows its data.
     const entry = new ZipDeflate(createFileName(`${number} ${name}`, '.wav'), { level: 0 });
-    zip.add(entry);
+    zip.add(Object.assign(entry, UNIX_FILE_ATTRIBUTES));
     await writeWav(renderer, bus, extent, settings, (bytes, share) => {
       task.reportProgress((stemIndex + share) / stems.length);
       entry.push(bytes);
