@@ -64,5 +64,5 @@ export function createOfflinePlugins(publicDirectory: string): Plugin[] {
       ],
     },
   });
-  return [iconsPlugin, ...pwaPlugins].map((plugin) => ({ ...plugin, apply: 'build' }));
+  return [iconsPlugin, ...pwaPlugins];
 }
