@@ -4,20 +4,16 @@
 set -euo pipefail
 cd "$(dirname "$0")/../.."
 
-if [ "${1:-}" != --in-namespace ]; then
-  cmake -S test/link/native -B generated/link --log-level=WARNING
-  cmake --build generated/link --parallel 2
-  # The PID namespace ends JACK and every peer when Vitest exits. LinkHut's click is early by as
-  # much as its audio thread wakes late, hence the priority. Without root, nice only warns.
-  exec nice -n -15 unshare --map-root-user --net --mount --pid --fork --kill-child \
-    test/link/run.sh --in-namespace "$@"
-fi
-shift
+cmake -S test/link/native -B generated/link --log-level=WARNING
+cmake --build generated/link --parallel 2
 
-PATH="$PATH:/usr/sbin:/sbin"
-ip link set lo up
-# JACK keeps its sockets in /dev/shm, so a private one hides any other JACK server.
-mount -t tmpfs tmpfs /dev/shm
-export JACK_NO_AUDIO_RESERVATION=1 JACK_NO_START_SERVER=1
+export PATH="$PATH:/usr/sbin:/sbin" JACK_NO_AUDIO_RESERVATION=1 JACK_NO_START_SERVER=1
 
-vitest run --config test/link/vitest.config.mts "$@"
+# LinkHut's click is early by as much as its audio thread wakes late, hence the priority. Without
+# root, nice only warns. A private /dev/shm hides the sockets of any other JACK server, and the PID
+# namespace ends JACK and every peer when Vitest exits.
+exec nice -n -15 unshare --map-root-user --net --mount --pid --fork --kill-child bash -ec '
+  ip link set lo up
+  mount -t tmpfs tmpfs /dev/shm
+  vitest run --config test/link/vitest.config.mts "$@"
+' bash "$@"
