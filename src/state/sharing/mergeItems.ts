@@ -1,11 +1,12 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { createCopyName } from '../copyName';
+import { createUnusedName } from '../copyName';
 
 /** What happens to an imported item whose id is stored with other content. */
 export const CONFLICT_POLICIES = ['keepBoth', 'keepStored', 'replace'] as const;
 export type ConflictPolicy = (typeof CONFLICT_POLICIES)[number];
 
 export const MERGE_OUTCOMES = ['added', 'copied', 'replaced', 'present', 'skipped'] as const;
+export type MergeOutcome = (typeof MERGE_OUTCOMES)[number];
 
 interface NamedItem {
   id: string;
@@ -16,7 +17,7 @@ export interface MergedItem<Item> {
   importedId: string;
   /** The item as it is stored after the merge. References to `importedId` take its id. */
   item: Item;
-  outcome: (typeof MERGE_OUTCOMES)[number];
+  outcome: MergeOutcome;
   /** The stored item with `importedId`, if it has another name or other content. */
   conflictingItem?: Item;
 }
@@ -50,12 +51,7 @@ export function mergeItems<Item extends NamedItem>(
   function findOrCreateCopy(item: Item): Pick<MergedItem<Item>, 'item' | 'outcome'> {
     const storedCopy = possibleCopies.get(getContentKey(item))?.shift();
     if (storedCopy) return { item: storedCopy, outcome: 'present' };
-    const name = usedNames.has(item.name)
-      ? createCopyName(
-          item.name,
-          [...usedNames].map((name) => ({ name })),
-        )
-      : item.name;
+    const name = usedNames.has(item.name) ? createUnusedName(item.name, usedNames) : item.name;
     usedNames.add(name);
     return { item: { ...item, id: nanoid(), name }, outcome: 'copied' };
   }

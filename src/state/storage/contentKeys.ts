@@ -1,14 +1,15 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { parse } from 'valibot';
 import { rhythmSchema } from '../../formats/rhythmSchema';
 import type { Rhythm } from '../../music/rhythm';
 import { getOrderedParts, type Song } from '../../music/song';
 
 /** Equal for rhythms that differ at most in id, name, star and modification time. */
-export function getRhythmKey(rhythm: Rhythm): string {
+export const getRhythmKey = weakMapMemoize((rhythm: Rhythm): string => {
   // Parsing puts the fields in the schema's order.
   const canonicalRhythm = parse(rhythmSchema, rhythm);
   return JSON.stringify({ ...canonicalRhythm, id: '', name: '', favourite: false, updatedAt: '' });
-}
+});
 
 /** True if `rhythm` is the result of saving `draft`. The first save also changes the name. */
 export function isDraftSaved(draft: Rhythm, rhythm: Rhythm | undefined): boolean {

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../ports/storage';
 import { isDraftSaved } from './contentKeys';
-import { decodeRecord } from './recordFormat';
+import { decodeRecord, getRecordKey } from './recordFormat';
 import { applyRecordChanges, createEmptyRecords, type Records } from './recordsSlice';
 
 export interface LoadResult {
@@ -23,14 +23,20 @@ export function loadRecords(storage: KeyValueStorage): LoadResult {
       quarantineRecord(storage, key, text);
     }
   }
-  omitSavedDrafts(result.records);
+  removeSavedDrafts(storage, result.records);
   return result;
 }
 
 /** A save that is interrupted after writing the rhythm leaves its draft, with the provisional name. */
-function omitSavedDrafts({ drafts, rhythms }: Records): void {
+function removeSavedDrafts(storage: KeyValueStorage, { drafts, rhythms }: Records): void {
   for (const draft of Object.values(drafts)) {
-    if (isDraftSaved(draft, rhythms[draft.id])) delete drafts[draft.id];
+    if (!isDraftSaved(draft, rhythms[draft.id])) continue;
+    delete drafts[draft.id];
+    try {
+      storage.remove(getRecordKey('drafts', draft.id));
+    } catch {
+      // The next launch tries again.
+    }
   }
 }
 

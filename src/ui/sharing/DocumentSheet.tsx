@@ -12,7 +12,6 @@ import { ResultSheet } from './ResultSheet';
 import { SharedMusicSheet } from './SharedMusicSheet';
 
 interface DocumentSheetProps {
-  /** Read once, on mount. */
   source: DocumentSource;
   onClose(): void;
 }
@@ -22,14 +21,13 @@ type Content = Backup | SharedMusic | { kind: 'problem'; problem: Problem };
 /** Reads a file or a link, and shows the sheet for what it holds. */
 export default function DocumentSheet({ source, onClose }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [initialSource] = useState(source);
   const [content, setContent] = useState<Content | null>(null);
 
   useEffect(() => {
-    readDocument(initialSource).then(setContent, (error) =>
+    readDocument(source).then(setContent, (error) =>
       setContent({ kind: 'problem', problem: getProblem(error, 'readFailed') }),
     );
-  }, [initialSource]);
+  }, [source]);
 
   if (!content) {
     return (

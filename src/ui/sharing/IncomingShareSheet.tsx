@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { getShareLinks } from '../../state/sharing/sourceCommands';
 import { useAppDispatch } from '../storeHooks';
 import { LazyDocumentSheet } from './LazyDocumentSheet';
@@ -9,12 +9,13 @@ export function IncomingShareSheet(): ReactElement | null {
   const [url, setUrl] = useState<string | null>(null);
   // On each mount, because Android can start a new activity for a link in a running process.
   useEffect(() => shareLinks?.addLinkListener(setUrl), [shareLinks]);
-  if (url === null) return null;
+  const source = useMemo(() => (url ? ({ type: 'link', text: url } as const) : null), [url]);
+  if (!source) return null;
 
   function closeSheet(): void {
     shareLinks?.dismissLink();
     setUrl(null);
   }
 
-  return <LazyDocumentSheet key={url} source={{ type: 'link', text: url }} onClose={closeSheet} />;
+  return <LazyDocumentSheet key={url} source={source} onClose={closeSheet} />;
 }

@@ -45,7 +45,8 @@ export function SongPreview({ song, rhythms }: SongPreviewProps): ReactElement {
   const parts = getOrderedParts(song);
   const omittedCount = parts.length - MAX_LISTED_PART_COUNT;
   return (
-    <>
+    // Focusable, so that the keyboard can scroll a long list of parts.
+    <View role="group" aria-label={song.name} tabIndex={0} style={styles.song}>
       <AppText variant="heading">{song.name}</AppText>
       <AppText color="textMuted">
         {describeSong(getSongLayout(song, findRhythm, bpm), song.tempo, t)}
@@ -69,11 +70,12 @@ export function SongPreview({ song, rhythms }: SongPreviewProps): ReactElement {
           {t('sharing.preview.moreParts', { count: omittedCount })}
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  song: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, gap: spacing.xs },
 });

@@ -68,7 +68,7 @@ export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactEleme
       }
     >
       <AppText color="textMuted">{t('sharing.restore.date', { date })}</AppText>
-      <RestoreSummary plan={plan} />
+      <RestoreSummary plan={plan} choices={choices} />
       <UnknownSoundsText rhythms={backup.rhythms} />
       <ConflictChoice merge={plan.music} policy={policy} onChange={setPolicy} />
       {padNumbers.length > 0 && (

@@ -2,28 +2,32 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MERGE_OUTCOMES, type MergedItem } from '../../state/sharing/mergeItems';
-import type { RestorePlan } from '../../state/sharing/restoreCommands';
+import { MERGE_OUTCOMES, type MergedItem, type MergeOutcome } from '../../state/sharing/mergeItems';
+import type { RestoreChoices, RestorePlan } from '../../state/sharing/restoreCommands';
 import { AppText } from '../controls/AppText';
 import { colors, radii, spacing } from '../theme';
 
-/** A line for each kind of item that the restore concerns. */
-export function RestoreSummary({ plan }: { plan: RestorePlan }): ReactElement | null {
+interface RestoreSummaryProps {
+  plan: RestorePlan;
+  choices: RestoreChoices;
+}
+
+/** A row for each kind of item that the restore concerns. */
+export function RestoreSummary({ plan, choices }: RestoreSummaryProps): ReactElement | null {
   const { t } = useTranslation();
-  const padCount = plan.emptyPadChanges.length;
-  const starCount = plan.starChanges.length;
+  const replacedPadCount = choices.replacesPads ? plan.assignedPadChanges.length : 0;
+  const replacedSettingCount = choices.replacesSettings ? plan.settingChanges.length : 0;
+  const padLines = [
+    ...describeCount('added', plan.emptyPadChanges.length, t),
+    ...describeCount('replaced', replacedPadCount, t),
+  ];
   const rows = [
     { name: 'rhythms', lines: describeOutcomes(plan.music.rhythms, t) },
     { name: 'songs', lines: describeOutcomes(plan.music.songs, t) },
     { name: 'drafts', lines: describeOutcomes(plan.music.drafts, t) },
-    {
-      name: 'pads',
-      lines: padCount > 0 ? [t('sharing.restore.padsToFill', { count: padCount })] : [],
-    },
-    {
-      name: 'stars',
-      lines: starCount > 0 ? [t('sharing.restore.outcomes.added', { count: starCount })] : [],
-    },
+    { name: 'pads', lines: padLines },
+    { name: 'stars', lines: describeCount('added', plan.starChanges.length, t) },
+    { name: 'settings', lines: describeCount('replaced', replacedSettingCount, t) },
   ] as const;
   const visibleRows = rows.filter(({ lines }) => lines.length > 0);
   if (visibleRows.length === 0) return null;
@@ -42,10 +46,13 @@ export function RestoreSummary({ plan }: { plan: RestorePlan }): ReactElement | 
 }
 
 function describeOutcomes(items: MergedItem<unknown>[], t: TFunction): string[] {
-  return MERGE_OUTCOMES.flatMap((outcome) => {
-    const count = items.filter((item) => item.outcome === outcome).length;
-    return count > 0 ? t(`sharing.restore.outcomes.${outcome}`, { count }) : [];
-  });
+  return MERGE_OUTCOMES.flatMap((outcome) =>
+    describeCount(outcome, items.filter((item) => item.outcome === outcome).length, t),
+  );
+}
+
+function describeCount(outcome: MergeOutcome, count: number, t: TFunction): string[] {
+  return count > 0 ? [t(`sharing.restore.outcomes.${outcome}`, { count })] : [];
 }
 
 const styles = StyleSheet.create({

@@ -39,7 +39,8 @@ export const sharing: Translation<typeof en> = {
     rhythms: 'Ritmos',
     songs: 'Músicas',
     drafts: 'Edições não salvas',
-    pads: 'Pads vazios',
+    pads: 'Pads',
+    settings: 'Ajustes',
     stars: 'Favoritos',
     outcomes: {
       added: '{{count}} a adicionar',
@@ -48,7 +49,6 @@ export const sharing: Translation<typeof en> = {
       present: '{{count}} já no aparelho',
       skipped: '{{count}} a ignorar',
     },
-    padsToFill: '{{count}} a preencher',
     conflicts: 'Diferentes neste aparelho',
     moreNames: '{{names}} e mais {{count}}',
     policies: { keepBoth: 'Ambos', keepStored: 'Os meus', replace: 'Substituir' },
