@@ -1,14 +1,17 @@
 import { Platform } from 'react-native';
 import { encodeMessage } from '../../midi/message';
 import { MidiParser } from '../../midi/parser';
+import { createClockOffsetReader } from '../../ports/clockOffset';
 import type { MidiDevice, MidiOpenResult, MidiPort, MidiPortListener } from '../../ports/midiPort';
-import { createClockOffsetReader } from './nativeClockOffset';
 import NativeMidi, { type NativeMidiChunk, type NativeMidiDevice } from './specs/NativeMidi';
 
 const VIRTUAL_DEVICE_IDS = ['virtual:input', 'virtual:output'];
 
 export function createPhoneMidi(): MidiPort {
-  const readClockOffsetMs = createClockOffsetReader(() => NativeMidi.getCurrentTime());
+  const readClockOffsetMs = createClockOffsetReader(
+    () => performance.now(),
+    () => NativeMidi.getCurrentTime(),
+  );
   let parsersByInputId = new Map<string, MidiParser>();
   let outputIds = new Set<string>();
 

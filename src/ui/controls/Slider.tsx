@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
     overflow: 'hidden',
