@@ -48,13 +48,13 @@ export const midi: Translation<typeof en> = {
     soundModule: 'Módulo de som',
     soundModuleDetail: 'As notas recebidas tocam o kit e deixam de controlar o app.',
     out: 'Saída MIDI',
-    outDetail: 'Envia uma nota a cada toque.',
+    outDetail: 'Envia uma nota a cada batida.',
     channel: 'Canal de saída',
     map: 'Mapa de notas',
     maps: { slots: 'Por linha', generalMidi: 'General MIDI' },
   },
   clock: {
-    title: 'MIDI clock',
+    title: 'Clock MIDI',
     modes: { off: 'Desligado', send: 'Enviar', follow: 'Seguir' },
   },
   latency: {
@@ -64,7 +64,7 @@ export const midi: Translation<typeof en> = {
       'Aumente se a percussão soar depois dos outros equipamentos, como em caixas de som Bluetooth.',
   },
   learn: {
-    title: 'Aprender MIDI',
+    title: 'MIDI Learn',
     hint: 'Toque em uma ação e aperte a tecla, o pad ou o pedal que deve acioná-la.',
     soundModuleHint:
       'Toque em uma ação e aperte o pedal dela. Com o módulo de som ligado, notas não acionam nada.',
@@ -77,8 +77,8 @@ export const midi: Translation<typeof en> = {
       intro: 'Introdução',
       end: 'Final',
       fill: 'Virada',
-      fillNextChange: 'Virada na próxima troca',
-      fillEveryChange: 'Virada a cada troca',
+      fillNextChange: 'Virar na próxima',
+      fillEveryChange: 'Virar em toda troca',
       previewSong: 'Ouvir música',
       nextSong: 'Próxima música',
     },
