@@ -13,10 +13,14 @@ const JAM_PROBABILITIES: Record<InstrumentRole, number> = {
   lead: 0.7,
 };
 
+export function getJamProbability(soundId: string): number {
+  const instrument = findSoundInstrument(soundId);
+  return instrument ? JAM_PROBABILITIES[instrument.role] : 0;
+}
+
 /** Appends a silent row with the jam probability of the instrument's role. */
 export function addInstrumentRow(rhythm: Rhythm, soundId: string): Rhythm {
-  const instrument = findSoundInstrument(soundId);
-  return addRow(rhythm, soundId, instrument ? JAM_PROBABILITIES[instrument.role] : 0);
+  return addRow(rhythm, soundId, getJamProbability(soundId));
 }
 
 export function replaceRowSound(rhythm: Rhythm, rowIndex: number, soundId: string): Rhythm {

@@ -1,21 +1,13 @@
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { addInstrumentRow, replaceRowSound } from '../../../library/randomizers/instrumentRows';
-import { findSoundInstrument } from '../../../library/sounds/catalog';
-import type { SoundFamily } from '../../../library/sounds/types';
 import { applyEdit } from '../../../state/editor/editCommands';
-import { auditionSound } from '../../../state/transport/transportCommands';
 import { Button } from '../../controls/Button';
-import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch } from '../../storeHooks';
-import { familyColors, spacing } from '../../theme';
 import { useWindowLayout } from '../../useWindowLayout';
-import { ChipGroup } from '../controls/ChipGroup';
 import type { EditorSheetProps } from '../editorProps';
-import { InstrumentList } from './InstrumentList';
-
-const FAMILIES = Object.keys(familyColors) as SoundFamily[];
+import { SoundSheet } from './SoundSheet';
 
 /** Each tap plays a sound and puts it in the row, so that it can be judged within the rhythm. */
 export function SoundPicker({
@@ -31,21 +23,19 @@ export function SoundPicker({
   const [initialRhythm] = useState(document.rhythm);
   const rowIndex = addsRow ? initialRhythm.tracks.length : document.selection.rowIndex;
   const soundId = document.rhythm.tracks[rowIndex]?.soundId;
-  const currentInstrument = soundId === undefined ? undefined : findSoundInstrument(soundId);
-  const [family, setFamily] = useState(currentInstrument?.family ?? 'skin');
 
   function chooseSound(chosenId: string): void {
     const rhythm = addsRow
       ? addInstrumentRow(initialRhythm, chosenId)
       : replaceRowSound(initialRhythm, rowIndex, chosenId);
     dispatch(applyEdit(() => rhythm, { undoGroupId, selection: { rowIndex } }));
-    dispatch(auditionSound(chosenId));
   }
 
   return (
-    <Sheet
-      isFullHeight
+    <SoundSheet
       title={t('editor.sounds.title')}
+      soundId={soundId}
+      onChoose={chooseSound}
       onClose={onClose}
       footer={
         !isShort && (
@@ -57,28 +47,10 @@ export function SoundPicker({
           />
         )
       }
-    >
-      <View style={styles.families}>
-        <ChipGroup
-          label={t('editor.sounds.families')}
-          options={FAMILIES.map((value) => ({
-            value,
-            label: t(`editor.sounds.${value}`),
-            color: familyColors[value],
-          }))}
-          value={family}
-          hasDots
-          isWrapped
-          onChange={setFamily}
-        />
-      </View>
-      {/* The key resets the scroll position. */}
-      <InstrumentList key={family} family={family} soundId={soundId} onChoose={chooseSound} />
-    </Sheet>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  families: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

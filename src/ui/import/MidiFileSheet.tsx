@@ -1,0 +1,67 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  MAX_MIDI_FILE_MEGABYTES,
+  MAX_MIDI_TRACK_COUNT,
+} from '../../formats/midiImport/importFailure';
+import { readMidiScore } from '../../formats/midiImport/midiScore';
+import { getImportName } from '../../state/import/importCommands';
+import type { PickedMidiFile } from '../../state/import/pickMidiFile';
+import { AppText } from '../controls/AppText';
+import { Button } from '../controls/Button';
+import type { RhythmOpenerProps } from '../editor/editorProps';
+import { Sheet } from '../overlay/Sheet';
+import { ImportSheet } from './ImportSheet';
+
+interface MidiFileSheetProps extends RhythmOpenerProps {
+  file: PickedMidiFile;
+  onRetry(): void;
+  onClose(): void;
+}
+
+/** Reads `file`, and shows either the import choices or the reason why there are none. */
+export default function MidiFileSheet({
+  file: { name, content },
+  onOpen,
+  onRetry,
+  onClose,
+}: MidiFileSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const score = useMemo(
+    () => (content.success ? readMidiScore(content.value) : content),
+    [content],
+  );
+  if (score.success) {
+    const rhythmName = getImportName(name, t('editor.untitled'));
+    return <ImportSheet score={score.value} name={rhythmName} onOpen={onOpen} onClose={onClose} />;
+  }
+  return (
+    <Sheet
+      title={t('importing.failures.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('importing.failures.retry')}
+          tone="accent"
+          onPress={onRetry}
+          style={styles.button}
+        />
+      }
+    >
+      <AppText variant="strong" numberOfLines={2}>
+        {name}
+      </AppText>
+      <AppText role="alert" color="textMuted">
+        {t(`importing.failures.${score.failure}`, {
+          megabytes: MAX_MIDI_FILE_MEGABYTES,
+          trackCount: MAX_MIDI_TRACK_COUNT,
+        })}
+      </AppText>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});
