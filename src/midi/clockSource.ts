@@ -77,6 +77,7 @@ export class MidiClockSource implements TempoSource {
   private handlePulse(timestamp: number): void {
     const isStart = this.senderState === 'starting';
     if (isStart) this.nextPulseIndex = this.resumePulseIndex;
+    else if (!this.hasSignal(timestamp)) this.skipMissedPulses(timestamp);
     if (!this.tracker || isStart || !this.hasSignal(timestamp)) {
       const runningPeriodMs = this.hasSignal(timestamp) ? this.tracker?.line?.periodMs : undefined;
       const periodMs = runningPeriodMs ?? getPulsePeriodMs(this.options.getCurrentBpm());
@@ -87,6 +88,13 @@ export class MidiClockSource implements TempoSource {
     if (!isStart) return;
     this.senderState = 'running';
     this.options.onStart();
+  }
+
+  /** A sender runs on while its cable is out, so its position is estimated from the last tempo. */
+  private skipMissedPulses(timestamp: number): void {
+    const line = this.tracker?.line;
+    if (!line) return;
+    this.nextPulseIndex = line.index + Math.round((timestamp - line.timestamp) / line.periodMs);
   }
 
   private hasSignal(timestamp: number): boolean {

@@ -120,7 +120,7 @@ export class Player {
   }
 
   sendCommand(command: TransportCommand): void {
-    this.scheduler.sendCommand(command);
+    this.scheduler.sendCommand(command, this.inputs.repertoire);
     this.publishChanges();
   }
 

@@ -2,9 +2,10 @@ import { clamp } from '../music/math';
 import { getBeatsPerBar, getStepsPerBeat } from '../music/meter';
 import { getBeatAtTime, getTimeAtBeat } from '../music/timeline';
 import { refreshBar } from '../music/transport/advance';
-import type { Bar } from '../music/transport/bar';
+import type { Bar, Repertoire } from '../music/transport/bar';
 import { applyCommand, type TransportCommand } from '../music/transport/commands';
 import { findTempoChange } from '../music/transport/songOrder';
+import { getFirstBar } from '../music/transport/start';
 import type { AudioOutput } from '../ports/audioOutput';
 import type { PlanInputs } from './barHits';
 import { BarQueue, type BarPosition } from './barQueue';
@@ -101,10 +102,19 @@ export class Scheduler {
     this.sampler.stopVoices();
   }
 
-  sendCommand(command: TransportCommand): void {
+  sendCommand(command: TransportCommand, repertoire: Repertoire): void {
     const position = this.getPosition();
     if (!position) return;
-    this.bars?.setCurrentBar(applyCommand(position.bar, command, position.beat));
+    const { bar, beat, timeline } = position;
+    // Before the first bar, as in a count-in, the next bar line is that bar's own.
+    const isWaiting =
+      position.beatsUntilStart > 0 && getTimeAtBeat(timeline, 0) > this.getCommitTime();
+    const section = bar.section === 'intro' ? 'intro' : 'groove';
+    const firstBar =
+      isWaiting && command.type === 'switch'
+        ? getFirstBar({ type: 'rhythm', cue: command.cue, section }, repertoire)
+        : null;
+    this.bars?.setCurrentBar(firstBar ?? applyCommand(bar, command, beat));
     this.replaceVoices(this.getCommitTime);
   }
 

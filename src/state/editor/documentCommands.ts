@@ -8,6 +8,7 @@ import type { Command } from '../rootReducer';
 import { recordsChanged } from '../storage/recordsSlice';
 import { applyRhythmTempo, stopPlayback } from '../transport/transportCommands';
 import { selectIsPlaying } from '../transport/transportSelectors';
+import { playTabSet } from '../transport/transportSlice';
 import { selectStoredDrafts } from './editorSelectors';
 import { documentClosed, documentOpened, documentSaved } from './editorSlice';
 
@@ -105,6 +106,7 @@ export function deleteDocument(): Command {
 function openDocument(rhythm: Rhythm, baseline: Rhythm | null): Command {
   return (dispatch, getState) => {
     dispatch(documentOpened({ rhythm, baseline }));
+    dispatch(playTabSet('editor'));
     dispatch(stopMissingRhythm());
     if (!selectIsPlaying(getState())) dispatch(applyRhythmTempo(rhythm));
   };

@@ -14,6 +14,7 @@ import { REST, type Rhythm } from '../../music/rhythm';
 import type { Command } from '../rootReducer';
 import { recordsChanged } from '../storage/recordsSlice';
 import { applyRhythmTempo } from '../transport/transportCommands';
+import { playTabSet } from '../transport/transportSlice';
 import type { EditorSelection } from './editorSelection';
 import { selectHasUnsavedChanges, selectIsOtherRhythmPlaying } from './editorSelectors';
 import { editRedone, editUndone, rhythmEdited, selectionChanged } from './editorSlice';
@@ -127,6 +128,7 @@ function changeDocument(action: UnknownAction): Command {
     dispatch(action);
     const rhythm = getState().editor.document?.rhythm;
     if (!rhythm || rhythm === previousRhythm) return;
+    dispatch(playTabSet('editor'));
     const value = selectHasUnsavedChanges(getState())
       ? { ...rhythm, updatedAt: new Date().toISOString() }
       : null;

@@ -2,6 +2,7 @@ import { resolveStroke } from '../../library/sounds/catalog';
 import type { Command } from '../rootReducer';
 import { auditionSound, requestEnding, switchRhythm } from '../transport/transportCommands';
 import { selectIsPlaying } from '../transport/transportSelectors';
+import { playTabSet } from '../transport/transportSlice';
 import { barLoopingSet, selectionChanged } from './editorSlice';
 
 /** Has no effect while playing, where a stroke out of time would disturb the music. */
@@ -32,7 +33,9 @@ export function chooseStroke(stroke: string): Command {
 export function switchToDraft(): Command {
   return (dispatch, getState) => {
     const { draft } = getState().editor;
-    if (draft) dispatch(switchRhythm({ rhythmId: draft.id, padIndex: null }));
+    if (!draft) return;
+    dispatch(playTabSet('editor'));
+    dispatch(switchRhythm({ rhythmId: draft.id, padIndex: null }));
   };
 }
 

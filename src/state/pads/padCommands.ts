@@ -4,7 +4,7 @@ import type { BrowserBankId } from '../settings/settingsSchema';
 import { recordsChanged, type RecordChange } from '../storage/recordsSlice';
 import { applyRhythmTempo, switchRhythm } from '../transport/transportCommands';
 import { selectIsPlaying } from '../transport/transportSelectors';
-import { fillNextChangeSet, padSelected } from '../transport/transportSlice';
+import { fillNextChangeSet, padSelected, playTabSet } from '../transport/transportSlice';
 import { PAD_INDICES, selectPadRhythm } from './padSelectors';
 
 /** Selects the pad and, while playing, switches to it. An empty pad leaves playback as it is. */
@@ -14,6 +14,7 @@ export function pressPad(padIndex: number): Command {
     const rhythm = selectPadRhythm(state, padIndex);
     dispatch(padSelected(padIndex));
     if (!rhythm) return;
+    dispatch(playTabSet('pads'));
     if (!selectIsPlaying(state)) return dispatch(applyRhythmTempo(rhythm));
 
     const withFill = state.transport.fillNextChange || state.records.settings.fillEveryChange;

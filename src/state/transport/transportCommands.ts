@@ -6,7 +6,7 @@ import type { StartRequest } from '../../music/transport/start';
 import { getMidiVelocity } from '../../music/velocity';
 import type { Command } from '../rootReducer';
 import { suggestTempo } from '../settings/settingsCommands';
-import { createStartRequest, selectIsPlaying } from './transportSelectors';
+import { createRestartRequest, createStartRequest, selectIsPlaying } from './transportSelectors';
 
 export function togglePlayback(): Command {
   return (dispatch, getState) => {
@@ -86,7 +86,7 @@ export function applyRhythmTempo(rhythm: Rhythm): Command {
 /** Starts at the position of the external clock, as MIDI Start and Continue ask. */
 export function joinTempoSource(): Command {
   return (_dispatch, getState, { player }) =>
-    void player.start(createStartRequest(getState(), false), true);
+    void player.start(createRestartRequest(getState()), true);
 }
 
 export function startPlayback(request: StartRequest): Command {

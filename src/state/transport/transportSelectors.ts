@@ -25,6 +25,14 @@ export function createStartRequest(state: RootState, withIntro: boolean): StartR
   return { type: 'rhythm', cue: createStartCue(state), section: withIntro ? 'intro' : 'groove' };
 }
 
+/** What is playing or queued, from its beginning. While stopped, what Play starts. */
+export function createRestartRequest(state: RootState): StartRequest {
+  const { playingCue, queuedCue, song } = state.transport.status;
+  if (song && !queuedCue) return { type: 'song', songId: song.songId };
+  const cue = queuedCue ?? playingCue;
+  return cue ? { type: 'rhythm', cue, section: 'groove' } : createStartRequest(state, false);
+}
+
 /** The song that is playing or, while stopped, the one that Play would start. */
 export function selectTransportSong(state: RootState): Song | undefined {
   const { playingCue, song } = state.transport.status;

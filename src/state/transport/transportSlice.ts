@@ -7,7 +7,7 @@ export type TabName = 'grooves' | 'songs' | 'pads' | 'editor' | 'settings';
 interface TransportSliceState {
   status: Omit<PlayerStatus, 'bpm'>;
   activeTab: TabName;
-  /** The tab whose selection Play starts: the active one, unless MIDI has selected on another. */
+  /** The tab whose selection Play starts: the one opened or selected on last. */
   playTab: TabName;
   selectedPadIndex: number | null;
   selectedSongId: string | null;
@@ -32,14 +32,14 @@ export const transportSlice = createSlice({
     },
     tabActivated(state, { payload }: PayloadAction<TabName>) {
       state.activeTab = payload;
-      state.playTab = payload;
+      // Settings has no selection of its own.
+      if (payload !== 'settings') state.playTab = payload;
     },
     playTabSet(state, { payload }: PayloadAction<TabName>) {
       state.playTab = payload;
     },
     padSelected(state, { payload }: PayloadAction<number>) {
       state.selectedPadIndex = payload;
-      state.playTab = 'pads';
     },
     songSelected(state, { payload }: PayloadAction<string | null>) {
       state.selectedSongId = payload;
