@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
-import { beforeEach, expect, test, vi } from 'vitest';
-import { createPhoneAudio } from '../../src/platform/phone/phoneAudio';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createPhoneAudio, START_TIMEOUT_MS } from '../../src/platform/phone/phoneAudio';
 import { createPhoneAudioRouting } from '../../src/platform/phone/phoneAudioRouting';
 import { FakeAudioDevice, FakeBackgroundPlayback } from './support/fakeAudioModules';
 
@@ -30,6 +30,7 @@ vi.mock('react-native-audio-api', () => ({
 }));
 
 beforeEach(() => void vi.clearAllMocks());
+afterEach(() => void vi.useRealTimers());
 
 function createAudio(platform: 'ios' | 'android' = 'ios') {
   Object.assign(Platform, { OS: platform });
@@ -38,6 +39,15 @@ function createAudio(platform: 'ios' | 'android' = 'ios') {
   const routing = createPhoneAudioRouting(device);
   const audio = createPhoneAudio(routing, platform === 'android' ? backgroundModule : null);
   return { audio, device, backgroundModule };
+}
+
+/** Its `resume` resolves at once, and its stream starts `startDelayMs` later. */
+function createSlowAndroidAudio(startDelayMs: number) {
+  vi.useFakeTimers();
+  const { audio } = createAudio('android');
+  const startStream = () => Object.assign(audio.context, { state: 'running' });
+  Object.assign(audio.context, { resume: async () => void setTimeout(startStream, startDelayMs) });
+  return audio;
 }
 
 function sendInterruption(type: 'began' | 'ended') {
@@ -60,6 +70,20 @@ test('activation offers the output to hosts', async () => {
   const { audio, device } = createAudio();
   await audio.activate();
   expect(device.publishOutput).toHaveBeenCalled();
+});
+
+test('activation on Android resolves only once the stream has started', async () => {
+  const audio = createSlowAndroidAudio(100);
+  const isActiveOnResolve = audio.activate().then(() => audio.isActive());
+  await vi.runAllTimersAsync();
+  expect(await isActiveOnResolve).toBe(true);
+});
+
+test('activation resolves with an inactive output if the start times out', async () => {
+  const audio = createSlowAndroidAudio(2 * START_TIMEOUT_MS);
+  const isActiveOnResolve = audio.activate().then(() => audio.isActive());
+  await vi.runAllTimersAsync();
+  expect(await isActiveOnResolve).toBe(false);
 });
 
 test('Android never requests the audio focus, which would pause other apps', async () => {

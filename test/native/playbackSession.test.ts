@@ -148,6 +148,31 @@ test('Stop in the notification releases the device in sound-module mode', async 
   expect(audio.isActive()).toBe(false);
 });
 
+test('a device activated after Stop in the notification is released again', async () => {
+  const { audio, backgroundModule } = await launchApp({ 'settings/soundModuleOn': true });
+  changeAppState('background');
+  backgroundModule.onStopRequest.emit();
+  await audio.activate();
+  await vi.advanceTimersByTimeAsync(RELEASE_DELAY_MS);
+  expect(audio.isActive()).toBe(false);
+});
+
+test('opening the app after Stop in the notification restores background audio', async () => {
+  const { audio, backgroundModule } = await launchApp({ 'settings/soundModuleOn': true });
+  changeAppState('background');
+  backgroundModule.onStopRequest.emit();
+  changeAppState('active');
+  await waitInBackground();
+  expect(audio.isActive()).toBe(true);
+});
+
+test('Stop over the open app restarts the service that sound-module mode needs', async () => {
+  const { backgroundModule } = await launchApp({ 'settings/soundModuleOn': true });
+  backgroundModule.stopService();
+  backgroundModule.onStopRequest.emit();
+  expect(backgroundModule.isServiceRunning).toBe(true);
+});
+
 test('the stored buffer size is requested at launch and on each change', async () => {
   const { store, device } = await launchApp({ 'settings/bufferFrames': 256 });
   store.dispatch(changeSetting('bufferFrames', 0));

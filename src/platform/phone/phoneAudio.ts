@@ -5,6 +5,9 @@ import { loadBundledSample } from './bundledSamples';
 import type { PhoneAudioRouting } from './phoneAudioRouting';
 import type { Spec as BackgroundPlaybackModule } from './specs/NativeBackgroundPlayback';
 
+const START_POLL_INTERVAL_MS = 5;
+export const START_TIMEOUT_MS = 2000;
+
 export interface PhoneAudio extends AudioOutput {
   /** Stops the audio device until the next `activate`, so that the system can suspend the app. */
   releaseDevice(): Promise<void>;
@@ -50,6 +53,7 @@ export function createPhoneAudio(
     if (!hasStartedSilence) silence.start();
     hasStartedSilence = true;
     await context.resume();
+    await waitUntilRunning(context);
     hasSession = true;
     routing.publishOutput();
   }
@@ -101,4 +105,11 @@ export function createPhoneAudio(
       backgroundModule?.onInterruption(listener);
     },
   };
+}
+
+/** On Android, `resume` resolves once the start is requested, while `state` is still `suspended`. */
+async function waitUntilRunning(context: AudioContext): Promise<void> {
+  const deadlineMs = performance.now() + START_TIMEOUT_MS;
+  while (context.state !== 'running' && performance.now() < deadlineMs)
+    await new Promise<void>((resolve) => setTimeout(resolve, START_POLL_INTERVAL_MS));
 }

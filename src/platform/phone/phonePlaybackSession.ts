@@ -17,6 +17,8 @@ export function createPhonePlaybackSession(
   let isScreenAwake = false;
   let isBackgroundAudioEnabled = false;
   let isInBackground = AppState.currentState === 'background';
+  /** Stop in the notification ends all background audio until the app is next opened. */
+  let isStoppedInBackground = false;
   let stopReleaseTicker: (() => void) | null = null;
 
   function updateScreenLock(): void {
@@ -35,18 +37,20 @@ export function createPhonePlaybackSession(
   }
 
   function updateBackgroundWork(): void {
-    if (isBackgroundAudioEnabled) backgroundModule?.startService();
+    const needsService = isBackgroundAudioEnabled && !isStoppedInBackground;
+    if (needsService) backgroundModule?.startService();
     else if (!isInBackground) backgroundModule?.stopService();
 
     stopReleaseTicker?.();
     // This repeats, because a late event such as the end of a call can activate the device again.
-    const isIdle = isInBackground && !isBackgroundAudioEnabled;
+    const isIdle = isInBackground && !needsService;
     stopReleaseTicker = isIdle ? ticker.startTicking(releaseDevice, RELEASE_DELAY_MS) : null;
   }
 
   AppState.addEventListener('change', (appState) => {
     if (appState === 'inactive') return;
     isInBackground = appState === 'background';
+    if (!isInBackground) isStoppedInBackground = false;
     updateBackgroundWork();
     if (isInBackground) return;
     acquireDevice();
@@ -69,7 +73,9 @@ export function createPhonePlaybackSession(
     addStopListener(listener) {
       backgroundModule?.onStopRequest(() => {
         listener();
-        // Stop also ends background audio for sound-module mode, until the app is next opened.
+        isStoppedInBackground = isInBackground;
+        // The service has stopped itself, and only a visible app can start it again.
+        updateBackgroundWork();
         if (isInBackground) releaseDevice();
       });
     },
