@@ -35,19 +35,27 @@ async function launchApp(records: Record<string, unknown> = {}) {
   const device = new FakeAudioDevice();
   const backgroundModule = new FakeBackgroundPlayback();
   const ticker = createPhoneTicker(backgroundModule);
-  const { store } = createTestApp(new MemoryStorage(records), {
+  const { store, midi } = createTestApp(new MemoryStorage(records), {
     audio,
     audioRouting: createPhoneAudioRouting(device),
     playbackSession: createPhonePlaybackSession(audio, ticker, backgroundModule),
   });
   await vi.advanceTimersByTimeAsync(0);
-  return { store, audio, device, backgroundModule };
+  return { store, midi, audio, device, backgroundModule };
 }
 
 async function launchPlayingApp() {
   const app = await launchApp();
   app.store.dispatch(togglePlayback());
   await vi.advanceTimersByTimeAsync(0);
+  return app;
+}
+
+/** The pedal has sent one Note Off, which has no action. */
+async function launchAppWithUsedPedal() {
+  const app = await launchApp();
+  app.midi.setPluggedIn(true);
+  app.midi.playBytes([0x80, 0, 0], 0);
   return app;
 }
 
@@ -85,6 +93,27 @@ test('sound-module mode keeps the device in the background', async () => {
   const { audio } = await launchApp({ 'settings/soundModuleOn': true });
   await waitInBackground();
   expect(audio.isActive()).toBe(true);
+});
+
+test('a pedal in use keeps the device and the service in the background', async () => {
+  const { audio, backgroundModule } = await launchAppWithUsedPedal();
+  await waitInBackground();
+  expect([audio.isActive(), backgroundModule.isServiceRunning]).toEqual([true, true]);
+});
+
+test('unplugging the pedal in the background releases the device', async () => {
+  const { audio, midi } = await launchAppWithUsedPedal();
+  await waitInBackground();
+  midi.setPluggedIn(false);
+  await vi.advanceTimersByTimeAsync(RELEASE_DELAY_MS);
+  expect(audio.isActive()).toBe(false);
+});
+
+test('an input that has sent nothing does not keep the device', async () => {
+  const { audio, midi } = await launchApp();
+  midi.setPluggedIn(true);
+  await waitInBackground();
+  expect(audio.isActive()).toBe(false);
 });
 
 test('an idle app releases the device in the background', async () => {

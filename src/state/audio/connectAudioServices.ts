@@ -1,6 +1,7 @@
 import type { AudioOutput } from '../../ports/audioOutput';
 import type { AudioRouting, AudioRoutingStatus } from '../../ports/audioRouting';
 import type { PlaybackSession } from '../../ports/playbackSession';
+import { selectHasControllerInUse } from '../midi/midiSelectors';
 import type { AppStore, CommandDependencies, RootState } from '../rootReducer';
 import { stopPlayback } from '../transport/transportCommands';
 import { selectIsPlaying } from '../transport/transportSelectors';
@@ -42,6 +43,8 @@ function selectNeedsBackgroundAudio(state: RootState): boolean {
   return (
     selectIsPlaying(state) ||
     state.records.settings.soundModuleOn ||
+    // A suspended app receives no MIDI, so a pedal could not start the next song.
+    selectHasControllerInUse(state) ||
     state.audioRouting.status?.isInHostSession === true
   );
 }

@@ -13,6 +13,7 @@ import { selectEnabledDevices } from './midiSelectors';
 import {
   midiActivitySeen,
   midiDevicesChanged,
+  midiInputUsed,
   midiOpenFinished,
   midiOpenRequested,
 } from './midiSlice';
@@ -42,6 +43,7 @@ export function connectMidi(store: AppStore, dependencies: CommandDependencies):
       if (message.channel === 0) return getClockSource()?.handleMessage(message, deviceId);
       receiver.handleMessage(message);
       reportActivity(store, message);
+      reportInputUse(store, deviceId);
     },
   });
 }
@@ -108,4 +110,11 @@ function reportActivity(store: AppStore, message: MidiMessage): void {
   if (!trigger || transport.activeTab !== 'settings') return;
   if (midi.activity && timestamp - midi.activity.timestamp < ACTIVITY_INTERVAL_MS) return;
   store.dispatch(midiActivitySeen({ channel, trigger, timestamp }));
+}
+
+/** Sound-module mode has background audio anyway, and its notes must cause no dispatch. */
+function reportInputUse(store: AppStore, deviceId: string): void {
+  const { midi, records } = store.getState();
+  if (records.settings.soundModuleOn || midi.usedInputIds.includes(deviceId)) return;
+  store.dispatch(midiInputUsed(deviceId));
 }

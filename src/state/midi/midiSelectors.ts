@@ -17,3 +17,13 @@ export const selectEnabledDevices = createSelector(
 export const selectEnabledOutputs = createSelector([selectEnabledDevices], (devices) =>
   devices.filter(({ direction }) => direction === 'output'),
 );
+
+/**
+ * A connection alone does not count: phones also list the idle ports of other apps. Nor does the
+ * app's own input, which never disconnects.
+ */
+export function selectHasControllerInUse(state: RootState): boolean {
+  return selectEnabledDevices(state).some(
+    ({ id, isVirtual }) => !isVirtual && state.midi.usedInputIds.includes(id),
+  );
+}

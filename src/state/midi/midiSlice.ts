@@ -14,6 +14,8 @@ interface MidiState {
   hasPairingScreen: boolean;
   /** Names are unique for each direction. */
   devices: MidiDevice[];
+  /** The inputs that have sent a channel message since launch. */
+  usedInputIds: string[];
   activity: MidiActivity | null;
   /** The action that the next note, program or controller is assigned to. */
   learningAction: MidiAction | null;
@@ -23,6 +25,7 @@ const initialState: MidiState = {
   access: 'closed',
   hasPairingScreen: false,
   devices: [],
+  usedInputIds: [],
   activity: null,
   learningAction: null,
 };
@@ -41,6 +44,9 @@ export const midiSlice = createSlice({
     midiDevicesChanged(state, { payload }: PayloadAction<MidiDevice[]>) {
       state.devices = numberRepeatedNames(payload);
     },
+    midiInputUsed(state, { payload }: PayloadAction<string>) {
+      state.usedInputIds.push(payload);
+    },
     midiActivitySeen(state, { payload }: PayloadAction<MidiActivity>) {
       state.activity = payload;
     },
@@ -54,6 +60,7 @@ export const {
   midiOpenRequested,
   midiOpenFinished,
   midiDevicesChanged,
+  midiInputUsed,
   midiActivitySeen,
   learningActionSet,
 } = midiSlice.actions;
