@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { NOTE_OFF, NOTE_ON } from '../midi/message';
 import type { TimeSignature } from '../music/rhythm';
 
 const TICKS_PER_QUARTER = 960;
@@ -10,8 +11,6 @@ const THIRTY_SECONDS_PER_QUARTER = 8;
 /** Channel 10, counted from 0. */
 export const DRUM_CHANNEL = 9;
 
-const NOTE_ON = 0x90 + DRUM_CHANNEL;
-const NOTE_OFF = 0x80 + DRUM_CHANNEL;
 const META_EVENT = 0xff;
 const TEXT_TYPES = { text: 0x01, trackName: 0x03, marker: 0x06 } as const;
 const END_OF_TRACK_TYPE = 0x2f;
@@ -65,7 +64,7 @@ export class MidiFileWriter {
       return;
     }
     if (sounding) this.endNote(tick, noteNumber);
-    this.appendEvent(tick, [NOTE_ON, noteNumber, velocity]);
+    this.appendEvent(tick, [NOTE_ON + DRUM_CHANNEL, noteNumber, velocity]);
     this.soundingNotes.set(noteNumber, { startTick: tick, velocityIndex: this.track.length - 1 });
   }
 
@@ -95,7 +94,7 @@ export class MidiFileWriter {
   }
 
   private endNote(tick: number, noteNumber: number): void {
-    this.appendEvent(tick, [NOTE_OFF, noteNumber, 0]);
+    this.appendEvent(tick, [NOTE_OFF + DRUM_CHANNEL, noteNumber, 0]);
     this.soundingNotes.delete(noteNumber);
   }
 

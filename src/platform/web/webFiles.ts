@@ -22,17 +22,21 @@ function pickFile({ mimeTypes, extensions }: FileType): Promise<PickedFile | nul
   });
 }
 
-/** The parts are blobs, which the browser keeps outside the page's heap. */
+/**
+ * The bytes stream into one blob, which the browser keeps outside the page's heap. Blobs that are
+ * built from arrays can fail in Chromium once they total 500 MB.
+ */
 async function createFile(name: string, mimeType: string): Promise<OutgoingFile> {
-  let parts: Blob[] = [];
+  const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
+  const writer = writable.getWriter();
+  const blob = new Response(readable, { headers: { 'Content-Type': mimeType } }).blob();
   return {
     async appendBytes(bytes) {
-      parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+      // When storage is full, `blob` rejects and the write may never settle.
+      await Promise.race([writer.write(bytes), blob]);
     },
     async deliver() {
-      const file = new Blob(parts, { type: mimeType });
-      // A blob that the browser had no room for fails only when it is read.
-      await file.slice(-1).arrayBuffer();
+      const [file] = await Promise.all([blob, writer.close()]);
       const link = document.createElement('a');
       link.href = URL.createObjectURL(file);
       link.download = name;
@@ -40,7 +44,7 @@ async function createFile(name: string, mimeType: string): Promise<OutgoingFile>
       setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
     },
     async discard() {
-      parts = [];
+      await Promise.allSettled([writer.abort(), blob]);
     },
   };
 }

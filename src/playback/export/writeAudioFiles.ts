@@ -12,7 +12,7 @@ import type { ExportPlan } from './exportPlan';
 import type { ExportTask } from './exportTask';
 
 /** With the default origin, MS-DOS, `unzip` garbles accented names. */
-const UNIX_FILE_ATTRIBUTES = { os: 3, attrs: 0o644 << 16 };
+const UNIX_FILE_ATTRIBUTES = { os: 3, attrs: 0o100644 << 16 };
 
 export type ByteSink = Pick<OutgoingFile, 'appendBytes'>;
 
