@@ -8,6 +8,9 @@ export const NO_PRESS_DELAY_PROPS = Platform.select({ web: { delayPressIn: 0 } }
 export const horizontalDragStyle = createWebStyle({ touchAction: 'pan-y', cursor: 'ew-resize' });
 export const freeDragStyle = createWebStyle({ touchAction: 'none', cursor: 'pointer' });
 
+/** Gives a view its own compositor layer, so that changing its transform repaints nothing. */
+export const movingViewStyle = createWebStyle({ willChange: 'transform' });
+
 /** Marks the current item of a list. ARIA does not allow `aria-selected` on a button. */
 export function getCurrentItemProps(isCurrent: boolean): object {
   return Platform.select<object>({

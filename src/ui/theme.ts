@@ -13,6 +13,7 @@ export const colors = {
   accentTrack: '#443613',
   onAccent: '#14110E',
   danger: '#FF8A7A',
+  dangerSurface: '#3A1E19',
   scrim: 'rgba(0, 0, 0, 0.65)',
 } as const;
 

@@ -1,6 +1,7 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../controls/AppText';
+import { MessageCard } from '../controls/MessageCard';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useAppSelector } from '../storeHooks';
 import { BufferSizeControl } from './BufferSizeControl';
@@ -13,24 +14,20 @@ export function AudioSection(): ReactElement | null {
   const { offeredProtocol, connectedProtocol, canSetBufferSize } = status;
   const { frameCount, sampleRate } = status.buffer;
   const milliseconds = Math.round((frameCount / sampleRate) * 1000);
+  const details: string[] = [t('audio.bufferInUse', { frameCount, milliseconds })];
+  if (!canSetBufferSize) details.push(t('audio.bufferFixed'));
+  if (offeredProtocol && !connectedProtocol) details.push(t(`audio.offered.${offeredProtocol}`));
   return (
     <SettingsSection title={t('audio.title')}>
-      <AppText aria-live="polite">
-        {connectedProtocol ? t(`audio.connected.${connectedProtocol}`) : t('audio.deviceOutput')}
-      </AppText>
-      {offeredProtocol && !connectedProtocol && (
-        <AppText variant="caption" color="textMuted">
-          {t(`audio.offered.${offeredProtocol}`)}
-        </AppText>
-      )}
-      <AppText>{t('audio.bufferInUse', { frameCount, milliseconds })}</AppText>
-      {canSetBufferSize ? (
-        <BufferSizeControl framesInUse={frameCount} />
-      ) : (
-        <AppText variant="caption" color="textMuted">
-          {t('audio.bufferFixed')}
-        </AppText>
-      )}
+      <MessageCard
+        aria-live="polite"
+        icon={Volume2}
+        title={
+          connectedProtocol ? t(`audio.connected.${connectedProtocol}`) : t('audio.deviceOutput')
+        }
+        details={details}
+      />
+      {canSetBufferSize && <BufferSizeControl framesInUse={frameCount} />}
     </SettingsSection>
   );
 }

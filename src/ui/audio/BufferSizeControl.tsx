@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../controls/AppText';
+import { Field } from '../controls/Field';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { useSetting } from '../storeHooks';
 
@@ -12,7 +12,10 @@ export function BufferSizeControl({ framesInUse }: { framesInUse: number }): Rea
   const [preferredFrames, setPreferredFrames] = useSetting('bufferFrames');
   const isOverridden = preferredFrames !== SYSTEM_CHOICE && preferredFrames !== framesInUse;
   return (
-    <>
+    <Field
+      label={t('audio.bufferSize')}
+      hint={t(isOverridden ? 'audio.bufferOverridden' : 'audio.bufferHint')}
+    >
       <SegmentedControl
         label={t('audio.bufferSize')}
         options={[
@@ -26,9 +29,6 @@ export function BufferSizeControl({ framesInUse }: { framesInUse: number }): Rea
         value={preferredFrames}
         onChange={setPreferredFrames}
       />
-      <AppText variant="caption" color="textMuted">
-        {t(isOverridden ? 'audio.bufferOverridden' : 'audio.bufferHint')}
-      </AppText>
-    </>
+    </Field>
   );
 }

@@ -7,19 +7,28 @@ import { useWindowLayout } from '../useWindowLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** In characters. On a phone, a longer name is set smaller and on two lines. */
+const MAX_LARGE_NAME_LENGTH = 11;
+
 interface ScreenHeaderProps {
   title?: string;
+  /** Shown after the title, or below it where there is no room. */
+  status?: string;
   /** Shows a back button and a smaller title. */
   onBack?(): void;
   /** Actions, placed after the title. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, status, onBack, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useWindowLayout();
+  const { isWide, isNarrow, isShort } = useWindowLayout();
+  const isCompact =
+    !!onBack && !isWide && (isNarrow || (title ?? '').length > MAX_LARGE_NAME_LENGTH);
+  const compactVariant = isNarrow ? 'label' : 'strong';
+  const regularVariant = onBack || isShort ? 'heading' : 'title';
   return (
-    <View style={[styles.header, isShort && styles.shortHeader]}>
+    <View style={[styles.header, isShort && styles.shortHeader, isCompact && styles.compactHeader]}>
       {onBack && (
         <IconButton
           label={t('common.back')}
@@ -30,14 +39,21 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
         />
       )}
       {title !== undefined && (
-        <AppText
-          role="heading"
-          variant={onBack || isShort ? 'heading' : 'title'}
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.labels}>
+          <AppText
+            role="heading"
+            variant={isCompact ? compactVariant : regularVariant}
+            numberOfLines={isCompact ? 2 : 1}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {status && (
+            <AppText variant="caption" color="textMuted">
+              {status}
+            </AppText>
+          )}
+        </View>
       )}
       {children}
     </View>
@@ -55,5 +71,14 @@ const styles = StyleSheet.create({
   },
   shortHeader: { marginVertical: spacing.xs },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  title: { flex: 1 },
+  compactHeader: { gap: spacing.xs },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
 });

@@ -36,7 +36,7 @@ export function Slider({ min = 0, max = 100, style, ...props }: SliderProps): Re
       <View style={styles.levelArea}>
         <View style={[styles.level, { width: `${(100 * (props.value - min)) / (max - min)}%` }]} />
       </View>
-      <AppText variant="caption" numberOfLines={1} style={styles.label}>
+      <AppText variant="caption" numberOfLines={2} style={styles.label}>
         {props.label}
       </AppText>
       <AppText variant="label" isNumeric>

@@ -32,5 +32,5 @@ export function StepperSlider(props: SliderProps & { min: number; max: number })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  slider: { flex: 1 },
+  slider: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.md },
 });

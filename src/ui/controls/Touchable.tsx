@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
 import { useTouchDownProps } from './useTouchDownProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  ref?: Ref<ComponentRef<typeof View>>;
   onPress(): void;
   /** Calls `onPress` on touch-down instead of on release. */
   actsOnTouchDown?: boolean;

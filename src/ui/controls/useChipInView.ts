@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../theme';
 
 type ScrollViewRef = RefObject<ComponentRef<typeof ScrollView> | null>;
@@ -15,7 +15,10 @@ export function useChipInView<Value>(selectedValue: Value): ChipInView<Value> {
   const chipOffsetsRef = useRef(new Map<Value, number>());
   useEffect(() => {
     const offset = chipOffsetsRef.current.get(selectedValue);
-    if (offset !== undefined) scrollToChip(scrollViewRef, offset, true);
+    if (offset === undefined) return;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      scrollToChip(scrollViewRef, offset, !isReduced),
+    );
   }, [selectedValue]);
   return {
     scrollViewRef,

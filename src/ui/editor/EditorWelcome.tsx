@@ -18,7 +18,7 @@ export function EditorWelcome({ onOpen }: RhythmOpenerProps): ReactElement {
   const rhythm = useAppSelector(selectCurrentRhythm);
   return (
     <View style={styles.container}>
-      {!(isWide && isShort) && <RhythmWheel rhythm={rhythm} size={isShort ? 128 : 208} hasCursor />}
+      {!(isWide && isShort) && <RhythmWheel rhythm={rhythm} size={isShort ? 96 : 208} hasCursor />}
       <AppText color="textMuted" style={styles.message}>
         {t('editor.welcome')}
       </AppText>
@@ -36,8 +36,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   message: { maxWidth: 320, textAlign: 'center' },
 });

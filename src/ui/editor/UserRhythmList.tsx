@@ -19,6 +19,7 @@ import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { RhythmRow } from '../rhythm/RhythmRow';
 import { useAppSelector } from '../storeHooks';
 import { spacing } from '../theme';
+import { useWindowLayout } from '../useWindowLayout';
 import type { RhythmOpenerProps } from './editorProps';
 import { EditorWelcome } from './EditorWelcome';
 
@@ -28,6 +29,7 @@ interface UserRhythmListProps extends RhythmOpenerProps {
 
 export function UserRhythmList({ isSidePane, onOpen }: UserRhythmListProps): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const drafts = useAppSelector(selectNeverSavedDrafts, shallowEqual);
   const savedRhythms = useAppSelector(selectUserRhythms);
@@ -60,7 +62,7 @@ export function UserRhythmList({ isSidePane, onOpen }: UserRhythmListProps): Rea
           )
         }
       />
-      <View style={styles.footer}>
+      <View style={[styles.footer, isWide && !isSidePane && styles.wideFooter]}>
         <Button
           label={t('editor.duplicatePreset')}
           icon={Copy}
@@ -101,12 +103,10 @@ function UserRhythmRow({ rhythm, onOpen }: RhythmOpenerProps & { rhythm: Rhythm 
 
 const styles = StyleSheet.create({
   footer: {
-    width: '100%',
-    maxWidth: 480,
     gap: spacing.sm,
-    alignSelf: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  wideFooter: { flexDirection: 'row', justifyContent: 'center' },
   badge: { marginHorizontal: spacing.sm },
 });

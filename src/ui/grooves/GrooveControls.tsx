@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   halfRow: { flexGrow: 1, flexBasis: '40%' },
   thirdRow: { flex: 1 },
-  jamming: { flex: 1.3 },
+  jamming: { flex: 1.35 },
 });

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ImportWarning } from '../../formats/midiImport/convertBar';
-import { AppText } from '../controls/AppText';
-import { colors, radii, spacing } from '../theme';
+import { MessageCard } from '../controls/MessageCard';
 
 interface FitReportProps {
   warnings: ImportWarning[];
@@ -13,27 +13,19 @@ interface FitReportProps {
 
 export function FitReport({ warnings, hasNotes }: FitReportProps): ReactElement {
   const { t } = useTranslation();
-  const hasLosses = warnings.length > 0 || !hasNotes;
+  const details = warnings.map((warning) => describeWarning(t, warning));
+  if (!hasNotes) details.unshift(t('importing.nothingToSave'));
+  if (details.length === 0) {
+    return <MessageCard aria-live="polite" icon={CircleCheck} details={[t('importing.allFits')]} />;
+  }
   return (
-    <View aria-live="polite" style={[styles.report, hasLosses && styles.warning]}>
-      {hasLosses ? (
-        <AppText variant="label">{t('importing.warnings.title')}</AppText>
-      ) : (
-        <AppText variant="caption" color="textMuted">
-          {t('importing.allFits')}
-        </AppText>
-      )}
-      {!hasNotes && (
-        <AppText variant="caption" color="danger">
-          {t('importing.nothingToSave')}
-        </AppText>
-      )}
-      {warnings.map((warning) => (
-        <AppText key={warning.type} variant="caption">
-          {describeWarning(t, warning)}
-        </AppText>
-      ))}
-    </View>
+    <MessageCard
+      aria-live="polite"
+      icon={TriangleAlert}
+      tone={hasNotes ? 'warning' : 'danger'}
+      title={t('importing.warnings.title')}
+      details={details}
+    />
   );
 }
 
@@ -50,8 +42,3 @@ function describeWarning(t: TFunction, warning: ImportWarning): string {
       return t(`importing.warnings.${warning.type}`, { count: warning.count });
   }
 }
-
-const styles = StyleSheet.create({
-  report: { gap: 6 },
-  warning: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.accentSurface },
-});

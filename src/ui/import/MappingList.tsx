@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NoteMapping } from '../../formats/midiImport/convertBar';
-import { findSound, listAlternativeStrokes } from '../../library/sounds/catalog';
+import { listAlternativeStrokes } from '../../library/sounds/catalog';
 import { getNoteName } from '../../midi/noteMap';
 import { AppText } from '../controls/AppText';
+import { Field } from '../controls/Field';
 import { Touchable } from '../controls/Touchable';
-import { Field } from '../editor/sheets/Field';
-import { getInstrumentName, getSoundColor } from '../rhythm/soundDisplay';
-import { getStrokeName } from '../text/getStrokeName';
+import { getInstrumentName, getSoundColor, getSoundName } from '../rhythm/soundDisplay';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { NoteSoundSheet } from './NoteSoundSheet';
 
@@ -25,7 +24,7 @@ export function MappingList({ mappings, onChange }: MappingListProps): ReactElem
   const [openNoteNumber, setOpenNoteNumber] = useState<number | null>(null);
   const openMapping = mappings.find(({ noteNumber }) => noteNumber === openNoteNumber);
   return (
-    <Field caption={t('importing.sounds')}>
+    <Field label={t('importing.sounds')}>
       {mappings.map((mapping) => (
         <MappingRow
           key={mapping.noteNumber}
@@ -70,11 +69,8 @@ function MappingRow({ mapping, onPress }: { mapping: NoteMapping; onPress(): voi
 
 function describeSound(t: TFunction, { soundId, isIncluded }: NoteMapping): string {
   if (!soundId) return t('importing.leftOut');
-  const instrumentName = getInstrumentName(soundId);
-  const sound =
-    listAlternativeStrokes(soundId).length > 0
-      ? `${instrumentName} · ${getStrokeName(t, findSound(soundId)!.stroke)}`
-      : instrumentName;
+  const hasOtherStrokes = listAlternativeStrokes(soundId).length > 0;
+  const sound = hasOtherStrokes ? getSoundName(t, soundId) : getInstrumentName(soundId);
   return isIncluded ? sound : t('importing.noRow', { sound });
 }
 

@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,8 +9,8 @@ import {
 import { readMidiScore } from '../../formats/midiImport/midiScore';
 import { getImportName } from '../../state/import/importCommands';
 import type { PickedMidiFile } from '../../state/import/pickMidiFile';
-import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
+import { MessageCard } from '../controls/MessageCard';
 import type { RhythmOpenerProps } from '../editor/editorProps';
 import { Sheet } from '../overlay/Sheet';
 import { ImportSheet } from './ImportSheet';
@@ -49,15 +50,18 @@ export default function MidiFileSheet({
         />
       }
     >
-      <AppText variant="strong" numberOfLines={2}>
-        {name}
-      </AppText>
-      <AppText role="alert" color="textMuted">
-        {t(`importing.failures.${score.failure}`, {
-          megabytes: MAX_MIDI_FILE_MEGABYTES,
-          trackCount: MAX_MIDI_TRACK_COUNT,
-        })}
-      </AppText>
+      <MessageCard
+        role="alert"
+        icon={TriangleAlert}
+        tone="danger"
+        title={name}
+        details={[
+          t(`importing.failures.${score.failure}`, {
+            megabytes: MAX_MIDI_FILE_MEGABYTES,
+            trackCount: MAX_MIDI_TRACK_COUNT,
+          }),
+        ]}
+      />
     </Sheet>
   );
 }

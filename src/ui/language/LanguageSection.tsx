@@ -1,6 +1,7 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../controls/AppText';
+import { MessageCard } from '../controls/MessageCard';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useSetting } from '../storeHooks';
@@ -23,9 +24,12 @@ export function LanguageSection(): ReactElement {
         onChange={setSetting}
       />
       {hasLoadFailed && (
-        <AppText role="alert" variant="caption" color="danger">
-          {t('settings.language.loadFailed')}
-        </AppText>
+        <MessageCard
+          role="alert"
+          icon={TriangleAlert}
+          tone="danger"
+          title={t('settings.language.loadFailed')}
+        />
       )}
     </SettingsSection>
   );

@@ -1,10 +1,12 @@
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openNetworkSettings, requestNetworkAccess } from '../../state/link/linkCommands';
 import { selectLinkStatus, selectPeerCount } from '../../state/link/linkSelectors';
 import { setLinkEnabled } from '../../state/settings/settingsCommands';
-import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
+import { MessageCard } from '../controls/MessageCard';
 import { Switch } from '../controls/Switch';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
@@ -15,11 +17,7 @@ export function LinkSettings(): ReactElement {
   const peerCount = useAppSelector(selectPeerCount);
 
   if (status === 'unsupported') {
-    return (
-      <AppText variant="caption" color="textMuted">
-        {t('link.phoneOnly')}
-      </AppText>
-    );
+    return <MessageCard icon={Link} details={[t('link.phoneOnly')]} />;
   }
 
   function handleChange(isEnabled: boolean): void {
@@ -38,9 +36,7 @@ export function LinkSettings(): ReactElement {
       />
       {status === 'denied' && (
         <>
-          <AppText role="alert" variant="caption" color="danger">
-            {t('link.denied')}
-          </AppText>
+          <MessageCard role="alert" icon={Unlink} tone="danger" details={[t('link.denied')]} />
           <Button label={t('link.openSettings')} onPress={() => dispatch(openNetworkSettings())} />
         </>
       )}

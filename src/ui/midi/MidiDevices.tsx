@@ -2,16 +2,16 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Cable from 'lucide-react-native/icons/cable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MidiDevice } from '../../ports/midiPort';
 import { setDeviceEnabled, showBluetoothPairing } from '../../state/midi/midiCommands';
 import { selectEnabledDevices } from '../../state/midi/midiSelectors';
 import { midiOpenRequested } from '../../state/midi/midiSlice';
-import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
+import { Field } from '../controls/Field';
+import { MessageCard } from '../controls/MessageCard';
 import { Switch } from '../controls/Switch';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { colors, radii, spacing } from '../theme';
 import { MidiActivityLight } from './MidiActivityLight';
 
 export function MidiDevices(): ReactElement {
@@ -25,15 +25,11 @@ export function MidiDevices(): ReactElement {
   return (
     <>
       {!hasDevice && (
-        <View style={styles.message}>
-          <Cable size={22} color={colors.textMuted} />
-          <View style={styles.messageText}>
-            <AppText variant="label">{t(`midi.devices.access.${access}.title`)}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {t(`midi.devices.access.${access}.detail`)}
-            </AppText>
-          </View>
-        </View>
+        <MessageCard
+          icon={Cable}
+          title={t(`midi.devices.access.${access}.title`)}
+          details={[t(`midi.devices.access.${access}.detail`)]}
+        />
       )}
       {(access === 'denied' || access === 'failed') && (
         <Button label={t('midi.devices.retry')} onPress={() => dispatch(midiOpenRequested())} />
@@ -64,32 +60,18 @@ function DeviceList({ direction, devices }: DeviceListProps): ReactElement | nul
   const listedDevices = devices.filter((device) => device.direction === direction);
   if (listedDevices.length === 0) return null;
   return (
-    <View role="group" aria-label={t(`midi.devices.${direction}`)} style={styles.list}>
-      <AppText variant="caption" color="textMuted">
-        {t(`midi.devices.${direction}`)}
-      </AppText>
-      {listedDevices.map((device) => (
-        <Switch
-          key={device.id}
-          label={device.name}
-          detail={device.isVirtual ? t('midi.devices.virtual') : undefined}
-          value={enabledDevices.includes(device)}
-          onChange={(isEnabled) => dispatch(setDeviceEnabled(device, isEnabled))}
-        />
-      ))}
+    <View role="group" aria-label={t(`midi.devices.${direction}`)}>
+      <Field label={t(`midi.devices.${direction}`)}>
+        {listedDevices.map((device) => (
+          <Switch
+            key={device.id}
+            label={device.name}
+            detail={device.isVirtual ? t('midi.devices.virtual') : undefined}
+            value={enabledDevices.includes(device)}
+            onChange={(isEnabled) => dispatch(setDeviceEnabled(device, isEnabled))}
+          />
+        ))}
+      </Field>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  message: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.md,
-    backgroundColor: colors.surface,
-  },
-  messageText: { flex: 1, gap: 2 },
-  list: { gap: spacing.xs },
-});

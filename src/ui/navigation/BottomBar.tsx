@@ -11,11 +11,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TabName } from '../../state/transport/transportSlice';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
-import { NoticeList } from '../notices/NoticeList';
-import { PracticeStatus } from '../practice/PracticeStatus';
 import { colors, radii, spacing } from '../theme';
 import { TransportBar } from '../transport/TransportBar';
 import { useWindowLayout } from '../useWindowLayout';
+import { StatusRow } from './StatusRow';
 import { useDiscardGuard } from './useDiscardGuard';
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {
@@ -39,9 +38,8 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
 
   return (
     <>
-      <NoticeList />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        <PracticeStatus />
+        <StatusRow />
         <View style={isWide && styles.row}>
           <TransportBar style={isWide && styles.transportColumn} />
           <View role="navigation" style={isWide && styles.tabColumn}>

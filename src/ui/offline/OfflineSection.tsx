@@ -1,3 +1,5 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,6 +9,7 @@ import {
 } from '../../state/offline/offlineCommands';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
+import { MessageCard } from '../controls/MessageCard';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
@@ -19,16 +22,19 @@ export function OfflineSection(): ReactElement | null {
   const { state, percent, isPersistent } = status;
   return (
     <SettingsSection title={t('offline.title')}>
-      <AppText isNumeric>{t(`offline.states.${state}`, { percent })}</AppText>
+      <MessageCard
+        icon={state === 'ready' ? CircleCheck : CloudDownload}
+        title={t(`offline.states.${state}`, { percent })}
+        details={
+          state === 'ready'
+            ? [t(isPersistent ? 'offline.persistent' : 'offline.notPersistent')]
+            : []
+        }
+      />
       {(state === 'interrupted' || state === 'storageFull') && (
         <Button label={t('offline.resume')} onPress={() => dispatch(resumeOfflineDownload())} />
       )}
       {state === 'updateWaiting' && <UpdateButton />}
-      {state === 'ready' && (
-        <AppText variant="caption" color="textMuted">
-          {t(isPersistent ? 'offline.persistent' : 'offline.notPersistent')}
-        </AppText>
-      )}
     </SettingsSection>
   );
 }

@@ -9,15 +9,15 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { colors } from '../theme';
+import { OverlayLayer, type OverlayContent } from './OverlayLayer';
 
-interface OverlayProps {
+interface OverlayProps extends OverlayContent {
   /** The accessible name. */
   title: string;
   /** Called for a tap outside, the Escape key and Android's back button. */
   onClose(): void;
-  children: ReactNode;
 }
 
 /** Open overlays by id, in the order in which they opened. */
@@ -46,9 +46,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
         >
           <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
             {[...overlays].map(([id, overlay]) => (
-              <View key={id} style={[styles.layer, overlay !== topOverlay && styles.hidden]}>
-                {overlay.children}
-              </View>
+              <OverlayLayer key={id} {...overlay} isTop={overlay === topOverlay} />
             ))}
             <Pressable
               aria-hidden
@@ -78,6 +76,4 @@ export function Overlay(props: OverlayProps): null {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  layer: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
 });

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +8,20 @@ import { IconButton } from '../controls/IconButton';
 import { colors, radii, spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { Overlay } from './OverlayHost';
+import type { FocusTarget } from './OverlayLayer';
+
+/** In characters. A longer title, such as one with a user's name in it, is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 26;
 
 interface SheetProps {
   title: string;
   onClose(): void;
   /** Gives the sheet its maximum height, and leaves padding and scrolling to `children`. */
   isFullHeight?: boolean;
+  /** Widens the panel in a wide window. */
+  hasTwoColumns?: boolean;
+  /** Placed before the Close button. */
+  headerAction?: ReactNode;
   /** A row of buttons that stays in view. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -24,14 +32,20 @@ export function Sheet({
   title,
   onClose,
   isFullHeight,
+  hasTwoColumns,
+  headerAction,
   footer,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const closeButtonRef = useRef<FocusTarget>(null);
+  const bottomPadding = {
+    paddingBottom: Math.max(insets.bottom, isShort ? spacing.md : spacing.lg),
+  };
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay initialFocusRef={closeButtonRef} title={title} onClose={onClose}>
       <View
         style={[styles.frame, isWide && styles.wideFrame, { paddingTop: insets.top + spacing.sm }]}
       >
@@ -39,24 +53,34 @@ export function Sheet({
           style={[
             styles.panel,
             isWide && styles.widePanel,
+            isWide && isShort && styles.landscapePanel,
+            isWide && hasTwoColumns && styles.twoColumnPanel,
             isFullHeight && styles.fullHeight,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            (isFullHeight || !!footer) && bottomPadding,
           ]}
         >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
+          <View style={[styles.header, isShort && styles.shortHeader]}>
+            <AppText
+              role="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'strong' : 'heading'}
+              style={styles.title}
+            >
               {title}
             </AppText>
-            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            {headerAction}
+            <IconButton ref={closeButtonRef} label={t('common.close')} icon={X} onPress={onClose} />
           </View>
           {isFullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, !footer && bottomPadding]}
+            >
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>}
         </View>
       </View>
     </Overlay>
@@ -68,13 +92,16 @@ const styles = StyleSheet.create({
   wideFrame: { justifyContent: 'center', alignItems: 'center', paddingBottom: spacing.sm },
   panel: {
     flexShrink: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.background,
   },
-  widePanel: { width: 520, borderRadius: radii.xl },
+  widePanel: { width: 520, maxWidth: '88%', borderRadius: radii.xl },
+  landscapePanel: { width: 680 },
+  twoColumnPanel: { width: 900 },
   fullHeight: { flex: 1, maxHeight: 720 },
   header: {
     flexDirection: 'row',
@@ -83,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  shortHeader: { paddingVertical: spacing.sm },
   title: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   footer: {
@@ -91,4 +119,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
   },
+  shortFooter: { paddingTop: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { MotiView } from 'moti';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,25 +7,31 @@ import { getBeatsPerBar } from '../../music/meter';
 import { pressPad } from '../../state/pads/padCommands';
 import { selectPadRhythm, selectPadStatus } from '../../state/pads/padSelectors';
 import { AppText } from '../controls/AppText';
+import { MotionView } from '../controls/MotionView';
 import { useTriggerLabel } from '../midi/useTriggerLabel';
 import { getCurrentItemProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
+import type { PadLayout } from './padLayout';
 import { selectPadName } from './selectPadName';
 
 const PRESS_TRANSITION = { scale: { type: 'timing', duration: 70 } } as const;
 
-interface PadProps {
+interface PadProps extends PadLayout {
   padIndex: number;
-  /** Null where the pad is too small for a wheel. */
-  wheelSize: number | null;
   onAssign(): void;
 }
 
 /** Lights on touch-down and commits on release, so that a long press never switches the rhythm. */
-export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
+export function Pad({
+  padIndex,
+  wheelSize,
+  isWheelCentered,
+  nameLineCount,
+  onAssign,
+}: PadProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPressed, setIsPressed] = useState(false);
@@ -37,7 +42,7 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
   const number = padIndex + 1;
 
   return (
-    <MotiView
+    <MotionView
       animate={{ scale: isPressed ? 0.96 : 1 }}
       transition={PRESS_TRANSITION}
       style={styles.container}
@@ -59,7 +64,7 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
           isPressed && styles.pressed,
         ]}
       >
-        <View style={styles.picture}>
+        <View style={isWheelCentered ? styles.centeredPicture : styles.cornerPicture}>
           {rhythm && wheelSize !== null && (
             <RhythmWheel rhythm={rhythm} size={wheelSize} hasCursor={status === 'playing'} />
           )}
@@ -76,12 +81,12 @@ export function Pad({ padIndex, wheelSize, onAssign }: PadProps): ReactElement {
         <AppText
           variant={wheelSize === null ? 'label' : 'strong'}
           color={rhythm ? 'text' : 'textMuted'}
-          numberOfLines={2}
+          numberOfLines={nameLineCount}
         >
           {name}
         </AppText>
       </Pressable>
-    </MotiView>
+    </MotionView>
   );
 }
 
@@ -103,11 +108,20 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  compact: { paddingVertical: 2 },
+  compact: { justifyContent: 'space-evenly', paddingVertical: 2, borderRadius: radii.md },
   unassigned: { borderColor: colors.border, borderStyle: 'dashed', backgroundColor: 'transparent' },
   selected: { borderColor: colors.accent },
   queued: { borderColor: colors.accent, borderStyle: 'dashed' },
   playing: { borderColor: colors.accent, backgroundColor: colors.accentTrack },
   pressed: { backgroundColor: colors.accentTrack },
-  picture: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  centeredPicture: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: spacing.lg,
+    left: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cornerPicture: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PAD_INDICES } from '../../state/pads/padSelectors';
-import { spacing } from '../theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { useViewSize } from '../useViewSize';
 import { useWindowLayout } from '../useWindowLayout';
 import { Pad } from './Pad';
+import { createPadLayout } from './padLayout';
 
-/** Space that a pad's text needs beside and below its wheel, in points. */
-const TEXT_WIDTH = 112;
-const TEXT_HEIGHT = 68;
-const MIN_WHEEL_SIZE = 32;
+const GAP = spacing.sm;
 
 export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): ReactElement {
   const { isWide } = useWindowLayout();
   const [size, handleLayout] = useViewSize();
   const columnCount = isWide ? 4 : 2;
   const rowCount = PAD_INDICES.length / columnCount;
-  const wheelSize = Math.floor(
-    Math.min(size.width / columnCount - TEXT_WIDTH, size.height / rowCount - TEXT_HEIGHT),
-  );
+  const layout = createPadLayout({
+    width: (size.width - 2 * spacing.lg + GAP) / columnCount - GAP,
+    height: (size.height + GAP) / rowCount - GAP,
+  });
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -32,7 +31,7 @@ export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): Rea
               <Pad
                 key={padIndex}
                 padIndex={padIndex}
-                wheelSize={wheelSize >= MIN_WHEEL_SIZE ? wheelSize : null}
+                {...layout}
                 onAssign={() => onAssign(padIndex)}
               />
             ),
@@ -44,6 +43,6 @@ export function PadGrid({ onAssign }: { onAssign(padIndex: number): void }): Rea
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  row: { flex: 1, minHeight: 58, flexDirection: 'row', gap: spacing.sm },
+  grid: { flexGrow: 1, gap: GAP, paddingHorizontal: spacing.lg },
+  row: { flex: 1, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', gap: GAP },
 });

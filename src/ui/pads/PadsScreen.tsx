@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { assignPad } from '../../state/pads/padCommands';
 import { selectPadRhythm, selectPadRhythmId } from '../../state/pads/padSelectors';
-import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { RhythmPicker } from '../rhythm/RhythmPicker';
@@ -19,10 +18,7 @@ export function PadsScreen(): ReactElement {
   const [pickerPadIndex, setPickerPadIndex] = useState<number | null>(null);
   return (
     <>
-      <ScreenHeader title={t('common.tabs.pads')}>
-        <AppText variant="caption" color="textMuted">
-          {t(`pads.midiMode.${midiMode}`)}
-        </AppText>
+      <ScreenHeader title={t('common.tabs.pads')} status={t(`pads.midiMode.${midiMode}`)}>
         <AssignPadButton onSelect={setPickerPadIndex} />
         <AssignBankButton />
       </ScreenHeader>

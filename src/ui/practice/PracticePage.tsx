@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import {
   MAX_COUNT_IN_BARS,
@@ -7,10 +8,11 @@ import {
   MAX_TRAINER_BARS,
   MAX_TRAINER_STEP_BPM,
 } from '../../state/settings/settingsSchema';
+import { ChoiceField } from '../controls/ChoiceField';
 import { StepperSlider } from '../controls/StepperSlider';
 import { Switch } from '../controls/Switch';
-import { ChoiceField } from '../settings/ChoiceField';
 import { useAppSelector, useSetting } from '../storeHooks';
+import { spacing } from '../theme';
 
 const COUNT_IN_CHOICES = Array.from({ length: MAX_COUNT_IN_BARS + 1 }, (_, barCount) => barCount);
 
@@ -39,60 +41,56 @@ export function PracticePage(): ReactElement {
         detail={t(isFollowing ? 'practice.trainer.synced' : 'practice.trainer.detail')}
         value={trainerOn}
         onChange={setTrainerOn}
+        style={styles.groupStart}
       />
-      {trainerOn && (
-        <>
-          <SettingStepper
-            name="bpm"
-            label={t('practice.trainer.from')}
-            min={MIN_BPM}
-            max={MAX_BPM}
-            formatValue={formatBpm}
-          />
-          <SettingStepper
-            name="trainerTargetBpm"
-            label={t('practice.trainer.target')}
-            min={MIN_BPM}
-            max={MAX_BPM}
-            formatValue={formatBpm}
-          />
-          <SettingStepper
-            name="trainerStepBpm"
-            label={t('practice.trainer.step')}
-            max={MAX_TRAINER_STEP_BPM}
-            formatValue={formatBpm}
-          />
-          <SettingStepper
-            name="trainerBars"
-            label={t('practice.trainer.interval')}
-            max={MAX_TRAINER_BARS}
-            formatValue={formatBars}
-          />
-        </>
-      )}
+
+      <SettingStepper
+        name="bpm"
+        label={t('practice.trainer.from')}
+        min={MIN_BPM}
+        max={MAX_BPM}
+        formatValue={formatBpm}
+      />
+      <SettingStepper
+        name="trainerTargetBpm"
+        label={t('practice.trainer.target')}
+        min={MIN_BPM}
+        max={MAX_BPM}
+        formatValue={formatBpm}
+      />
+      <SettingStepper
+        name="trainerStepBpm"
+        label={t('practice.trainer.step')}
+        max={MAX_TRAINER_STEP_BPM}
+        formatValue={formatBpm}
+      />
+      <SettingStepper
+        name="trainerBars"
+        label={t('practice.trainer.interval')}
+        max={MAX_TRAINER_BARS}
+        formatValue={formatBars}
+      />
 
       <Switch
         label={t('practice.silentBars.title')}
         detail={t('practice.silentBars.detail')}
         value={silentBarsOn}
         onChange={setSilentBarsOn}
+        style={styles.groupStart}
       />
-      {silentBarsOn && (
-        <>
-          <SettingStepper
-            name="audibleBarCount"
-            label={t('practice.silentBars.audible')}
-            max={MAX_SILENT_CYCLE_BARS}
-            formatValue={formatBars}
-          />
-          <SettingStepper
-            name="silentBarCount"
-            label={t('practice.silentBars.silent')}
-            max={MAX_SILENT_CYCLE_BARS}
-            formatValue={formatBars}
-          />
-        </>
-      )}
+
+      <SettingStepper
+        name="audibleBarCount"
+        label={t('practice.silentBars.audible')}
+        max={MAX_SILENT_CYCLE_BARS}
+        formatValue={formatBars}
+      />
+      <SettingStepper
+        name="silentBarCount"
+        label={t('practice.silentBars.silent')}
+        max={MAX_SILENT_CYCLE_BARS}
+        formatValue={formatBars}
+      />
     </>
   );
 }
@@ -128,3 +126,7 @@ function SettingStepper({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  groupStart: { marginTop: spacing.sm },
+});

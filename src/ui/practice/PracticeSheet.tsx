@@ -5,6 +5,7 @@ import { SegmentedControl } from '../controls/SegmentedControl';
 import { Sheet } from '../overlay/Sheet';
 import { spacing } from '../theme';
 import { PlayButton } from '../transport/PlayButton';
+import { useWindowLayout } from '../useWindowLayout';
 import { MixerPage } from './MixerPage';
 import { PracticePage } from './PracticePage';
 
@@ -17,9 +18,29 @@ interface PracticeSheetProps {
   onClose(): void;
 }
 
+/** Shows its two pages side by side in a wide window, and otherwise in turn. */
 export function PracticeSheet({ initialPage, onClose }: PracticeSheetProps): ReactElement {
   const { t } = useTranslation();
   const [page, setPage] = useState(initialPage);
+  const { isWide } = useWindowLayout();
+
+  if (isWide) {
+    return (
+      <Sheet
+        isFullHeight
+        hasTwoColumns
+        title={t('practice.title')}
+        headerAction={<PlayButton />}
+        onClose={onClose}
+      >
+        <View style={styles.columns}>
+          {PAGES.map((name) => (
+            <Page key={name} name={name} />
+          ))}
+        </View>
+      </Sheet>
+    );
+  }
   return (
     <Sheet isFullHeight title={t('practice.title')} onClose={onClose}>
       <View style={styles.toolbar}>
@@ -28,14 +49,20 @@ export function PracticeSheet({ initialPage, onClose }: PracticeSheetProps): Rea
           options={PAGES.map((value) => ({ value, label: t(`practice.pages.${value}`) }))}
           value={page}
           onChange={setPage}
-          style={styles.pages}
+          style={styles.flexible}
         />
         <PlayButton />
       </View>
-      <ScrollView key={page} contentContainerStyle={styles.content}>
-        {page === 'mixer' ? <MixerPage /> : <PracticePage />}
-      </ScrollView>
+      <Page key={page} name={page} />
     </Sheet>
+  );
+}
+
+function Page({ name }: { name: PracticePageName }): ReactElement {
+  return (
+    <ScrollView style={styles.flexible} contentContainerStyle={styles.content}>
+      {name === 'mixer' ? <MixerPage /> : <PracticePage />}
+    </ScrollView>
   );
 }
 
@@ -47,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  pages: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  flexible: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -15,7 +15,7 @@ import { PracticeSheet, type PracticePageName } from './PracticeSheet';
 const SEPARATOR = ' · ';
 
 /** Names every mute, solo and practice aid that is on, so that none is a surprise on stage. */
-export function PracticeStatus(): ReactElement {
+export function PracticeStatus({ isIconOnly }: { isIconOnly: boolean }): ReactElement {
   const { t } = useTranslation();
   const [openPage, setOpenPage] = useState<PracticePageName | null>(null);
   const mixText = useAppSelector((state) => describeMix(t, state));
@@ -25,13 +25,16 @@ export function PracticeStatus(): ReactElement {
     <>
       {text !== '' && (
         <Touchable
+          aria-label={text}
           onPress={() => setOpenPage(mixText ? 'mixer' : 'practice')}
-          style={styles.status}
+          style={[styles.status, !isIconOnly && styles.flexible]}
         >
           <SlidersVertical size={16} color={colors.accent} />
-          <AppText variant="caption" color="accent" numberOfLines={2} style={styles.text}>
-            {text}
-          </AppText>
+          {!isIconOnly && (
+            <AppText variant="caption" color="accent" numberOfLines={2} style={styles.flexible}>
+              {text}
+            </AppText>
+          )}
         </Touchable>
       )}
       {openPage && <PracticeSheet initialPage={openPage} onClose={() => setOpenPage(null)} />}
@@ -69,5 +72,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.surfaceRaised,
   },
-  text: { flex: 1 },
+  flexible: { flex: 1 },
 });

@@ -6,12 +6,12 @@ import {
   MIDI_CLOCK_MODES,
   MIN_EXTRA_LATENCY_MS,
 } from '../../state/settings/settingsSchema';
-import { AppText } from '../controls/AppText';
+import { ChoiceField } from '../controls/ChoiceField';
+import { Field } from '../controls/Field';
 import { StepperSlider } from '../controls/StepperSlider';
 import { LinkSettings } from '../link/LinkSettings';
 import { useAppDispatch, useSetting } from '../storeHooks';
 import { TempoLockSwitch } from '../transport/TempoLockSwitch';
-import { ChoiceField } from './ChoiceField';
 import { SettingsSection } from './SettingsSection';
 
 export function TempoSection(): ReactElement {
@@ -30,17 +30,16 @@ export function TempoSection(): ReactElement {
         value={clockMode}
         onChange={(mode) => dispatch(setMidiClockMode(mode))}
       />
-      <StepperSlider
-        label={t('midi.latency.label')}
-        min={MIN_EXTRA_LATENCY_MS}
-        max={MAX_EXTRA_LATENCY_MS}
-        value={latencyMs}
-        valueText={t('midi.latency.value', { latencyMs })}
-        onChange={setLatencyMs}
-      />
-      <AppText variant="caption" color="textMuted">
-        {t('midi.latency.detail')}
-      </AppText>
+      <Field hint={t('midi.latency.detail')}>
+        <StepperSlider
+          label={t('midi.latency.label')}
+          min={MIN_EXTRA_LATENCY_MS}
+          max={MAX_EXTRA_LATENCY_MS}
+          value={latencyMs}
+          valueText={t('midi.latency.value', { latencyMs })}
+          onChange={setLatencyMs}
+        />
+      </Field>
     </SettingsSection>
   );
 }

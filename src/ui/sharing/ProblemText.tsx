@@ -1,8 +1,9 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentError, type DocumentProblem } from '../../formats/documentError';
-import { AppText } from '../controls/AppText';
+import { MessageCard } from '../controls/MessageCard';
 
 type PlatformProblemType = 'readFailed' | 'writeFailed' | 'sendFailed' | 'storageFull';
 
@@ -16,9 +17,13 @@ export function getProblem(error: unknown, platformType: PlatformProblemType): P
 export function ProblemText({ problem }: { problem: Problem }): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppText role="alert" aria-live="polite" color="danger">
-      {describeProblem(problem, t)}
-    </AppText>
+    <MessageCard
+      role="alert"
+      aria-live="polite"
+      icon={TriangleAlert}
+      tone="danger"
+      title={describeProblem(problem, t)}
+    />
   );
 }
 

@@ -1,8 +1,9 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findSound } from '../../library/sounds/catalog';
 import type { Rhythm } from '../../music/rhythm';
-import { AppText } from '../controls/AppText';
+import { MessageCard } from '../controls/MessageCard';
 
 /** Warns of rows whose sound this release lacks. They are kept, for a release that has it. */
 export function UnknownSoundsText({ rhythms }: { rhythms: Rhythm[] }): ReactElement | null {
@@ -11,8 +12,10 @@ export function UnknownSoundsText({ rhythms }: { rhythms: Rhythm[] }): ReactElem
   const count = [...soundIds].filter((soundId) => !findSound(soundId)).length;
   if (count === 0) return null;
   return (
-    <AppText variant="caption" color="danger">
-      {t('sharing.unknownSounds', { count })}
-    </AppText>
+    <MessageCard
+      icon={TriangleAlert}
+      tone="warning"
+      details={[t('sharing.unknownSounds', { count })]}
+    />
   );
 }

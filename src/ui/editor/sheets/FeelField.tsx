@@ -6,11 +6,11 @@ import { setFeelOffset } from '../../../music/edits/timingEdits';
 import { STRAIGHT } from '../../../music/microtiming';
 import type { Feel } from '../../../music/rhythm';
 import { applyEdit } from '../../../state/editor/editCommands';
+import { Field } from '../../controls/Field';
 import { useAppDispatch } from '../../storeHooks';
 import { colors } from '../../theme';
 import { ChipGroup } from '../controls/ChipGroup';
 import { EditSlider } from '../controls/EditSlider';
-import { Field } from './Field';
 
 /** The first sixteenth is the beat itself and never moves. */
 const SIXTEENTH_INDICES = [1, 2, 3] as const;
@@ -29,7 +29,7 @@ export function FeelField({ feel }: { feel: Feel }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
-    <Field caption={t('editor.timing.feel')}>
+    <Field label={t('editor.timing.feel')}>
       <ChipGroup
         label={t('editor.timing.feel')}
         options={[...PRESETS].map(([value, { styleName }]) => ({

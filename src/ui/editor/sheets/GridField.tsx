@@ -5,8 +5,8 @@ import type { PatternId } from '../../../music/edits/patternAccess';
 import { setGrid } from '../../../music/edits/timingEdits';
 import type { Rhythm } from '../../../music/rhythm';
 import { applyEdit } from '../../../state/editor/editCommands';
+import { Field } from '../../controls/Field';
 import { useAppDispatch } from '../../storeHooks';
-import { Field } from './Field';
 import { GridControl } from './GridControl';
 
 export function GridField({
@@ -19,7 +19,7 @@ export function GridField({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
-    <Field caption={t('editor.timing.grid')}>
+    <Field label={t('editor.timing.grid')}>
       <GridControl
         meter={getPatternMeter(rhythm, patternId)}
         onChange={(value) => dispatch(applyEdit((current) => setGrid(current, patternId, value)))}

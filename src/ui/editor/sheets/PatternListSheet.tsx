@@ -19,7 +19,6 @@ import { listBarRows } from '../barRows';
 import { PhraseChart } from '../controls/PhraseChart';
 import { getPatternName } from '../editorLabels';
 import type { EditorSheetProps } from '../editorProps';
-import { Field } from './Field';
 
 /** Chooses whether the groove, a fill, the intro or the ending is edited, and adds new ones. */
 export function PatternListSheet(props: EditorSheetProps): ReactElement {
@@ -52,7 +51,11 @@ export function PatternListSheet(props: EditorSheetProps): ReactElement {
         {!rhythm.intro && renderAddButton(t('editor.patterns.addIntro'), 'intro')}
         {!rhythm.ending && renderAddButton(t('editor.patterns.addEnding'), 'ending')}
       </View>
-      {rhythm.fills.length === 0 && <Field caption={t('editor.patterns.derivedFill')} />}
+      {rhythm.fills.length === 0 && (
+        <AppText variant="caption" color="textMuted">
+          {t('editor.patterns.derivedFill')}
+        </AppText>
+      )}
     </Sheet>
   );
 }

@@ -6,12 +6,11 @@ import { setPatternBars } from '../../../music/edits/patternEdits';
 import { MAX_PATTERN_BARS } from '../../../music/rhythm';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { Button } from '../../controls/Button';
+import { ChoiceField } from '../../controls/ChoiceField';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch } from '../../storeHooks';
-import { SegmentedControl } from '../../controls/SegmentedControl';
 import { getPatternName } from '../editorLabels';
 import type { EditorSheetProps } from '../editorProps';
-import { Field } from './Field';
 import { GridField } from './GridField';
 
 const BAR_COUNTS = Array.from({ length: MAX_PATTERN_BARS }, (_, index) => index + 1);
@@ -34,19 +33,16 @@ export function PatternOptionsSheet({ document, onClose }: EditorSheetProps): Re
 
   return (
     <Sheet title={t('editor.patterns.options', { name })} onClose={onClose}>
-      <Field caption={t('editor.patterns.length')}>
-        <SegmentedControl
-          label={t('editor.patterns.length')}
-          options={BAR_COUNTS.map((count) => ({
-            value: count,
-            label: t('common.bars', { count }),
-          }))}
-          value={findPattern(document.rhythm, patternId)?.bars ?? 1}
-          onChange={(bars) =>
-            dispatch(applyEdit((rhythm) => setPatternBars(rhythm, patternId, bars)))
-          }
-        />
-      </Field>
+      <ChoiceField
+        label={t('editor.patterns.length')}
+        values={BAR_COUNTS}
+        getValueLabel={(count) => t('common.shortBars', { count })}
+        value={findPattern(document.rhythm, patternId)?.bars ?? 1}
+        onChange={(bars) =>
+          dispatch(applyEdit((rhythm) => setPatternBars(rhythm, patternId, bars)))
+        }
+      />
+
       <GridField rhythm={document.rhythm} patternId={patternId} />
       <Button label={t('editor.patterns.remove', { name })} icon={Trash} onPress={removePattern} />
     </Sheet>

@@ -7,6 +7,7 @@ import { auditionSound } from '../../../state/transport/transportCommands';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch } from '../../storeHooks';
 import { familyColors, spacing } from '../../theme';
+import { useWindowLayout } from '../../useWindowLayout';
 import { ChipGroup } from '../controls/ChipGroup';
 import { InstrumentList } from './InstrumentList';
 
@@ -24,6 +25,7 @@ interface SoundSheetProps {
 export function SoundSheet({ soundId, onChoose, ...sheetProps }: SoundSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isShort } = useWindowLayout();
   const currentInstrument = soundId === undefined ? undefined : findSoundInstrument(soundId);
   const [family, setFamily] = useState(currentInstrument?.family ?? 'skin');
 
@@ -44,7 +46,7 @@ export function SoundSheet({ soundId, onChoose, ...sheetProps }: SoundSheetProps
           }))}
           value={family}
           hasDots
-          isWrapped
+          isWrapped={!isShort}
           onChange={setFamily}
         />
       </View>

@@ -5,13 +5,14 @@ import { STRAIGHT } from '../../../music/microtiming';
 import { TIME_SIGNATURES } from '../../../music/rhythm';
 import { MAX_BPM, MIN_BPM } from '../../../music/tempo';
 import { applyEdit, changeRhythmTempo } from '../../../state/editor/editCommands';
+import { AppText } from '../../controls/AppText';
+import { ChoiceField } from '../../controls/ChoiceField';
+import { Field } from '../../controls/Field';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch, useSetting } from '../../storeHooks';
 import { EditSlider } from '../controls/EditSlider';
-import { SegmentedControl } from '../../controls/SegmentedControl';
 import type { EditorSheetProps } from '../editorProps';
 import { FeelField } from './FeelField';
-import { Field } from './Field';
 import { GridField } from './GridField';
 
 export function TimingSheet({ document: { rhythm }, onClose }: EditorSheetProps): ReactElement {
@@ -20,18 +21,16 @@ export function TimingSheet({ document: { rhythm }, onClose }: EditorSheetProps)
   const [bpm] = useSetting('bpm');
   return (
     <Sheet title={t('editor.timing.title')} onClose={onClose}>
-      <Field caption={t('editor.timing.meter')}>
-        <SegmentedControl
-          label={t('editor.timing.meter')}
-          options={TIME_SIGNATURES.map((value) => ({ value, label: value }))}
-          value={rhythm.timeSig}
-          onChange={(timeSig) =>
-            dispatch(applyEdit((current) => setTimeSignature(current, timeSig)))
-          }
-        />
-      </Field>
+      <ChoiceField
+        label={t('editor.timing.meter')}
+        values={TIME_SIGNATURES}
+        getValueLabel={String}
+        value={rhythm.timeSig}
+        onChange={(timeSig) => dispatch(applyEdit((current) => setTimeSignature(current, timeSig)))}
+      />
+
       <GridField rhythm={rhythm} patternId="groove" />
-      <Field caption={t('editor.timing.tempo')}>
+      <Field label={t('editor.timing.tempo')}>
         <EditSlider
           label={t('editor.timing.bpm')}
           value={rhythm.tempo ?? bpm}
@@ -41,7 +40,9 @@ export function TimingSheet({ document: { rhythm }, onClose }: EditorSheetProps)
         />
       </Field>
       {rhythm.timeSig === '6/8' ? (
-        <Field caption={t('editor.timing.noFeel')} />
+        <AppText variant="caption" color="textMuted">
+          {t('editor.timing.noFeel')}
+        </AppText>
       ) : (
         <FeelField feel={rhythm.feel ?? STRAIGHT} />
       )}

@@ -1,4 +1,5 @@
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,13 +16,19 @@ import { IconButton } from '../../controls/IconButton';
 import { useAppDispatch } from '../../storeHooks';
 import { colors, spacing } from '../../theme';
 import { SegmentedControl } from '../../controls/SegmentedControl';
+import { useWindowLayout } from '../../useWindowLayout';
 
 /** Chooses the bar of a fill, intro or ending, and how to hear it. */
 export function PatternToolbar({ document }: { document: EditorDocument }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isWide, isNarrow } = useWindowLayout();
   const { rhythm, selection, isBarLooping } = document;
   const barCount = findPattern(rhythm, selection.patternId)?.bars ?? 1;
+  const listenProps = {
+    label: t('editor.patterns.listen'),
+    onPress: () => void dispatch(previewPattern()),
+  };
   return (
     <View style={styles.toolbar}>
       {barCount > 1 ? (
@@ -31,7 +38,8 @@ export function PatternToolbar({ document }: { document: EditorDocument }): Reac
             const name = t('editor.patterns.bar', { number: value + 1 });
             return {
               value,
-              label: value === selection.barIndex ? name : String(value + 1),
+              label:
+                isWide || (value === selection.barIndex && !isNarrow) ? name : String(value + 1),
               accessibleName: name,
             };
           })}
@@ -53,11 +61,11 @@ export function PatternToolbar({ document }: { document: EditorDocument }): Reac
         onPress={() => dispatch(barLoopingSet(!isBarLooping))}
         style={isBarLooping && styles.looping}
       />
-      <Button
-        label={t('editor.patterns.listen')}
-        shape="pill"
-        onPress={() => void dispatch(previewPattern())}
-      />
+      {isNarrow ? (
+        <IconButton {...listenProps} icon={Volume2} />
+      ) : (
+        <Button {...listenProps} shape="pill" />
+      )}
     </View>
   );
 }

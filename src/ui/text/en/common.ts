@@ -43,6 +43,7 @@ export const common = {
     favourites: 'Favourites',
   },
   notices: {
+    title: 'Notices',
     dismiss: 'Dismiss',
     retry: 'Retry',
     saveFailed: {

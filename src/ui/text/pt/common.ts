@@ -45,6 +45,7 @@ export const common: Translation<typeof en> = {
     favourites: 'Favoritos',
   },
   notices: {
+    title: 'Avisos',
     dismiss: 'Fechar aviso',
     retry: 'Tentar de novo',
     saveFailed: {

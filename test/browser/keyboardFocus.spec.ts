@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+import { getButton, openApp, openTab, test } from './support/app';
+
+test('the focus enters a dialog over a sheet, and retraces its steps on Escape', async ({
+  page,
+}) => {
+  await openApp(page);
+  await getButton(page, 'About this rhythm').press('Enter');
+  await getButton(page, 'Share').press('Enter');
+  await expect(getButton(page.getByRole('dialog', { name: /^Share/ }), 'Close')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Share')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'About this rhythm')).toBeFocused();
+});
+
+test('a name field has the focus when its sheet opens, and again after a dialog', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openTab(page, 'Songs');
+  await getButton(page, 'New song').press('Enter');
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await page.keyboard.type('A');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('textbox')).toBeFocused();
+});
