@@ -1,7 +1,7 @@
 /** How a host app receives the output. An Audiobus port also serves Inter-App Audio hosts. */
-export type HostProtocol = 'audiobus' | 'interAppAudio';
+type HostProtocol = 'audiobus' | 'interAppAudio';
 
-export interface DeviceBuffer {
+interface DeviceBuffer {
   frameCount: number;
   sampleRate: number;
 }

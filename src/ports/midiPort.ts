@@ -24,7 +24,7 @@ export interface MidiPort {
   canOpenSilently(): Promise<boolean>;
   /** Listens to every input. It may be called again after any result but `open`. */
   open(listener: MidiPortListener): Promise<MidiOpenResult>;
-  /** Each message leaves at its timestamp. A device that has gone is ignored. */
+  /** Each message leaves at its timestamp. A disconnected device is ignored. */
   sendMessages(deviceId: string, messages: MidiMessage[]): void;
   /** Shows the system's Bluetooth MIDI pairing screen, on platforms that have one. */
   showBluetoothPairing?(): void;

@@ -22,7 +22,7 @@ export interface OfflineCache {
   resumeDownload(): void;
   /** Some browsers show a permission prompt. */
   requestPersistence(): void;
-  /** Resolves to true once the waiting version is in place, or false if another window is open. */
+  /** Resolves to true once the waiting version is active, or false if another window is open. */
   activateUpdate(): Promise<boolean>;
   restartApp(): void;
 }

@@ -19,13 +19,13 @@ export interface Services {
   storage: KeyValueStorage;
   midi: MidiPort;
   files: FileAccess;
+  shareLinks: ShareLinks;
   renderSupport: RenderSupport;
   /** The device's languages as BCP 47 tags, most preferred first. */
   languageTags: string[];
   playbackSession: PlaybackSession | null;
   audioRouting: AudioRouting | null;
   link: LinkSession | null;
-  shareLinks: ShareLinks | null;
   keyboard: Keyboard | null;
   offlineCache: OfflineCache | null;
   /** Null unless the build has a Sentry DSN. */

@@ -3,7 +3,7 @@ export interface KeyValueStorage {
   readonly isPersistent: boolean;
   getAllKeys(): string[];
   getString(key: string): string | undefined;
-  /** Throws when storage is full, and leaves the previous value in place. */
+  /** Throws when storage is full, and leaves the previous value unchanged. */
   set(key: string, value: string): void;
   remove(key: string): void;
   /** Reports keys written by another instance of the app, such as a second browser tab. */

@@ -1,6 +1,5 @@
 import { expect, vi } from 'vitest';
 import type { CrashReporter } from '../../src/ports/crashReporter';
-import type { ShareLinks } from '../../src/ports/shareLinks';
 import { closePersistentSheets, resetSelections } from '../../src/state/crashReports/crashCommands';
 import { editRhythm } from '../../src/state/editor/documentCommands';
 import { changeTempo } from '../../src/state/settings/settingsCommands';
@@ -10,7 +9,7 @@ import { playSong, stopPlayback } from '../../src/state/transport/transportComma
 import { songSelected } from '../../src/state/transport/transportSlice';
 import { createRhythm, createSong } from '../support/builders';
 import { flushPromises, SimulatedOutput } from '../support/simulatedOutput';
-import { createTestApp, MemoryStorage } from '../support/testApp';
+import { createTestApp, INERT_SHARE_LINKS, MemoryStorage } from '../support/testApp';
 import { MARKER } from './sentryServer';
 import { sendReports, test } from './sentrySupport';
 
@@ -79,7 +78,7 @@ test('resetting the selections closes what was open while the song plays on', as
 });
 
 test('a retry closes the sheets that would crash again', () => {
-  const shareLinks = { dismissLink: vi.fn() } as Partial<ShareLinks> as ShareLinks;
+  const shareLinks = { ...INERT_SHARE_LINKS, dismissLink: vi.fn() };
   const { store } = createTestApp(new MemoryStorage(), { shareLinks });
   store.dispatch(transferSheetSet({ type: 'export', subject: { type: 'song', song: SONG } }));
   store.dispatch(closePersistentSheets());

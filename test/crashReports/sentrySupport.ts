@@ -4,7 +4,7 @@ import type { ReportStore } from '../../src/platform/sentry/reportQueue';
 import { startBrowserSentry, type BrowserSentry } from '../../src/platform/web/browserSentry';
 import { SentryServer } from './sentryServer';
 
-export class MemoryReportStore implements ReportStore {
+class MemoryReportStore implements ReportStore {
   readonly entries = new Map<string, string>();
   isFull = false;
 

@@ -22,7 +22,7 @@ export const LIBRARY = {
   'settings/swing': 30,
 };
 
-export const DEFAULT_CHOICES: RestoreChoices = {
+const DEFAULT_CHOICES: RestoreChoices = {
   policy: 'keepBoth',
   replacesPads: false,
   replacesSettings: false,

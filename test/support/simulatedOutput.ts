@@ -4,7 +4,7 @@ import type { Sound } from '../../src/library/sounds/types';
 import { OfflineOutput } from './offlineAudio/offlineOutput';
 import type { DecodedSample, RecordedSource } from './offlineAudio/recordedNodes';
 
-export const SAMPLE_SECONDS = 1;
+const SAMPLE_SECONDS = 1;
 
 const SOUNDS_BY_PATH = new Map(
   SOUNDS.flatMap((sound) => sound.samples.map((path) => [path, sound])),

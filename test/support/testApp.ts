@@ -1,10 +1,19 @@
 import { ScriptedMidi } from '../../dev/midi/scriptedMidi';
 import type { Services } from '../../src/ports/services';
+import type { ShareLinks } from '../../src/ports/shareLinks';
 import type { KeyValueStorage } from '../../src/ports/storage';
 import { encodeRecord } from '../../src/state/storage/recordFormat';
 import { createAppStore } from '../../src/state/store';
 import { MemoryFiles } from './memoryFiles';
 import { SimulatedOutput } from './simulatedOutput';
+
+export const INERT_SHARE_LINKS: ShareLinks = {
+  baseUrl: 'https://example.com/',
+  sendLink: null,
+  copyLink: async () => {},
+  addLinkListener: () => () => {},
+  dismissLink: () => {},
+};
 
 export class MemoryStorage implements KeyValueStorage {
   readonly entries = new Map<string, string>();
@@ -45,6 +54,7 @@ export function createTestApp(storage = new MemoryStorage(), services: Partial<S
     storage,
     midi,
     files,
+    shareLinks: INERT_SHARE_LINKS,
     renderSupport: {
       loadSample: (path) => output.loadSample(path),
       yieldToEventLoop: async () => {},
@@ -53,7 +63,6 @@ export function createTestApp(storage = new MemoryStorage(), services: Partial<S
     playbackSession: null,
     audioRouting: null,
     link: null,
-    shareLinks: null,
     keyboard: null,
     offlineCache: null,
     crashReporter: null,

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, extname, join } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
+import { MAX_FILL_EVERY } from '../../src/formats/fieldSchemas';
 import { encodeWavFrames, encodeWavHeader } from '../../src/formats/wavFile';
 import { BUILT_IN_RHYTHMS, findBuiltInRhythm } from '../../src/library/rhythms/catalog';
 import { SOUNDS } from '../../src/library/sounds/catalog';
@@ -13,6 +14,7 @@ import { renderRhythmToMidi, renderRhythmToWav, type RenderOptions } from './ren
 import { readSample } from './sampleFiles';
 
 const MAX_BAR_COUNT = 4000;
+const MAX_SEED = 2 ** 32 - 1;
 const SAMPLE_FORMAT = { sampleRate: SAMPLE_RATE, channelCount: 1, bitDepth: 16 } as const;
 
 interface CommandOptions extends Partial<RenderOptions> {
@@ -93,7 +95,11 @@ const program = new Command('npm run -s render --')
   .option('--bars <n>', 'bar count (default: 4)', createIntegerParser(1, MAX_BAR_COUNT))
   .option('--bpm <n>', "tempo (default: the rhythm's)", createIntegerParser(MIN_BPM, MAX_BPM))
   .option('--jam <n>', 'jamming level, 0-100', parsePercent, DEFAULT_SETTINGS.jamLevel)
-  .option('--fill-every <n>', 'fill interval in bars, 0 for none', createIntegerParser(0, 16))
+  .option(
+    '--fill-every <n>',
+    'fill interval in bars, 0 for none',
+    createIntegerParser(0, MAX_FILL_EVERY),
+  )
   .option('--triplet-fills', 'play only triplet fills')
   .option('--swing <n>', '0-100', parsePercent, DEFAULT_SETTINGS.swing)
   .option('--feel <n>', '0-100', parsePercent, DEFAULT_SETTINGS.feel)
@@ -104,7 +110,7 @@ const program = new Command('npm run -s render --')
     createIntegerParser(0, MAX_VOLUME),
     DEFAULT_SETTINGS.masterVolume,
   )
-  .option('--seed <n>', 'seed for jamming (default: 0)', createIntegerParser(0, 2 ** 32 - 1))
+  .option('--seed <n>', 'seed for jamming (default: 0)', createIntegerParser(0, MAX_SEED))
   .option('--list', 'print all sounds and rhythms as JSON')
   .option('--sounds <directory>', 'write every sample as a WAV file')
   .action(runCommand);

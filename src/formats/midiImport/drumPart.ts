@@ -1,11 +1,11 @@
 import { measureThresholds, type VelocityThresholds } from './dynamics';
 import { findTypicalBarIndex, listBars, type FileBar } from './fileBars';
-import type { MidiScore, ScoreNote, ScoreTrack, Timeline } from './midiScore';
+import type { MidiScore, ScoreNote, ScoreTrack, ScoreTimeline } from './midiScore';
 import type { NoteSource } from './noteSource';
 import { measureTiming, type PlayerTiming } from './playerTiming';
 
 /** The notes of one source, with all that is measured over the whole file. */
-export interface DrumPart extends Timeline, PlayerTiming {
+export interface DrumPart extends ScoreTimeline, PlayerTiming {
   /** In time order. */
   notes: ScoreNote[];
   /** The bars that have notes. */
@@ -33,7 +33,7 @@ export function readDrumPart(score: MidiScore, { channel, trackIndex }: NoteSour
   };
 }
 
-function mergeTimelines(tracks: ScoreTrack[]): Timeline {
+function mergeTimelines(tracks: ScoreTrack[]): ScoreTimeline {
   return {
     meters: sortByTick(tracks.flatMap((track) => track.meters)),
     quartersPerMinute: sortByTick(tracks.flatMap((track) => track.quartersPerMinute)),

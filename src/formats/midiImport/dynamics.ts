@@ -1,7 +1,8 @@
 import { ACCENT, GHOST, NORMAL } from '../../music/rhythm';
 import { getMidiVelocity } from '../../music/velocity';
+import { groupItems } from '../groupItems';
 import type { ScoreNote } from './midiScore';
-import { getQuantile, groupItems } from './statistics';
+import { getQuantile } from './statistics';
 
 /** Shares of a peak velocity. */
 const ACCENT_SHARE = 0.85;

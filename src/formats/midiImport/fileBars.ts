@@ -1,6 +1,6 @@
 import { getBeatsPerBar } from '../../music/meter';
 import { fitMeter, type MeterFit } from './meterFit';
-import type { Change, FileMeter, ScoreNote, Timeline } from './midiScore';
+import type { Change, FileMeter, ScoreNote, ScoreTimeline } from './midiScore';
 
 /** A note less than this far before a bar line is an early downbeat. It is half a sixteenth. */
 export const EARLY_BEATS = 1 / 8;
@@ -29,7 +29,7 @@ interface MeterSection {
 /** Lists only the bars that have notes, so that a long silence costs nothing. `notes` is in time order. */
 export function listBars(
   notes: ScoreNote[],
-  { meters, endTick }: Timeline,
+  { meters, endTick }: ScoreTimeline,
   ticksPerQuarter: number,
 ): FileBar[] {
   const sections = listSections(meters, ticksPerQuarter);

@@ -2,10 +2,11 @@ import { getJamProbability } from '../../library/randomizers/instrumentRows';
 import { findSound } from '../../library/sounds/catalog';
 import type { Sound } from '../../library/sounds/types';
 import { MAX_ROW_COUNT, REST, type Track } from '../../music/rhythm';
+import { groupItems } from '../groupItems';
 import { findKitSoundId } from './kitSounds';
 import type { RhythmLayout } from './rhythmLayout';
 import type { SnappedNote } from './snapNotes';
-import { groupItems, sumValues } from './statistics';
+import { sumValues } from './statistics';
 
 /** The user's sound id for a note number. Null leaves the note out. */
 export type SoundChoices = Record<number, string | null>;

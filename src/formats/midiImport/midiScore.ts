@@ -1,11 +1,11 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { MidiEvent } from 'midi-file';
+import { MAX_DATA_VALUE } from '../../midi/message';
 import { MAX_NAME_LENGTH } from '../fieldSchemas';
 import { createFailure, type ImportResult } from './importFailure';
 import { parseMidiFile } from './parseMidiFile';
 import { decodeRhythmLayout, type RhythmLayout } from './rhythmLayout';
 
-const MAX_DATA_BYTE = 127;
 const MAX_METER_DENOMINATOR = 128;
 
 export interface ScoreNote {
@@ -28,14 +28,14 @@ export interface Change<Value> {
 }
 
 /** Each list is in time order. */
-export interface Timeline {
+export interface ScoreTimeline {
   meters: Change<FileMeter>[];
   quartersPerMinute: Change<number>[];
   layouts: Change<RhythmLayout>[];
   endTick: number;
 }
 
-export interface ScoreTrack extends Timeline {
+export interface ScoreTrack extends ScoreTimeline {
   name: string;
   notes: ScoreNote[];
 }
@@ -74,7 +74,7 @@ function isValidEvent(event: MidiEvent): boolean {
   if (event.deltaTime < 0) return false;
   switch (event.type) {
     case 'noteOn':
-      return event.noteNumber <= MAX_DATA_BYTE && event.velocity <= MAX_DATA_BYTE;
+      return event.noteNumber <= MAX_DATA_VALUE && event.velocity <= MAX_DATA_VALUE;
     case 'setTempo':
       return event.microsecondsPerBeat > 0;
     case 'timeSignature':

@@ -1,7 +1,8 @@
 import { STRAIGHT } from '../../music/microtiming';
 import type { Feel } from '../../music/rhythm';
+import { groupItems } from '../groupItems';
 import { getBeat, type FileBar } from './fileBars';
-import { getQuantile, groupItems, sumValues } from './statistics';
+import { getQuantile, sumValues } from './statistics';
 
 /** A sixteenth with fewer notes, or a smaller share of all notes, is taken to be on the grid. */
 const MIN_SAMPLE_COUNT = 4;

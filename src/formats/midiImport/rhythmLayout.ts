@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { findSound, resolveStroke } from '../../library/sounds/catalog';
+import { MAX_DATA_VALUE } from '../../midi/message';
 import { getStrokeNote, type NoteMapId, type RowStroke } from '../../midi/noteMap';
 import { isOrnament } from '../../music/ornaments';
 import { getRowIndex } from '../../music/phrase';
@@ -31,7 +32,7 @@ const layoutSchema = v.object({
   /** Note number, row index and sound id. */
   notes: v.array(
     v.tuple([
-      createIntegerSchema(0, 127),
+      createIntegerSchema(0, MAX_DATA_VALUE),
       createIntegerSchema(0, MAX_ROW_COUNT - 1),
       soundIdSchema,
     ]),

@@ -8,8 +8,8 @@ import {
   type StepsPerBar,
   type TimeSignature,
 } from '../../music/rhythm';
+import { groupItems } from '../groupItems';
 import { EARLY_BEATS } from './fileBars';
-import { groupItems } from './statistics';
 
 /** How far each note of a roll or a double may be from its exact position, in steps. */
 const REBOUND_TOLERANCE_STEPS = 0.12;

@@ -4,7 +4,7 @@ import { webAppUrl } from '../../../app.json';
 import { SHARE_LINK_PATTERN, type ShareLinks } from '../../ports/shareLinks';
 
 /** Registered in Info.plist and AndroidManifest.xml. */
-export const APP_URL_SCHEME = 'braziliandrummachine';
+const APP_URL_SCHEME = 'braziliandrummachine';
 
 export function createPhoneShareLinks(): ShareLinks {
   let isInitialUrlDismissed = false;

@@ -3,7 +3,7 @@ import type { RenderSupport } from '../../ports/renderSupport';
 /** Far below the shortest lookahead of live playback, which shares the thread. */
 const TIME_SLICE_MS = 12;
 
-export type ExportFailure = 'cancelled' | 'silent' | 'tooLong' | 'tooLarge' | 'sampleLoadFailed';
+export type ExportFailure = 'cancelled' | 'sampleLoadFailed';
 
 export class ExportError extends Error {
   constructor(

@@ -15,7 +15,7 @@ export function reportError(error: unknown, source: ErrorTags['source']): Comman
 export function closePersistentSheets(): Command {
   return (dispatch, _getState, { services }) => {
     dispatch(transferSheetSet(null));
-    services.shareLinks?.dismissLink?.();
+    services.shareLinks.dismissLink();
   };
 }
 

@@ -13,7 +13,7 @@ import type { Command } from '../rootReducer';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import type { TransferSubject } from '../transfer/transferSlice';
 import { createExportPlan, type ExportOptions } from './exportOptions';
-import { selectExportSummary } from './exportSummary';
+import { selectExportSummary, type ExportRefusal } from './exportSummary';
 
 const FILE_TYPES = {
   mix: { extension: '.wav', mimeType: 'audio/wav' },
@@ -22,7 +22,7 @@ const FILE_TYPES = {
 } as const;
 
 /** Text that is written into files, in the user's language. */
-export interface ExportLabels extends StemLabels {
+interface ExportLabels extends StemLabels {
   intro: string;
   ending: string;
 }
@@ -34,7 +34,7 @@ export interface ExportRequest extends ExportObserver {
 }
 
 export type ExportResult =
-  { type: 'delivered'; fileName: string } | { type: ExportFailure | 'writeFailed' };
+  { type: 'delivered'; fileName: string } | { type: ExportRefusal | ExportFailure | 'writeFailed' };
 
 /** Renders the state at the time of the call, and hands the file to the user. It never rejects. */
 export function exportFile(request: ExportRequest): Command<Promise<ExportResult>> {

@@ -1,6 +1,5 @@
 import { getWavByteCount } from '../../formats/wavFile';
 import { getPlanLayout, iterateBars, type ExportPlan } from '../../playback/export/exportPlan';
-import type { ExportFailure } from '../../playback/export/exportTask';
 import { listAudibleStripIds, listStripIds } from '../../playback/instrumentMix';
 import type { RootState } from '../rootReducer';
 import type { TransferSubject } from '../transfer/transferSlice';
@@ -9,6 +8,9 @@ import { createExportPlan, type ExportOptions } from './exportOptions';
 export const MAX_EXPORT_MINUTES = 60;
 /** Under 2 ** 31, past which many programs cannot read a WAV or zip file. */
 export const MAX_EXPORT_BYTES = 2_000_000_000;
+
+/** Why an export does not start. */
+export type ExportRefusal = 'silent' | 'tooLong' | 'tooLarge';
 
 /** What can be known about an export without rendering it. */
 export interface ExportSummary {
@@ -20,7 +22,7 @@ export interface ExportSummary {
   mutedStripIds: string[];
   /** The parts whose rhythm is missing. */
   skippedPartCount: number;
-  refusal: Extract<ExportFailure, 'silent' | 'tooLong' | 'tooLarge'> | null;
+  refusal: ExportRefusal | null;
 }
 
 export function selectExportSummary(
@@ -45,7 +47,7 @@ export function selectExportSummary(
   const frameCount = Math.round(durationSeconds * options.sampleRate);
   const byteCount = wavCount * getWavByteCount({ ...options, channelCount: 2 }, frameCount);
 
-  function findRefusal(): ExportSummary['refusal'] {
+  function findRefusal(): ExportRefusal | null {
     if (durationSeconds > MAX_EXPORT_MINUTES * 60) return 'tooLong';
     if (byteCount > MAX_EXPORT_BYTES) return 'tooLarge';
     return audibleStripIds.size > 0 && hasHits(plan) ? null : 'silent';

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { groupItems } from '../../formats/groupItems';
 import { createUnusedName } from '../copyName';
 
 /** What happens to an imported item whose id is stored with other content. */
@@ -69,15 +70,4 @@ export function mergeItems<Item extends NamedItem>(
   }
 
   return importedItems.map((item) => ({ importedId: item.id, ...mergeItem(item) }));
-}
-
-function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }

@@ -47,7 +47,7 @@ export function planRestore(backup: Backup, policy: ConflictPolicy): Command<Res
   };
 }
 
-/** Returns false, with nothing changed, if storage has no room for all of it. */
+/** Returns false, with nothing changed, if any write fails. */
 export function restoreBackup(backup: Backup, choices: RestoreChoices): Command<boolean> {
   return (dispatch) => {
     // Planned again, because another browser tab may have saved since the plan was shown.

@@ -13,11 +13,11 @@ import { planMusicMerge, replaceRhythmIds } from './mergeMusic';
 
 export type SaveResult = { status: 'saved' | 'present'; name: string } | { status: 'storageFull' };
 
-export function listSharedRhythms(music: SharedMusic): Rhythm[] {
+function listSharedRhythms(music: SharedMusic): Rhythm[] {
   return music.kind === 'rhythm' ? [music.rhythm] : music.rhythms;
 }
 
-/** Gives the music new ids, so that no stored rhythm or song plays in its place. */
+/** Gives the music new ids, so that playback cannot resolve them to stored records. */
 export function createPreview(music: SharedMusic): Preview {
   const rhythms = listSharedRhythms(music);
   const previewIds = new Map(rhythms.map(({ id }) => [id, nanoid()]));

@@ -13,6 +13,6 @@ export function pickDocumentFile(): Command<Promise<PickedFile | null>> {
     });
 }
 
-export function getShareLinks(): Command<ShareLinks | null> {
+export function getShareLinks(): Command<ShareLinks> {
   return (_dispatch, _getState, { services }) => services.shareLinks;
 }

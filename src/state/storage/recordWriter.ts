@@ -25,7 +25,7 @@ export class RecordWriter {
   flushChanges(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
-    // A deletion in one pass can make room for a write that failed earlier in that pass.
+    // A deletion in one pass can free space for a write that failed earlier in that pass.
     let previousCount = Infinity;
     while (this.pendingChanges.size > 0 && this.pendingChanges.size < previousCount) {
       previousCount = this.pendingChanges.size;

@@ -18,7 +18,7 @@ export function reloadRecord(key: string, text: string | undefined): Command {
   };
 }
 
-/** Stores `changes` together. Returns false, with storage and state unchanged, if there is no room. */
+/** Stores `changes` together. Returns false, with storage and state unchanged, if a write fails. */
 export function storeAllOrRevert(changes: RecordChange[]): Command<boolean> {
   return (dispatch, _getState, { recordWriter }) => {
     const storedChanges = recordWriter.writeAllOrRevert(changes);

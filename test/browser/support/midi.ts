@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface SentMessage {
+interface SentMessage {
   bytes: number[];
   timestamp: number;
 }
