@@ -101,6 +101,14 @@ test('the engine property that is observed for rebinding is still set through it
   expect(readText(library)).toContain(`self.${keyPath} = [[AVAudioEngine alloc] init]`);
 });
 
+test("the audio library declares each method that is called on its engine's owner", () => {
+  const header = 'node_modules/react-native-audio-api/ios/audioapi/ios/system/AudioEngine.h';
+  const declaredMethods = listMatches(readText(header), /^- \(\w+\)(\w+);/gm);
+  const calledMethods = listMatches(objectiveCSource, /\[_engineOwner (\w+)\]/g);
+  expect(calledMethods).not.toHaveLength(0);
+  expect(declaredMethods).toEqual(expect.arrayContaining(calledMethods));
+});
+
 test('URL schemes serve share links and Audiobus', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([
     APP_URL_SCHEME,
