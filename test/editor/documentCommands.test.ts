@@ -18,9 +18,9 @@ import {
 import { toggleFavourite } from '../../src/state/rhythms/rhythmCommands';
 import { encodeRecord } from '../../src/state/storage/recordFormat';
 import { reloadRecord } from '../../src/state/storage/storageCommands';
-import { createRhythm } from '../support/builders';
+import { createRhythm, formatSteps } from '../support/builders';
 import { createTestApp, MemoryStorage } from '../support/testApp';
-import { formatSteps, openEditor } from './editorSupport';
+import { openEditor } from './editorSupport';
 
 function restartAndRestore(storage: MemoryStorage) {
   const { store } = createTestApp(storage);

@@ -10,8 +10,8 @@ import {
 import { selectHasUnsavedChanges } from '../../src/state/editor/editorSelectors';
 import { selectionChanged } from '../../src/state/editor/editorSlice';
 import { chooseStroke } from '../../src/state/editor/previewCommands';
-import { createPattern, createRhythm, createTrack } from '../support/builders';
-import { formatSteps, openEditor } from './editorSupport';
+import { createPattern, createRhythm, createTrack, formatSteps } from '../support/builders';
+import { openEditor } from './editorSupport';
 
 const BUZZ_TRACK = createTrack('2... .... .... ....', { strokes: ['buzz'] });
 

@@ -3,11 +3,6 @@ import { tabActivated } from '../../src/state/transport/transportSlice';
 import { createRhythm } from '../support/builders';
 import { createTestApp, MemoryStorage } from '../support/testApp';
 
-/** The inverse of `createTrack`, without spaces. */
-export function formatSteps({ steps }: { steps: number[] }) {
-  return steps.join('').replaceAll('0', '.');
-}
-
 /** The app on the Editor tab, with `rhythm` saved and open. */
 export function openEditor(rhythm = createRhythm(), records: Record<string, unknown> = {}) {
   const app = createTestApp(new MemoryStorage({ [`rhythms/${rhythm.id}`]: rhythm, ...records }));

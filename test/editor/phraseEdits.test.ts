@@ -5,8 +5,7 @@ import {
   resamplePhrase,
   rotatePhrase,
 } from '../../src/music/edits/phraseEdits';
-import { createTrack } from '../support/builders';
-import { formatSteps } from './editorSupport';
+import { createTrack, formatSteps } from '../support/builders';
 
 test.each([
   [0, 2],

@@ -8,8 +8,13 @@ import { setGrid, setTempo, setTimeSignature } from '../../src/music/edits/timin
 import { planBar } from '../../src/music/planBar';
 import { chooseTempo } from '../../src/music/tempo';
 import { createBar } from '../../src/music/transport/bar';
-import { createPattern, createRhythm, createTrack, PLAIN_SETTINGS } from '../support/builders';
-import { formatSteps } from './editorSupport';
+import {
+  createPattern,
+  createRhythm,
+  createTrack,
+  formatSteps,
+  PLAIN_SETTINGS,
+} from '../support/builders';
 
 const INTRO_ROW = { patternId: 'intro', barIndex: 0, rowIndex: 0 } as const;
 const BELL = createTrack('.2.. .... .... ....', { soundId: 'agogo-low' });

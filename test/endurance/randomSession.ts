@@ -7,6 +7,7 @@ import { loadRecords } from '../../src/state/storage/loadRecords';
 import { flushRecords } from '../../src/state/storage/storageCommands';
 import { stopPlayback } from '../../src/state/transport/transportCommands';
 import { listUnpairedNotes } from '../midi/midiApp';
+import { createRhythmRecords } from '../support/builders';
 import { flushPromises, SimulatedOutput } from '../support/simulatedOutput';
 import { createTestApp, MemoryStorage } from '../support/testApp';
 import { createRandomCommands, USER_RHYTHMS } from './randomCommands';
@@ -27,9 +28,7 @@ export async function runRandomSession(seed: number, commandCount: number) {
   Math.random = getRandom;
   const output = new SimulatedOutput();
   const link = new LocalLinkSession(() => 1000 + output.context.currentTime);
-  const records = Object.fromEntries(
-    USER_RHYTHMS.map((rhythm) => [`rhythms/${rhythm.id}`, rhythm]),
-  );
+  const records = createRhythmRecords(...USER_RHYTHMS);
   const app = createTestApp(new MemoryStorage(records), { audio: output, link });
   const sentMessages: MidiMessage[] = [];
   app.midi.watchOutput((messages) => sentMessages.push(...messages));

@@ -5,12 +5,11 @@ import { AudioRenderer } from '../../src/playback/export/audioRenderer';
 import { createSongPlan } from '../../src/playback/export/exportPlan';
 import { ExportTask } from '../../src/playback/export/exportTask';
 import { Resampler } from '../../src/playback/export/resampler';
-import { createRhythm, createSong, createTrack } from '../support/builders';
+import { createRhythm, createRhythmRecords, createSong, createTrack } from '../support/builders';
 import { OfflineOutput } from '../support/offlineAudio/offlineOutput';
 import type { SimulatedOutput } from '../support/simulatedOutput';
 import { createInputs, startTestPlayer } from '../support/testPlayer';
 import {
-  createRhythmRecords,
   decodeWav,
   exportWav,
   measureMaxDifference,

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
-import { createRhythm, createSong, createTrack } from '../support/builders';
-import { createRhythmRecords, REAL_SAMPLES, runExport } from './exportSupport';
+import { createRhythm, createRhythmRecords, createSong, createTrack } from '../support/builders';
+import { REAL_SAMPLES, runExport } from './exportSupport';
 
 const RHYTHM = createRhythm();
 const RECORDS = createRhythmRecords(RHYTHM);

@@ -46,10 +46,6 @@ export async function runExport(
   return { result, file: files.deliveredFiles[0] };
 }
 
-export function createRhythmRecords(...rhythms: Rhythm[]) {
-  return Object.fromEntries(rhythms.map((rhythm) => [`rhythms/${rhythm.id}`, rhythm]));
-}
-
 /** Decodes with an independent parser. Values are from -1 to 1. */
 export function decodeWav(bytes: Uint8Array) {
   const wav: any = new WaveFile(bytes);

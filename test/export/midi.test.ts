@@ -2,8 +2,14 @@ import { Midi } from '@tonejs/midi';
 import { expect, test } from 'vitest';
 import type { Rhythm } from '../../src/music/rhythm';
 import type { Song } from '../../src/music/song';
-import { createPattern, createRhythm, createSong, createTrack } from '../support/builders';
-import { createRhythmRecords, runExport, type ExportSetup } from './exportSupport';
+import {
+  createPattern,
+  createRhythm,
+  createRhythmRecords,
+  createSong,
+  createTrack,
+} from '../support/builders';
+import { runExport, type ExportSetup } from './exportSupport';
 
 const SIX_EIGHT = createRhythm({
   id: 'six-eight',

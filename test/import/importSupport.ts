@@ -7,7 +7,7 @@ import {
   listChannels,
   type NoteSource,
 } from '../../src/formats/midiImport/noteSource';
-import type { Track } from '../../src/music/rhythm';
+import { formatSteps } from '../support/builders';
 import { createMidiFile, type TimedEvent } from './midiBuilder';
 
 type ImportChoices = Partial<BarChoices> & { source?: NoteSource };
@@ -29,9 +29,4 @@ export function importFile(bytes: Uint8Array, choices: ImportChoices = {}) {
 
 export function importEvents(events: TimedEvent[], choices: ImportChoices = {}) {
   return importFile(createMidiFile([events]), choices);
-}
-
-/** One velocity digit or `.` for each step. */
-function formatSteps({ steps }: Track) {
-  return steps.join('').replaceAll('0', '.');
 }

@@ -4,6 +4,7 @@ import { findSound } from '../../src/library/sounds/catalog';
 import { SAMPLE_RATE } from '../../src/library/sounds/sampleRate';
 import type { Feel, Track } from '../../src/music/rhythm';
 import { renderRhythm } from '../../tools/render/renderRhythm';
+import { measurePeak } from '../../tools/sounds/dsp/signal';
 import { createRhythm, createTrack } from '../support/builders';
 import { SimulatedOutput } from '../support/simulatedOutput';
 import { createInputs, startTestPlayer } from '../support/testPlayer';
@@ -17,10 +18,7 @@ const OPEN_THEN_MUTED_SURDO = createTrack('3... 1... .... ....', {
 });
 
 function measurePeakDb(channel: Float32Array, startSeconds = 0) {
-  const peak = channel
-    .subarray(Math.round(startSeconds * SAMPLE_RATE))
-    .reduce((max, value) => Math.max(max, Math.abs(value)), 0);
-  return 20 * Math.log10(peak);
+  return 20 * Math.log10(measurePeak(channel.subarray(Math.round(startSeconds * SAMPLE_RATE))));
 }
 
 function renderBar(tracks: Track[], options = {}) {

@@ -20,6 +20,11 @@ export function createTrack(steps: string, overrides: Partial<Track> = {}): Trac
   return { soundId: 'caixa-hit', steps: velocities, jamProbability: 0, ...overrides };
 }
 
+/** The inverse of `createTrack`, without spaces. */
+export function formatSteps({ steps }: { steps: number[] }) {
+  return steps.join('').replaceAll('0', '.');
+}
+
 /** A pattern for row 0. Each element of `bars` is in the format of `createTrack`. */
 export function createPattern(...bars: string[]): Pattern {
   const track = { ...createTrack(bars.join('')), row: 0 };
@@ -74,4 +79,13 @@ export function createRepertoire(rhythms: Rhythm[], songs: Song[] = []): Reperto
     findRhythm: (rhythmId) => rhythms.find(({ id }) => id === rhythmId),
     findSong: (songId) => songs.find(({ id }) => id === songId),
   };
+}
+
+/** Maps each rhythm's storage key to the rhythm. */
+export function createRhythmRecords(...rhythms: Rhythm[]): Record<string, Rhythm> {
+  return Object.fromEntries(rhythms.map((rhythm) => [`rhythms/${rhythm.id}`, rhythm]));
+}
+
+export function createSongRecords(...songs: Song[]): Record<string, Song> {
+  return Object.fromEntries(songs.map((song) => [`songs/${song.id}`, song]));
 }

@@ -4,6 +4,7 @@ import { findSound } from '../../../src/library/sounds/catalog';
 import { SAMPLE_RATE } from '../../../src/library/sounds/sampleRate';
 import { convertDbToGain } from '../../../src/music/math';
 import { LAYER_LEVELS_DB } from '../../../src/music/velocity';
+import { measurePeak } from '../../../tools/sounds/dsp/signal';
 
 /** -60 dBFS. */
 const AUDIBLE_LEVEL = 0.001;
@@ -101,5 +102,5 @@ export async function readOnsetTimes(page: Page, seconds: number) {
 }
 
 export function measurePeakDb(samples: Float32Array) {
-  return 20 * Math.log10(samples.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0));
+  return 20 * Math.log10(measurePeak(samples));
 }

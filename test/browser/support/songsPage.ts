@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 import type { Song } from '../../../src/music/song';
 import { getButton, openApp, openTab } from './app';
-import { createSong } from '../../support/builders';
+import { createSong, createSongRecords } from '../../support/builders';
 
 /** The first and third parts share a rhythm. */
 const THREE_PART_SONG = createSong(
@@ -24,7 +24,7 @@ export function createNumberedSongs(count: number) {
 }
 
 export async function openSongs(page: Page, songs: Song[]) {
-  await openApp(page, Object.fromEntries(songs.map((song) => [`songs/${song.id}`, song])));
+  await openApp(page, createSongRecords(...songs));
   await openTab(page, 'Songs');
 }
 
