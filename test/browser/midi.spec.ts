@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getSlider, openApp, openTab, test } from './support/app';
+import { getButton, getPad, getSlider, openApp, openTab, test } from './support/app';
 import {
   createWav,
   measurePeakDb,
@@ -15,7 +15,7 @@ test('in Notes mode, D3 selects pad 2', async ({ page }) => {
   await openTab(page, 'Live Pads');
   await sendMidi(page, 0x90, 62, 100);
   await expect(getButton(page, 'Pad 2: Empty')).toHaveAttribute('aria-current', 'true');
-  await expect(getButton(page, 'Pad 2: Empty')).toContainText('D3 (62)');
+  await expect(getPad(page, 'Pad 2: Empty')).toContainText('D3 (62)');
 });
 
 test('in Program Change mode, a device plugged in later starts playback with PC 13', async ({

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getTransport, openApp, openBank, openTab, test } from './support/app';
+import { getButton, getPad, getTransport, openApp, openBank, openTab, test } from './support/app';
 import { LONG_PRESS_MS, performGesture, POINTER_TYPES } from './support/gestures';
 
 test.beforeEach(async ({ page }) => {
@@ -29,8 +29,8 @@ for (const pointerType of POINTER_TYPES) {
     await getButton(page, 'Play').click();
     await performGesture(getButton(page, 'Pad 2: Baião'), pointerType, { holdMs: LONG_PRESS_MS });
     await getButton(page.getByRole('dialog', { name: 'Pad 2' }), 'Close').click();
-    await expect(getButton(page, 'Pad 1: Batucada')).toContainText('Playing');
-    await expect(getButton(page, 'Pad 2: Baião')).not.toContainText('Next in');
+    await expect(getPad(page, 'Pad 1: Batucada')).toContainText('Playing');
+    await expect(getPad(page, 'Pad 2: Baião')).not.toContainText('Next in');
   });
 }
 
@@ -49,14 +49,14 @@ for (const [answer, expectedName] of [
 test('Space starts the pad that was clicked last', async ({ page }) => {
   await getButton(page, 'Pad 2: Baião').click();
   await page.keyboard.press('Space');
-  await expect(getButton(page, 'Pad 2: Baião')).toContainText('Playing');
+  await expect(getPad(page, 'Pad 2: Baião')).toContainText('Playing');
 });
 
 test('a number key queues its pad, which counts down to the switch', async ({ page }) => {
   await page.keyboard.press('Space');
-  await expect(getButton(page, 'Pad 1: Batucada')).toContainText('Playing');
+  await expect(getPad(page, 'Pad 1: Batucada')).toContainText('Playing');
   await page.keyboard.press('2');
-  await expect(getButton(page, 'Pad 2: Baião')).toContainText(/Next in [1-4]/);
+  await expect(getPad(page, 'Pad 2: Baião')).toContainText(/Next in [1-4]/);
 });
 
 test('the left pedal starts the intro', async ({ page }) => {

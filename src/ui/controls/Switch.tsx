@@ -20,7 +20,7 @@ export function Switch({ label, detail, value, onChange, style }: SwitchProps): 
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={[styles.container, style]}
+      style={[styles.container, !!detail && styles.detailed, style]}
     >
       <View style={styles.labels}>
         <AppText variant="label">{label}</AppText>
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  detailed: { paddingVertical: spacing.sm },
   labels: { flex: 1, gap: 2 },
   track: { width: 32, padding: 3, borderRadius: radii.pill, backgroundColor: colors.border },
   trackOn: { backgroundColor: colors.accent },

@@ -9,7 +9,7 @@ import {
   EXPORT_SAMPLE_RATES,
   type ExportOptions,
 } from '../../state/export/exportOptions';
-import { AppText } from '../controls/AppText';
+import { ChoiceField } from '../controls/ChoiceField';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { StepperSlider } from '../controls/StepperSlider';
 import { TempoSlider } from '../songs/TempoSlider';
@@ -28,15 +28,15 @@ export function ExportFields({
   const { options, onChange } = props;
   return (
     <>
-      <SegmentedControl
+      <ChoiceField
+        isLabelHidden
         label={t('exporting.format')}
-        options={EXPORT_FORMATS.map((value) => ({ value, label: t(`exporting.formats.${value}`) }))}
+        hint={t(`exporting.formatHints.${options.format}`)}
+        values={EXPORT_FORMATS}
+        getValueLabel={(format) => t(`exporting.formats.${format}`)}
         value={options.format}
         onChange={(format) => onChange({ format })}
       />
-      <AppText variant="caption" color="textMuted" style={styles.hint}>
-        {t(`exporting.formatHints.${options.format}`)}
-      </AppText>
       {isRhythm && <LoopFields {...props} />}
       {options.format === 'midi' ? <MidiFields {...props} /> : <AudioFields {...props} />}
     </>
@@ -95,22 +95,18 @@ function AudioFields({ options, onChange }: FieldsProps): ReactElement {
 function MidiFields({ options, onChange }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <SegmentedControl
-        label={t('exporting.noteMap')}
-        options={NOTE_MAP_IDS.map((value) => ({ value, label: t(`exporting.noteMaps.${value}`) }))}
-        value={options.noteMapId}
-        onChange={(noteMapId) => onChange({ noteMapId })}
-      />
-      <AppText variant="caption" color="textMuted" style={styles.hint}>
-        {t(`exporting.noteMapHints.${options.noteMapId}`)}
-      </AppText>
-    </>
+    <ChoiceField
+      label={t('exporting.noteMap')}
+      hint={t(`exporting.noteMapHints.${options.noteMapId}`)}
+      values={NOTE_MAP_IDS}
+      getValueLabel={(id) => t(`exporting.noteMaps.${id}`)}
+      value={options.noteMapId}
+      onChange={(noteMapId) => onChange({ noteMapId })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { marginBottom: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   half: { flexGrow: 1, flexBasis: 160 },
 });

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { selectDefaultExportOptions, type ExportOptions } from '../../state/export/exportOptions';
 import { selectExportSummary } from '../../state/export/exportSummary';
 import { Button } from '../controls/Button';
+import { ProgressBar } from '../controls/ProgressBar';
 import { Sheet } from '../overlay/Sheet';
 import { useAppSelector } from '../storeHooks';
 import { spacing } from '../theme';
 import type { TransferSheetProps } from '../transfer/transferProps';
 import { ExportFields } from './ExportFields';
-import { ExportProgress } from './ExportProgress';
 import { ExportOmissions, ExportStatus } from './ExportStatus';
 import { useExportRun } from './useExportRun';
 
@@ -42,7 +42,7 @@ export default function ExportSheet({ subject, onClose }: TransferSheetProps): R
       {percent === null ? (
         <ExportStatus summary={summary} isRhythm={isRhythm} result={result} />
       ) : (
-        <ExportProgress percent={percent} />
+        <ProgressBar label={t('exporting.progress')} percent={percent} />
       )}
       {percent === null ? (
         <Button
@@ -61,7 +61,11 @@ export default function ExportSheet({ subject, onClose }: TransferSheetProps): R
   return (
     <Sheet title={t('exporting.title', { name })} onClose={onClose} footer={footer}>
       <ExportOmissions summary={summary} />
-      <View style={[styles.fields, percent !== null && styles.locked]}>
+      <View
+        role="group"
+        aria-disabled={percent !== null}
+        style={[styles.fields, percent !== null && styles.locked]}
+      >
         <ExportFields isRhythm={isRhythm} options={options} onChange={changeOptions} />
       </View>
     </Sheet>

@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExportResult } from '../../state/export/exportCommands';
@@ -7,29 +8,22 @@ import {
   type ExportSummary,
 } from '../../state/export/exportSummary';
 import { AppText } from '../controls/AppText';
+import { MessageCard } from '../controls/MessageCard';
 import { getStripName } from '../practice/getStripName';
 import { formatDuration } from '../songs/songDisplay';
 
 const LIMITS = { minutes: MAX_EXPORT_MINUTES, gigabytes: MAX_EXPORT_BYTES / 1e9 };
 
 /** What the export will leave out. */
-export function ExportOmissions({ summary }: { summary: ExportSummary }): ReactElement {
+export function ExportOmissions({ summary }: { summary: ExportSummary }): ReactElement | null {
   const { t } = useTranslation();
   const { mutedStripIds, skippedPartCount } = summary;
-  return (
-    <>
-      {mutedStripIds.length > 0 && (
-        <AppText variant="caption" color="accent">
-          {t('exporting.muted', { names: mutedStripIds.map(getStripName).join(', ') })}
-        </AppText>
-      )}
-      {skippedPartCount > 0 && (
-        <AppText variant="caption" color="accent">
-          {t('exporting.skipped', { count: skippedPartCount })}
-        </AppText>
-      )}
-    </>
-  );
+  const details: string[] = [];
+  if (mutedStripIds.length > 0)
+    details.push(t('exporting.muted', { names: mutedStripIds.map(getStripName).join(', ') }));
+  if (skippedPartCount > 0) details.push(t('exporting.skipped', { count: skippedPartCount }));
+  if (details.length === 0) return null;
+  return <MessageCard icon={TriangleAlert} tone="warning" details={details} />;
 }
 
 interface ExportStatusProps {

@@ -13,7 +13,7 @@ import { Sheet } from '../overlay/Sheet';
 import { PracticeButton } from '../practice/PracticeButton';
 import { RhythmBrowser } from '../rhythm/RhythmBrowser';
 import { useAppSelector, useSetting } from '../storeHooks';
-import { spacing } from '../theme';
+import { colors, spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { GrooveControls } from './GrooveControls';
 import { GrooveRow } from './GrooveRow';
@@ -63,6 +63,9 @@ function GrooveBrowser({ hasDetailsButton }: { hasDetailsButton: boolean }): Rea
         </ScreenHeader>
       ) : (
         <ScreenHeader>
+          <View accessible role="heading" aria-label={t('grooves.search')}>
+            <Search size={20} color={colors.textMuted} />
+          </View>
           <TextField
             isCompact
             autoFocus

@@ -70,14 +70,6 @@ export function Pad({
           )}
           {!rhythm && <Plus size={20} color={colors.textMuted} />}
         </View>
-        <AppText variant="label" color={status ? 'accent' : 'textMuted'} numberOfLines={1}>
-          {number}
-          {status === 'queued' && <SwitchCountdown />}
-          {status === 'playing' && ` · ${t('pads.playing')}`}
-          {status !== 'queued' && status !== 'playing' && triggerLabel && (
-            <AppText variant="small" color="textMuted">{` · ${triggerLabel}`}</AppText>
-          )}
-        </AppText>
         <AppText
           variant={wheelSize === null ? 'label' : 'strong'}
           color={rhythm ? 'text' : 'textMuted'}
@@ -86,6 +78,17 @@ export function Pad({
           {name}
         </AppText>
       </Pressable>
+      {/* Outside the button, whose accessible name must contain all of its text and stay constant. */}
+      <View style={[styles.status, wheelSize === null && styles.compactStatus]}>
+        <AppText variant="label" color={status ? 'accent' : 'textMuted'} numberOfLines={1}>
+          {number}
+          {status === 'queued' && <SwitchCountdown />}
+          {status === 'playing' && ` · ${t('pads.playing')}`}
+          {status !== 'queued' && status !== 'playing' && triggerLabel && (
+            <AppText variant="small" color="textMuted">{` · ${triggerLabel}`}</AppText>
+          )}
+        </AppText>
+      </View>
     </MotionView>
   );
 }
@@ -101,14 +104,22 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   pad: {
     flex: 1,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     padding: spacing.sm + 2,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  compact: { justifyContent: 'space-evenly', paddingVertical: 2, borderRadius: radii.md },
+  compact: { justifyContent: 'center', paddingTop: 18, paddingBottom: 0, borderRadius: radii.md },
+  status: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    pointerEvents: 'none',
+  },
+  compactStatus: { top: spacing.xs },
   unassigned: { borderColor: colors.border, borderStyle: 'dashed', backgroundColor: 'transparent' },
   selected: { borderColor: colors.accent },
   queued: { borderColor: colors.accent, borderStyle: 'dashed' },

@@ -1,7 +1,7 @@
 import type { ViewSize } from '../useViewSize';
 
 /** In points, like all lengths here. Space that a pad's text needs beside and below a corner wheel. */
-const CORNER_WHEEL_MARGIN = { width: 94, height: 62 };
+const CORNER_WHEEL_MARGIN = { width: 94, height: 66 };
 /** Space that a pad's text and padding need around a centred wheel. */
 const CENTERED_WHEEL_MARGIN = { width: 56, height: 104 };
 const MIN_CORNER_WHEEL_SIZE = 32;

@@ -37,6 +37,11 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+/** A pad's button together with its status line. */
+export function getPad(page: Page, name: string) {
+  return getButton(page, name).locator('..');
+}
+
 export function getSlider(scope: Page | Locator, name: string) {
   return scope.getByRole('slider', { name, exact: true });
 }

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../controls/AppText';
+import { AppText } from './AppText';
 import { colors, radii, spacing } from '../theme';
 
-export function ExportProgress({ percent }: { percent: number }): ReactElement {
-  const { t } = useTranslation();
+export function ProgressBar({ label, percent }: { label: string; percent: number }): ReactElement {
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('exporting.progress')}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
       style={styles.container}
     >
       <View style={styles.labels}>
-        <AppText variant="label">{t('exporting.progress')}</AppText>
+        <AppText variant="label">{label}</AppText>
         <AppText variant="label" isNumeric>
           {percent}%
         </AppText>
