@@ -268,6 +268,7 @@ export class Player {
   private handleTick(): void {
     // A change of output device can halt the clock without an interruption event.
     if (!this.output.isActive()) this.scheduler.stop();
+    this.scheduler.finishEnding();
     if (this.usesHostClock()) this.followTempoSource();
     else this.publishChanges();
     this.scheduler.refillVoices();

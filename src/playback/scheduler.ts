@@ -42,6 +42,9 @@ const JUMP_PAUSE_SECONDS = 0.05;
 /** MIDI Start arrives on the downbeat, too late to schedule it. It is played late up to this. */
 const MAX_START_LATENESS_SECONDS = 0.1;
 
+/** An ending is over this long after its last hit, which the musician has then heard. */
+const ENDING_HOLD_SECONDS = 0.25;
+
 /** Queues voices far ahead of the audio clock, and replaces them whenever the plan changes. */
 export class Scheduler {
   /** Null when stopped. */
@@ -100,6 +103,17 @@ export class Scheduler {
     this.isFollowing = false;
     this.resumeTime = 0;
     this.sampler.stopVoices();
+  }
+
+  /**
+   * Stops after the last hit of an ending, and lets it ring. Otherwise a pad pressed in the silent
+   * rest of that bar, to select the next tune, would start it.
+   */
+  finishEnding(): void {
+    const bar = this.getPosition()?.bar;
+    if (bar?.section !== 'ending' || bar.queuedCue) return;
+    const lastHitTime = this.bars?.listHits(Infinity).at(-1)?.time ?? -Infinity;
+    if (this.getTime() > lastHitTime + ENDING_HOLD_SECONDS) this.bars = null;
   }
 
   sendCommand(command: TransportCommand, repertoire: Repertoire): void {

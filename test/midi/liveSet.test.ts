@@ -2,9 +2,14 @@ import { expect, test } from 'vitest';
 import { editNewRhythm } from '../../src/state/editor/documentCommands';
 import { tapStep } from '../../src/state/editor/editCommands';
 import { switchToDraft } from '../../src/state/editor/previewCommands';
-import { stopPlayback, togglePlayback } from '../../src/state/transport/transportCommands';
+import {
+  requestEnding,
+  stopPlayback,
+  togglePlayback,
+} from '../../src/state/transport/transportCommands';
 import { selectTransportRhythm } from '../../src/state/transport/transportSelectors';
 import { tabActivated } from '../../src/state/transport/transportSlice';
+import { createPattern, createRhythm } from '../support/builders';
 import { createClockSender } from './clockSender';
 import { createMidiApp, type MidiApp } from './midiApp';
 
@@ -78,4 +83,15 @@ test("a clock that is plugged in again keeps the sender's bar line", async () =>
   app.midi.setPluggedIn(true);
   sender.sendBeats(3.5, 120);
   expect(app.playhead.getPosition()).toMatchObject({ bar: { barIndex: 3 }, beatIndex: 0 });
+});
+
+test('a pad pressed after the last hit of an ending is selected, and does not start', async () => {
+  const ending = createPattern('3... .... .... ....');
+  const app = await createMidiApp({ 'rhythms/rhythm-a': createRhythm({ ending }) });
+  app.store.dispatch(togglePlayback());
+  app.store.dispatch(requestEnding());
+  app.output.advanceBy(3);
+  app.sendNote(PAD_2_NOTE);
+  app.output.advanceBy(2);
+  expect(app.getStatus().state).toBe('stopped');
 });
