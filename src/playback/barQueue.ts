@@ -143,10 +143,10 @@ export class BarQueue {
 
   private findNewTempo(previous: PlacedBar, bar: Bar): number | null {
     if (this.hasExternalTimeline) return null;
-    return (
-      findTempoChange(previous.bar, bar) ??
-      findTrainerTempo(this.inputs.practice.trainer, bar, previous.timeline.bpm)
-    );
+    const { trainer } = this.inputs.practice;
+    return trainer
+      ? findTrainerTempo(trainer, bar, previous.timeline.bpm)
+      : findTempoChange(previous.bar, bar);
   }
 
   private planHits({ bar, startBeat }: PlacedBar): PlacedHit[] {

@@ -68,8 +68,9 @@ export class Scheduler {
   }
 
   /**
-   * A song's own tempo takes precedence over `defaultBpm`, and an external clock over both. With
-   * `usesSourcePosition`, playback joins that clock's position instead of waiting for its bar line.
+   * A song's own tempo takes precedence over `defaultBpm` unless the trainer is on, and an external
+   * clock over both. With `usesSourcePosition`, playback joins that clock's position instead of
+   * waiting for its bar line.
    */
   start(firstBar: Bar, defaultBpm: number, inputs: PlanInputs, usesSourcePosition: boolean): void {
     this.stop();
@@ -77,7 +78,7 @@ export class Scheduler {
     const beatsPerBar = getBeatsPerBar(firstBar.rhythm.timeSig);
     const countInBars = isAudition || usesSourcePosition ? 0 : inputs.practice.countInBars;
     const countInBeats = countInBars * beatsPerBar;
-    const bpm = firstBar.song?.tempo ?? defaultBpm;
+    const bpm = inputs.practice.trainer ? defaultBpm : (firstBar.song?.tempo ?? defaultBpm);
     this.bars = new BarQueue({ runIndex: this.runCount++, firstBar, bpm, countInBeats }, inputs);
 
     // The clock is read after planning. One that has not started cannot pass the downbeat.

@@ -6,10 +6,9 @@ import { createUserFields, editRhythm } from '../editor/documentCommands';
 import { selectUserRhythms } from '../rhythms/rhythmSelectors';
 import type { Command, RootState } from '../rootReducer';
 import { recordsChanged } from '../storage/recordsSlice';
-import { playPreview, stopPreview } from '../transfer/previewCommands';
+import { playPreview, selectIsPreviewPlaying, stopPreview } from '../transfer/previewCommands';
 import { previewSet } from '../transfer/transferSlice';
 import { applyRhythmTempo } from '../transport/transportCommands';
-import { selectIsPlaying } from '../transport/transportSelectors';
 
 /** Stays the same while the choices change, so that the preview keeps playing. */
 const PREVIEW_ID = 'midi-import-preview';
@@ -25,7 +24,7 @@ export function createPreviewRhythm(groove: ImportedGroove, name: string): Rhyth
 }
 
 export function selectIsImportPlaying(state: RootState): boolean {
-  return selectIsPlaying(state) && state.transfer.preview?.rhythms[PREVIEW_ID] !== undefined;
+  return selectIsPreviewPlaying(state) && state.transfer.preview?.rhythms[PREVIEW_ID] !== undefined;
 }
 
 export function playImportPreview(rhythm: Rhythm): Command {

@@ -1,6 +1,14 @@
-import type { Command } from '../rootReducer';
+import type { Command, RootState } from '../rootReducer';
 import { playSong, startPlayback, stopPlayback } from '../transport/transportCommands';
 import { previewSet, type Preview } from './transferSlice';
+
+/** False once other music has taken over, as a MIDI controller can make it do. */
+export function selectIsPreviewPlaying({ transfer: { preview }, transport }: RootState): boolean {
+  const { isStarting, playingCue, queuedCue, song } = transport.status;
+  if (!preview || queuedCue) return false;
+  if (song) return song.songId === preview.song?.id;
+  return playingCue ? playingCue.rhythmId in preview.rhythms : isStarting;
+}
 
 /** Plays the preview's song or, without one, loops its first rhythm. */
 export function playPreview(preview: Preview): Command {
@@ -15,11 +23,11 @@ export function playPreview(preview: Preview): Command {
   };
 }
 
-/** Stops playback only if the preview has been started. */
+/** Other music keeps playing. */
 export function stopPreview(): Command {
   return (dispatch, getState) => {
     if (!getState().transfer.preview) return;
-    dispatch(stopPlayback());
+    if (selectIsPreviewPlaying(getState())) dispatch(stopPlayback());
     dispatch(previewSet(null));
   };
 }

@@ -10,8 +10,7 @@ import {
   saveSharedMusic,
   type SaveResult,
 } from '../../state/sharing/sharedMusicCommands';
-import { stopPreview } from '../../state/transfer/previewCommands';
-import { selectIsPlaying } from '../../state/transport/transportSelectors';
+import { selectIsPreviewPlaying, stopPreview } from '../../state/transfer/previewCommands';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
@@ -31,7 +30,7 @@ export function SharedMusicSheet({ music, onClose }: SharedMusicSheetProps): Rea
   const [preview] = useState(() => createPreview(music));
   const [result, setResult] = useState<SaveResult | null>(null);
   const isPlaying = useAppSelector(
-    (state) => state.transfer.preview === preview && selectIsPlaying(state),
+    (state) => state.transfer.preview === preview && selectIsPreviewPlaying(state),
   );
   useEffect(() => () => dispatch(stopPreview()), [dispatch]);
 
