@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
@@ -21,6 +21,8 @@ interface RhythmRowProps {
 
 export function RhythmRow({ rhythm, highlight, onPress, children }: RhythmRowProps): ReactElement {
   const { t } = useTranslation();
+  // The row's height is fixed, so enlarged text has room for only one line.
+  const nameLineCount = PixelRatio.getFontScale() > 1 ? 1 : 2;
   return (
     <View style={[styles.row, highlight && styles[highlight]]}>
       <Touchable
@@ -30,7 +32,7 @@ export function RhythmRow({ rhythm, highlight, onPress, children }: RhythmRowPro
       >
         <RhythmWheel rhythm={rhythm} size={44} hasCursor={highlight === 'current'} />
         <View style={styles.labels}>
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={nameLineCount}>
             {rhythm.name}
           </AppText>
           <AppText

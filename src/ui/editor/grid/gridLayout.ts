@@ -14,6 +14,8 @@ const SIDE_LABEL_WIDTH = 132;
 const MAX_CELL_HEIGHT = 64;
 /** A wide window shows the whole bar unless its cells would be narrower than this. */
 const MIN_CELL_WIDTH = 24;
+/** A phone shows two groups of four steps, or only one if its cells would be narrower than this. */
+const MIN_PHONE_CELL_WIDTH = 40;
 
 export interface GridLayout {
   /** The number of steps in view. */
@@ -37,7 +39,8 @@ export function createGridLayout(meter: Meter, size: ViewSize, isWide: boolean):
 
   const isCramped = (size.width - sideLabelWidth) / meter.stepsPerBar < MIN_CELL_WIDTH;
   const widePageLength = isCramped && size.width > 0 ? meter.stepsPerBar / 2 : meter.stepsPerBar;
-  const narrowPageLength = isTripletGrid ? 6 : 8;
+  const fitsTwoGroups = size.width === 0 || size.width / (2 * groupLength) >= MIN_PHONE_CELL_WIDTH;
+  const narrowPageLength = fitsTwoGroups && !isTripletGrid ? 2 * groupLength : groupLength;
   const pageLength = isWide ? widePageLength : narrowPageLength;
 
   const gapWidth = (pageLength / groupLength - 1) * GROUP_GAP;
