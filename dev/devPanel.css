@@ -1,27 +1,47 @@
+/* The panel has a strip of its own above the app. `translate` confines sheets to the body too. */
+html > body {
+  --panel-height: 20px;
+  height: calc(100% - var(--panel-height));
+  margin: var(--panel-height) 0 0;
+  translate: 0;
+}
+
+html > body:has(#dev-panel [open]) {
+  --panel-height: min(260px, 40vh);
+}
+
 #dev-panel {
-  position: fixed;
-  z-index: 10;
-  top: 0;
-  left: 50%;
-  max-width: 100vw;
-  max-height: 70vh;
+  position: absolute;
+  inset: auto 0 100%;
+  height: var(--panel-height);
   overflow: auto;
-  translate: -50%;
   padding: 0 8px;
-  border-radius: 0 0 8px 8px;
   background: #1d2b36;
   color: #fff;
   font: 12px system-ui;
 }
 
+#dev-panel summary {
+  position: sticky;
+  top: 0;
+  background: #1d2b36;
+  line-height: 20px;
+  cursor: pointer;
+}
+
+#dev-panel form {
+  display: contents;
+}
+
 #dev-panel fieldset {
-  display: flex;
+  display: inline-flex;
+  vertical-align: top;
   flex-wrap: wrap;
   align-items: center;
   gap: 6px;
   box-sizing: border-box;
-  width: min(360px, 100vw - 16px);
-  margin: 8px 0;
+  width: min(480px, 100%);
+  margin: 4px 0;
 }
 
 #dev-panel input[type='number'] {
@@ -30,6 +50,5 @@
 
 #dev-panel pre {
   width: 100%;
-  min-height: 9em;
   margin: 0;
 }
