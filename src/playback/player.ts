@@ -198,9 +198,9 @@ export class Player {
     this.mixer.setLevels(levels);
   }
 
-  /** Loads sounds in the background. `soundGroups` is in descending priority for the cache. */
-  preloadSounds(soundGroups: Sound[][]): void {
-    this.loader.preloadSounds([this.listClickSounds(), ...soundGroups]);
+  /** Loads sounds in the background. `standbySounds` yield when memory is short. */
+  preloadSounds(activeSounds: Sound[], standbySounds: Sound[]): void {
+    this.loader.preloadSounds([...this.listClickSounds(), ...activeSounds], standbySounds);
   }
 
   /** Makes `playNote` ready: starts the audio clock, and preloads every layer and round robin. */

@@ -12,13 +12,14 @@ export interface SampleCacheOptions {
   onError(path: string): void;
 }
 
-/** Loads decoded samples in priority order, and never holds more than `maxBytes`. */
+/** Loads decoded samples in priority order. Only required samples can take it past `maxBytes`. */
 export class SampleCache {
   /** Ordered from least to most recently requested. */
   private readonly buffers = new Map<string, AudioBuffer>();
   private readonly loadingPaths = new Set<string>();
   private readonly failedPaths = new Set<string>();
   private requestedPaths: string[] = [];
+  private requiredCount = 0;
   private nextRequestIndex = 0;
   private byteCount = 0;
 
@@ -35,9 +36,10 @@ export class SampleCache {
     );
   }
 
-  /** Replaces the request list. `paths` is in descending priority. Failed paths are retried. */
-  requestSamples(paths: string[]): void {
-    this.requestedPaths = [...new Set(paths)];
+  /** Replaces the request lists, which are in descending priority. Failed paths are retried. */
+  requestSamples(requiredPaths: string[], optionalPaths: string[]): void {
+    this.requestedPaths = [...new Set([...requiredPaths, ...optionalPaths])];
+    this.requiredCount = new Set(requiredPaths).size;
     this.nextRequestIndex = 0;
     for (const path of this.requestedPaths) this.markAsRecent(path);
     this.startLoads();
@@ -79,14 +81,16 @@ export class SampleCache {
     if (this.isOverLimit()) this.evictBuffers();
   }
 
-  /** Evicts unrequested samples first, then drops the requests with the lowest priority. */
+  /** Evicts unrequested samples first, then drops the optional requests with the lowest priority. */
   private evictBuffers(): void {
     const requestedPaths = new Set(this.requestedPaths);
     for (const path of this.buffers.keys()) {
       if (!this.isOverLimit()) return;
       if (!requestedPaths.has(path)) this.deleteBuffer(path);
     }
-    while (this.isOverLimit()) this.deleteBuffer(this.requestedPaths.pop()!);
+    while (this.isOverLimit() && this.requestedPaths.length > this.requiredCount) {
+      this.deleteBuffer(this.requestedPaths.pop()!);
+    }
   }
 
   private deleteBuffer(path: string): void {

@@ -18,7 +18,8 @@ interface LoadRequest {
 export class SoundLoader {
   readonly cache: SampleCache;
   private primaryPaths: string[] = [];
-  private allPaths: string[] = [];
+  private activePaths: string[] = [];
+  private standbyPaths: string[] = [];
   private isFullPreloadingEnabled = false;
   private readonly requests = new Set<LoadRequest>();
 
@@ -34,10 +35,14 @@ export class SoundLoader {
     });
   }
 
-  /** `soundGroups` is in descending priority. Every primary sample loads before any other. */
-  preloadSounds(soundGroups: Sound[][]): void {
-    this.primaryPaths = soundGroups.flat().map(getPrimarySamplePath);
-    this.allPaths = soundGroups.flatMap(listSamplePaths);
+  /**
+   * Every primary sample loads before any other. `activeSounds` get all their layers and round
+   * robins, and `standbySounds` as many as the cache has room for.
+   */
+  preloadSounds(activeSounds: Sound[], standbySounds: Sound[]): void {
+    this.primaryPaths = [...activeSounds, ...standbySounds].map(getPrimarySamplePath);
+    this.activePaths = listSamplePaths(activeSounds);
+    this.standbyPaths = listSamplePaths(standbySounds);
     this.updateCache();
   }
 
@@ -71,8 +76,12 @@ export class SoundLoader {
 
   private updateCache(): void {
     const requestedPaths = [...this.requests].flatMap(({ paths }) => paths);
-    const otherPaths = this.isFullPreloadingEnabled ? this.allPaths : [];
-    this.cache.requestSamples([...requestedPaths, ...this.primaryPaths, ...otherPaths]);
+    const firstPaths = [...requestedPaths, ...this.primaryPaths];
+    if (this.isFullPreloadingEnabled) {
+      this.cache.requestSamples([...firstPaths, ...this.activePaths], this.standbyPaths);
+    } else {
+      this.cache.requestSamples(firstPaths, []);
+    }
   }
 
   private resolveRequests(): void {

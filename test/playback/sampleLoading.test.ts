@@ -28,7 +28,7 @@ test('a substitute sample plays at the level of the layer that it replaces', asy
 
 test('queued voices switch to their own samples once those have loaded', async () => {
   const { player, output, stopAt } = createTestPlayer(DUO);
-  player.preloadSounds([listSounds([DUO])]);
+  player.preloadSounds(listSounds([DUO]), []);
   await player.start(START_GROOVE);
   output.advanceClock(0.1);
   await flushPromises();
@@ -71,6 +71,7 @@ describe('a sound that fails to load', () => {
 });
 
 describe('a cache with room for three samples', () => {
+  /** Each letter of a request is a path. Those before a `!` are required. */
   async function listCachedPaths(...requests: string[]) {
     const cache = new SampleCache({
       maxBytes: 3 * 4000,
@@ -79,7 +80,8 @@ describe('a cache with room for three samples', () => {
       onError: () => {},
     });
     for (const paths of requests) {
-      cache.requestSamples([...paths]);
+      const [optionalPaths, requiredPaths = ''] = paths.split('!').reverse();
+      cache.requestSamples([...requiredPaths], [...optionalPaths]);
       await flushPromises();
     }
     return [...'abcdefghij'].filter((path) => cache.getBuffer(path)).join('');
@@ -87,6 +89,10 @@ describe('a cache with room for three samples', () => {
 
   test('evicts the least recently requested sample', async () => {
     expect(await listCachedPaths('a', 'b', 'c', 'a', 'd')).toBe('acd');
+  });
+
+  test('keeps required samples even past its limit', async () => {
+    expect(await listCachedPaths('abcde!fg')).toBe('abcde');
   });
 
   test('keeps the highest priorities of a request that is too large', async () => {

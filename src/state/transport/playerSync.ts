@@ -1,4 +1,3 @@
-import type { Sound } from '../../library/sounds/types';
 import type { Rhythm } from '../../music/rhythm';
 import { getOrderedParts } from '../../music/song';
 import type { PlanInputs } from '../../playback/barHits';
@@ -43,7 +42,10 @@ export function syncPlayerWithStore(player: Player, store: AppStore, seed: numbe
     ({ records }) => player.setExtraLatency(records.settings.extraLatencyMs),
   );
   watchValues(store, listPreloadDependencies, (state) =>
-    player.preloadSounds(listSoundGroups(state)),
+    player.preloadSounds(
+      [...listSounds(listActiveRhythms(state)), ...selectSoundModuleSounds(state)],
+      listSounds(listStandbyRhythms(state)),
+    ),
   );
 }
 
@@ -71,14 +73,6 @@ function listPreloadDependencies(state: RootState): unknown[] {
     selectSoundModuleSounds(state),
     ...listActiveRhythms(state),
     ...listStandbyRhythms(state),
-  ];
-}
-
-function listSoundGroups(state: RootState): Sound[][] {
-  return [
-    listSounds(listActiveRhythms(state)),
-    selectSoundModuleSounds(state),
-    listSounds(listStandbyRhythms(state)),
   ];
 }
 
