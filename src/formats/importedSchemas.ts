@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { listPatterns } from '../music/phrase';
 import type { Rhythm } from '../music/rhythm';
 import type { Song } from '../music/song';
 import { timestampSchema } from './fieldSchemas';
@@ -18,9 +19,9 @@ function hasUniqueIds(items: { id: string }[]): boolean {
   return new Set(items.map(({ id }) => id)).size === items.length;
 }
 
-function hasSafeSoundIds({ tracks, fills, intro, ending }: Rhythm): boolean {
-  return [{ tracks }, ...fills, intro, ending]
-    .flatMap((pattern) => pattern?.tracks ?? [])
+function hasSafeSoundIds(rhythm: Rhythm): boolean {
+  return [rhythm, ...listPatterns(rhythm)]
+    .flatMap(({ tracks }) => tracks)
     .every(
       ({ soundId, strokes = [] }) =>
         isSafeId(soundId) && strokes.every((stroke) => stroke === null || isSafeId(stroke)),

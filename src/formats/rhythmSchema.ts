@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { getAllowedGrids } from '../music/meter';
-import { getPatternGrid } from '../music/phrase';
+import { getPatternGrid, listPatterns } from '../music/phrase';
 import {
   ACCENT,
   BUILT_IN_BANK_IDS,
@@ -78,8 +78,7 @@ export const rhythmSchema: v.GenericSchema<unknown, Rhythm> = v.pipe(
 
 function hasValidGrids(rhythm: Rhythm): boolean {
   const groove: Pattern = { tracks: rhythm.tracks, bars: 1 };
-  return [groove, ...rhythm.fills, rhythm.intro, rhythm.ending].every((pattern) => {
-    if (!pattern) return true;
+  return [groove, ...listPatterns(rhythm)].every((pattern) => {
     const stepsPerBar = getPatternGrid(rhythm, pattern);
     return (
       getAllowedGrids(rhythm.timeSig).includes(stepsPerBar) &&

@@ -37,7 +37,7 @@ export interface MidiTrigger {
   number: number;
 }
 
-export interface MidiBinding {
+interface MidiBinding {
   action: MidiAction;
   trigger: MidiTrigger;
 }

@@ -4,7 +4,7 @@ import { getPulsePeriodMs } from './message';
 
 /** Lines are fitted to these numbers of recent pulses. */
 const WINDOW_SIZES = [4, 8, 16, 32, 64, 128];
-const MAX_PULSE_COUNT = 128;
+const MAX_PULSE_COUNT = Math.max(...WINDOW_SIZES);
 /** Until this many pulses have arrived, the previous period stands unless they contradict it. */
 const SETTLED_PULSE_COUNT = 24;
 /** Estimates agree while their intervals of this many standard errors overlap. */

@@ -9,6 +9,11 @@ export interface PatternBar {
   barIndex: number;
 }
 
+/** Lists the fills, the intro and the ending. */
+export function listPatterns({ fills, intro, ending }: Rhythm): Pattern[] {
+  return [...fills, intro, ending].filter((pattern) => pattern !== null);
+}
+
 /** Returns -1 when the track belongs to none of the rhythm's rows. */
 export function getRowIndex(rhythm: Rhythm, track: PatternTrack): number {
   return track.row ?? rhythm.tracks.findIndex((row) => row.soundId === track.soundId);

@@ -1,4 +1,4 @@
-import type { AudioOutput } from '../ports/audioOutput';
+import { isClockRunning, type AudioOutput } from '../ports/audioOutput';
 import type { Ticker } from '../ports/ticker';
 
 const WINDOW_MS = 2000;
@@ -20,7 +20,7 @@ export class HostClockMapper {
   /** Takes a reading. Readings err only upwards, so the estimate is the lowest recent one. */
   updateOffset(): void {
     const hostTimeMs = this.ticker.getHostTimeMs();
-    const isRunning = this.output.isActive() && this.output.context.currentTime > 0;
+    const isRunning = isClockRunning(this.output);
     const recentReadings = isRunning
       ? this.readings.filter((reading) => hostTimeMs - reading.hostTimeMs < WINDOW_MS)
       : [];

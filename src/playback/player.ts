@@ -6,7 +6,7 @@ import type { TempoSource } from '../music/tempoSource';
 import type { TransportCommand } from '../music/transport/commands';
 import { getFirstBar, type StartRequest } from '../music/transport/start';
 import { getTransportStatus, type TransportStatus } from '../music/transport/status';
-import type { AudioOutput } from '../ports/audioOutput';
+import { isClockRunning, type AudioOutput } from '../ports/audioOutput';
 import type { Ticker } from '../ports/ticker';
 import { CLICK_SOUNDS, type PlanInputs } from './barHits';
 import { HostClockMapper } from './hostClockMapper';
@@ -138,7 +138,7 @@ export class Player {
    * while the output is not running, because a late note is a wrong note.
    */
   playNote(rowSound: RowSound, midiVelocity: number, hostTimeMs: number): void {
-    if (!this.isClockRunning()) return void this.activateOutput();
+    if (!isClockRunning(this.output)) return void this.activateOutput();
     let time = this.output.context.currentTime;
     if (hostTimeMs > this.options.ticker.getHostTimeMs()) {
       this.clockMapper.updateOffset();
@@ -175,7 +175,7 @@ export class Player {
   /** Reads the tempo source now instead of on the next tick, for example after a tempo event. */
   followTempoSource(): void {
     this.clockMapper.updateOffset();
-    if (this.isClockRunning()) this.scheduler.followTempoSource();
+    if (isClockRunning(this.output)) this.scheduler.followTempoSource();
     this.publishChanges();
   }
 
@@ -228,10 +228,6 @@ export class Player {
     return this.output.isActive() && this.loader.arePlayable(sounds);
   }
 
-  private isClockRunning(): boolean {
-    return this.output.isActive() && this.output.context.currentTime > 0;
-  }
-
   private usesHostClock(): boolean {
     return this.follower.hasSource() || this.midiSender.isEnabled();
   }
@@ -251,13 +247,13 @@ export class Player {
 
   /** The offset between the two clocks can be measured only while the audio clock runs. */
   private startListening(): void {
-    if (!this.isClockRunning()) void this.activateOutput();
+    if (!isClockRunning(this.output)) void this.activateOutput();
     this.startTicker();
   }
 
   /** Called once the first voices are queued, so that the clock cannot overtake them. */
   private startClocks(): void {
-    if (this.output.isActive() && !this.isClockRunning()) void this.prepareOutput([]);
+    if (this.output.isActive() && !isClockRunning(this.output)) void this.prepareOutput([]);
     this.startTicker();
   }
 
@@ -285,7 +281,7 @@ export class Player {
   /** Brings MIDI out, the playhead and the store up to date. */
   private publishChanges(): void {
     const position = this.scheduler.getPosition();
-    const bars = position && this.isClockRunning() ? this.scheduler.bars : null;
+    const bars = position && isClockRunning(this.output) ? this.scheduler.bars : null;
     this.midiSender.sendDueMessages(bars, this.output.context.currentTime);
     this.playhead.updatePosition();
 

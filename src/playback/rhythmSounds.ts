@@ -2,7 +2,7 @@ import { findInstrument, resolveStroke } from '../library/sounds/catalog';
 import type { Sound } from '../library/sounds/types';
 import type { RowStroke } from '../midi/noteMap';
 import { convertDbToGain } from '../music/math';
-import { getRowIndex } from '../music/phrase';
+import { getRowIndex, listPatterns } from '../music/phrase';
 import type { Rhythm, Track } from '../music/rhythm';
 import type { RowChannel } from './mixer';
 
@@ -62,8 +62,7 @@ function getRhythmSounds(rhythm: Rhythm): Sound[] {
 }
 
 function collectSounds(rhythm: Rhythm): Sound[] {
-  const patterns = [...rhythm.fills, rhythm.intro, rhythm.ending];
-  const patternTracks = patterns.flatMap((pattern) => pattern?.tracks ?? []);
+  const patternTracks = listPatterns(rhythm).flatMap(({ tracks }) => tracks);
   return rhythm.tracks.flatMap((row, rowIndex) => {
     const tracks = [
       row,

@@ -1,4 +1,3 @@
-import { clamp } from '../music/math';
 import { getBeatsPerBar, getStepsPerBeat } from '../music/meter';
 import { getBeatAtTime, getTimeAtBeat } from '../music/timeline';
 import { refreshBar } from '../music/transport/advance';
@@ -9,6 +8,7 @@ import { getFirstBar } from '../music/transport/start';
 import type { AudioOutput } from '../ports/audioOutput';
 import type { PlanInputs } from './barHits';
 import { BarQueue, type BarPosition } from './barQueue';
+import { Lookahead } from './lookahead';
 import type { Sampler } from './sampler';
 import { MAX_DRIFT_SECONDS, type TempoFollower } from './tempoFollower';
 
@@ -17,14 +17,6 @@ const REPLACEMENT_BUDGET_SECONDS = 0.004;
 
 /** Voices due within this time are replaced in a pass of their own, before all the others. */
 const URGENT_WINDOW_SECONDS = 0.12;
-
-/**
- * A change shortens the lookahead, so that a moving slider does not rebuild seconds of voices for
- * each value. It drops to a multiple of the time since the previous change, then grows back.
- */
-const MIN_REDUCED_LOOKAHEAD_SECONDS = 0.4;
-const MAX_REDUCED_LOOKAHEAD_SECONDS = 1.2;
-const LOOKAHEAD_PER_IDLE_SECOND = 8;
 
 /** Voices are added in batches, once this share of the lookahead has been played. */
 const REFILL_SHARE = 0.08;
@@ -49,10 +41,9 @@ const ENDING_HOLD_SECONDS = 0.25;
 export class Scheduler {
   /** Null when stopped. */
   bars: BarQueue | null = null;
+  private readonly lookahead: Lookahead;
   private runCount = 0;
   private queuedUntil = 0;
-  private lastChangeTime = -Infinity;
-  private reducedLookahead = 0;
   private isFollowing = false;
   private resumeTime = 0;
 
@@ -60,7 +51,9 @@ export class Scheduler {
     private readonly output: AudioOutput,
     private readonly sampler: Sampler,
     private readonly follower: TempoFollower,
-  ) {}
+  ) {
+    this.lookahead = new Lookahead(output.limits);
+  }
 
   /** Returns the position being heard, or null when stopped. */
   getPosition(): BarPosition | null {
@@ -190,26 +183,21 @@ export class Scheduler {
   /** Extends the queue to the lookahead. It is idempotent, so any timer may call it. */
   refillVoices(): void {
     const batchSeconds = this.output.limits.lookaheadSeconds * REFILL_SHARE;
-    if (!this.getPosition() || this.getLookaheadEnd() - this.queuedUntil < batchSeconds) return;
-    this.syncAllVoices(this.getCommitTime);
+    if (!this.getPosition()) return;
+    const unqueuedSeconds = this.lookahead.getEndTime(this.getTime()) - this.queuedUntil;
+    if (unqueuedSeconds >= batchSeconds) this.syncAllVoices(this.getCommitTime);
   }
 
   private replaceVoices(getCommitTime: () => number): void {
     const now = this.getTime();
     const urgentUntil = now + URGENT_WINDOW_SECONDS;
     this.syncVoices(getCommitTime, urgentUntil, urgentUntil);
-
-    this.reducedLookahead = clamp(
-      (now - this.lastChangeTime) * LOOKAHEAD_PER_IDLE_SECOND,
-      MIN_REDUCED_LOOKAHEAD_SECONDS,
-      MAX_REDUCED_LOOKAHEAD_SECONDS,
-    );
-    this.lastChangeTime = now;
+    this.lookahead.recordChange(now);
     this.syncAllVoices(getCommitTime);
   }
 
   private syncAllVoices(getCommitTime: () => number): void {
-    this.queuedUntil = this.getLookaheadEnd();
+    this.queuedUntil = this.lookahead.getEndTime(this.getTime());
     // Voices beyond a shortened lookahead are kept if the change leaves them as they are.
     const verifyUntil = Math.max(this.queuedUntil, this.sampler.getLastPendingTime());
     this.syncVoices(getCommitTime, this.queuedUntil, verifyUntil);
@@ -225,12 +213,6 @@ export class Scheduler {
     const { getTimeTolerance } = this;
     const window = { getCommitTime, getTimeTolerance, createUntil, verifyUntil };
     this.sampler.syncVoices(hits, { ...window, maxLatenessSeconds });
-  }
-
-  private getLookaheadEnd(): number {
-    const now = this.getTime();
-    const regrown = this.reducedLookahead + (now - this.lastChangeTime) * LOOKAHEAD_PER_IDLE_SECOND;
-    return now + Math.min(regrown, this.output.limits.lookaheadSeconds);
   }
 
   private readonly getTimeTolerance = (secondsUntilHit: number): number => {

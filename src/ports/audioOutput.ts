@@ -32,3 +32,7 @@ export interface AudioOutput {
   /** Reports a phone call, the loss of audio focus or the removal of the output device. */
   addInterruptionListener?(listener: () => void): void;
 }
+
+export function isClockRunning(output: AudioOutput): boolean {
+  return output.isActive() && output.context.currentTime > 0;
+}

@@ -3,7 +3,7 @@ import { findSound, resolveStroke } from '../../library/sounds/catalog';
 import { MAX_DATA_VALUE } from '../../midi/message';
 import { getStrokeNote, type NoteMapId, type RowStroke } from '../../midi/noteMap';
 import { isOrnament } from '../../music/ornaments';
-import { getRowIndex } from '../../music/phrase';
+import { getRowIndex, listPatterns } from '../../music/phrase';
 import { MAX_ROW_COUNT, REST, type Rhythm, type Track } from '../../music/rhythm';
 import type { GrooveSettings } from '../../music/transport/bar';
 import { createIntegerSchema, idSchema, percentSchema } from '../fieldSchemas';
@@ -87,9 +87,7 @@ function listRowStrokes(rhythm: Rhythm): RowStroke[] {
     return row ? strokes.map((stroke) => ({ rowIndex, rowSoundId: row.soundId, stroke })) : [];
   }
 
-  const patternTracks = [...rhythm.fills, rhythm.intro, rhythm.ending].flatMap(
-    (pattern) => pattern?.tracks ?? [],
-  );
+  const patternTracks = listPatterns(rhythm).flatMap(({ tracks }) => tracks);
   return [
     ...rhythm.tracks.flatMap((track, rowIndex) => createRowStrokes(rowIndex, listStrokes(track))),
     ...patternTracks.flatMap((track) =>

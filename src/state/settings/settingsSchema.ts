@@ -24,7 +24,7 @@ export const CURRENT_RHYTHM_SOUND_SET_ID = 'current-rhythm';
 /** The input channel that stands for all channels. */
 export const OMNI_CHANNEL = 0;
 export const MIDI_CLOCK_MODES = ['off', 'send', 'follow'] as const;
-export const LANGUAGE_SETTINGS = ['device', 'en', 'pt'] as const;
+const LANGUAGE_SETTINGS = ['device', 'en', 'pt'] as const;
 
 export const MIN_EXTRA_LATENCY_MS = -50;
 export const MAX_EXTRA_LATENCY_MS = 300;

@@ -27,7 +27,7 @@ export interface GrooveRow {
 }
 
 /** Halved where a step is a thirty-second or shorter, since each step can vary. */
-function getJamProbability(role: RowRole, { timeSig, stepsPerBar }: Meter): number {
+function getRoleJamProbability(role: RowRole, { timeSig, stepsPerBar }: Meter): number {
   const stepsPerBeat = stepsPerBar / getBeatsPerBar(timeSig);
   return JAM_PROBABILITIES[role] / (stepsPerBeat >= 8 ? 2 : 1);
 }
@@ -50,7 +50,7 @@ function buildRow(name: string, text: string | null, meter: Meter, trimDb: numbe
     const { role, symbols, levelDb } =
       text === null ? createTacetContent(meter) : parseRowText(text, meter);
     const { soundId, steps, strokes } = decodeSteps(name, symbols);
-    const jamProbability = getJamProbability(role, meter);
+    const jamProbability = getRoleJamProbability(role, meter);
     const track = { soundId, steps, strokes, jamProbability, levelDb: levelDb + trimDb };
     return { name, role, symbols, track };
   } catch (error) {
