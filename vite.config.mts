@@ -33,7 +33,8 @@ const workletsPlugin: Plugin = {
         configFile: false,
         babelrc: false,
         sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
+        // The dev server's dependency scan passes TypeScript in with its types.
+        parserOpts: { plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       });
       return { code: result!.code!, map: result!.map };
