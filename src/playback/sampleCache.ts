@@ -1,7 +1,9 @@
 import type { AudioBuffer } from '../ports/audioGraph';
 
 /** Enough to load one sample of each of a rhythm's sounds in a single batch. */
-const MAX_CONCURRENT_LOADS = 24;
+const MAX_URGENT_LOADS = 24;
+/** Starting a load takes about 1 ms of the JavaScript thread, often while it handles a tap. */
+const MAX_BACKGROUND_LOADS = 3;
 
 export interface SampleCacheOptions {
   maxBytes: number;
@@ -18,7 +20,10 @@ export class SampleCache {
   private readonly buffers = new Map<string, AudioBuffer>();
   private readonly loadingPaths = new Set<string>();
   private readonly failedPaths = new Set<string>();
+  /** Kept after eviction, so that a sample which does not fit is not loaded again and again. */
+  private readonly byteCountsByPath = new Map<string, number>();
   private requestedPaths: string[] = [];
+  private urgentCount = 0;
   private requiredCount = 0;
   private nextRequestIndex = 0;
   private byteCount = 0;
@@ -36,13 +41,25 @@ export class SampleCache {
     );
   }
 
-  /** Replaces the request lists, which are in descending priority. Failed paths are retried. */
-  requestSamples(requiredPaths: string[], optionalPaths: string[]): void {
-    this.requestedPaths = [...new Set([...requiredPaths, ...optionalPaths])];
+  /**
+   * Replaces the request lists, which are in descending priority. Failed paths are retried. Playback
+   * waits for the first `urgentCount` distinct paths, so more of those load at a time.
+   */
+  requestSamples(requiredPaths: string[], optionalPaths: string[], urgentCount = 0): void {
+    this.urgentCount = urgentCount;
     this.requiredCount = new Set(requiredPaths).size;
+    this.requestedPaths = this.trimToCapacity([...new Set([...requiredPaths, ...optionalPaths])]);
     this.nextRequestIndex = 0;
     for (const path of this.requestedPaths) this.markAsRecent(path);
     this.startLoads();
+  }
+
+  private trimToCapacity(paths: string[]): string[] {
+    let totalByteCount = 0;
+    return paths.filter((path, index) => {
+      totalByteCount += this.byteCountsByPath.get(path) ?? 0;
+      return index < this.requiredCount || totalByteCount <= this.options.maxBytes;
+    });
   }
 
   private markAsRecent(path: string): void {
@@ -53,9 +70,10 @@ export class SampleCache {
   }
 
   private startLoads(): void {
-    while (this.loadingPaths.size < MAX_CONCURRENT_LOADS) {
-      const path = this.requestedPaths[this.nextRequestIndex];
-      if (path === undefined) return;
+    while (this.nextRequestIndex < this.requestedPaths.length) {
+      const isUrgent = this.nextRequestIndex < this.urgentCount;
+      if (this.loadingPaths.size >= (isUrgent ? MAX_URGENT_LOADS : MAX_BACKGROUND_LOADS)) return;
+      const path = this.requestedPaths[this.nextRequestIndex]!;
       this.nextRequestIndex++;
       if (!this.buffers.has(path) && !this.loadingPaths.has(path)) void this.loadSample(path);
     }
@@ -77,6 +95,7 @@ export class SampleCache {
 
   private storeBuffer(path: string, buffer: AudioBuffer): void {
     this.buffers.set(path, buffer);
+    this.byteCountsByPath.set(path, getByteCount(buffer));
     this.byteCount += getByteCount(buffer);
     if (this.isOverLimit()) this.evictBuffers();
   }

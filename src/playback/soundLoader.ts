@@ -77,10 +77,15 @@ export class SoundLoader {
   private updateCache(): void {
     const requestedPaths = [...this.requests].flatMap(({ paths }) => paths);
     const firstPaths = [...requestedPaths, ...this.primaryPaths];
+    const urgentCount = new Set(firstPaths).size;
     if (this.isFullPreloadingEnabled) {
-      this.cache.requestSamples([...firstPaths, ...this.activePaths], this.standbyPaths);
+      this.cache.requestSamples(
+        [...firstPaths, ...this.activePaths],
+        this.standbyPaths,
+        urgentCount,
+      );
     } else {
-      this.cache.requestSamples(firstPaths, []);
+      this.cache.requestSamples(firstPaths, [], urgentCount);
     }
   }
 
