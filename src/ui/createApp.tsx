@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 import { AppState, StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { Services } from '../ports/services';
@@ -25,18 +24,16 @@ export function createApp(services: Services): ComponentType {
       <Provider store={store}>
         <LanguageProvider languageTags={services.languageTags}>
           <PlayheadContext value={playhead}>
-            <GestureHandlerRootView>
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <StatusBar barStyle="light-content" />
-                <CrashBoundary isRoot>
-                  <OverlayHost>
-                    <AppTabs />
-                    <TransferSheets />
-                    <IncomingShareSheet />
-                  </OverlayHost>
-                </CrashBoundary>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar barStyle="light-content" />
+              <CrashBoundary isRoot>
+                <OverlayHost>
+                  <AppTabs />
+                  <TransferSheets />
+                  <IncomingShareSheet />
+                </OverlayHost>
+              </CrashBoundary>
+            </SafeAreaProvider>
           </PlayheadContext>
         </LanguageProvider>
       </Provider>

@@ -1,7 +1,14 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { Playhead, PlayheadPosition } from '../playback/playhead';
 
-export const PlayheadContext = createContext<Playhead | null>(null);
+type PlayheadSource = Pick<Playhead, 'subscribe' | 'getPosition'>;
+
+export const STOPPED_PLAYHEAD: PlayheadSource = {
+  subscribe: () => () => {},
+  getPosition: () => null,
+};
+
+export const PlayheadContext = createContext(STOPPED_PLAYHEAD);
 
 /**
  * Renders the caller again when the selected value changes, so call it in a leaf component.
@@ -10,7 +17,7 @@ export const PlayheadContext = createContext<Playhead | null>(null);
 export function usePlayhead<Value extends string | number | boolean | null>(
   selectValue: (position: PlayheadPosition) => Value,
 ): Value | null {
-  const playhead = useContext(PlayheadContext)!;
+  const playhead = useContext(PlayheadContext);
   return useSyncExternalStore(playhead.subscribe, () => {
     const position = playhead.getPosition();
     return position && selectValue(position);

@@ -9,8 +9,13 @@ export interface ViewSize {
 /** Returns a view's size in points, which is zero until its layout, and its `onLayout` handler. */
 export function useViewSize(): [ViewSize, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState({ width: 0, height: 0 });
-  return [
-    size,
-    ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height }),
-  ];
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { width, height } = layout;
+    // A view on a hidden tab reports no size. Its content is kept for when the tab returns.
+    const isHidden = width === 0 && height === 0;
+    if (!isHidden && (width !== size.width || height !== size.height)) setSize({ width, height });
+  }
+
+  return [size, handleLayout];
 }

@@ -1,8 +1,9 @@
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { reportError } from '../../state/crashReports/crashCommands';
 import { AppText } from '../controls/AppText';
+import { createLazyComponent } from '../createLazyComponent';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch } from '../storeHooks';
 
@@ -14,26 +15,16 @@ interface SheetProps {
 export function createLazySheet<Props extends SheetProps>(
   importSheet: () => Promise<{ default: ComponentType<Props> }>,
 ): ComponentType<Props> {
-  let ImportedSheet: ComponentType<Props> = lazy(importSheet);
-
-  /** `lazy` caches a rejection, so the next attempt needs a new component. */
-  function resetImport(): void {
-    ImportedSheet = lazy(importSheet);
-  }
+  const ImportedSheet = createLazyComponent(async () => (await importSheet()).default);
 
   return function LazySheet(props: Props): ReactElement {
     const dispatch = useAppDispatch();
     return (
       <ErrorBoundary
         fallback={<FailureSheet onClose={props.onClose} />}
-        onError={(error) => {
-          resetImport();
-          dispatch(reportError(error, 'sheet'));
-        }}
+        onError={(error) => dispatch(reportError(error, 'sheet'))}
       >
-        <Suspense>
-          <ImportedSheet {...props} />
-        </Suspense>
+        <ImportedSheet {...props} />
       </ErrorBoundary>
     );
   };

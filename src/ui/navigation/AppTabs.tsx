@@ -1,18 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { tabActivated, type TabName } from '../../state/transport/transportSlice';
-import { CrashBoundary } from '../crash/CrashBoundary';
-import { EditorScreen } from '../editor/EditorScreen';
 import { GroovesScreen } from '../grooves/GroovesScreen';
-import { PadsScreen } from '../pads/PadsScreen';
-import { SettingsScreen } from '../settings/SettingsScreen';
-import { SongsScreen } from '../songs/SongsScreen';
 import { useAppDispatch } from '../storeHooks';
 import { colors } from '../theme';
 import { BottomBar } from './BottomBar';
+import { LAZY_SCREENS, useScreenPreloading } from './lazyScreens';
+import { TabScreenLayout } from './TabScreenLayout';
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 
@@ -23,24 +20,21 @@ const NAVIGATION_THEME = {
 
 export function AppTabs(): ReactElement {
   const dispatch = useAppDispatch();
+  useScreenPreloading();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
         <Tab.Navigator
           tabBar={(props) => <BottomBar {...props} />}
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => (
-            <View role="main" style={styles.screen}>
-              <CrashBoundary>{children}</CrashBoundary>
-            </View>
-          )}
+          screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
           screenListeners={({ route }) => ({ focus: () => dispatch(tabActivated(route.name)) })}
         >
           <Tab.Screen name="grooves" component={GroovesScreen} />
-          <Tab.Screen name="songs" component={SongsScreen} />
-          <Tab.Screen name="pads" component={PadsScreen} />
-          <Tab.Screen name="editor" component={EditorScreen} />
-          <Tab.Screen name="settings" component={SettingsScreen} />
+          <Tab.Screen name="songs" component={LAZY_SCREENS.songs} />
+          <Tab.Screen name="pads" component={LAZY_SCREENS.pads} />
+          <Tab.Screen name="editor" component={LAZY_SCREENS.editor} />
+          <Tab.Screen name="settings" component={LAZY_SCREENS.settings} />
         </Tab.Navigator>
       </NavigationContainer>
     </SafeAreaView>

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ACCENT, GHOST, NORMAL, REST, type Rhythm } from '../../music/rhythm';
+import { movingViewStyle } from '../reactNativeWeb';
 import { colors, velocityOpacities } from '../theme';
 import { usePlayhead } from '../usePlayhead';
 import { getSoundColor } from './soundDisplay';
@@ -66,7 +67,7 @@ function WheelCursor({ rhythm, size }: RhythmWheelProps): ReactElement | null {
   const rotate = `${(360 * (stepIndex + 0.5)) / rhythm.stepsPerBar}deg`;
   const height = (size / 2) * ((getRingWidth(rhythm) * rhythm.tracks.length) / WHEEL_RADIUS);
   return (
-    <View style={[styles.cursorArea, { transform: [{ rotate }] }]}>
+    <View style={[styles.cursorArea, movingViewStyle, { transform: [{ rotate }] }]}>
       <View style={[styles.cursor, { height }]} />
     </View>
   );

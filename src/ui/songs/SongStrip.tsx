@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Song } from '../../music/song';
 import { getSegmentProgress, type SongLayout, type SongSegment } from '../../music/songLayout';
 import { selectPlayingPartId } from '../../state/songs/songSelectors';
+import { movingViewStyle } from '../reactNativeWeb';
 import { useAppSelector } from '../storeHooks';
 import { colors } from '../theme';
 import { usePlayhead } from '../usePlayhead';
@@ -54,14 +55,25 @@ function StaticBlock({ color }: BlockProps): ReactElement {
 }
 
 function PlayheadBlock({ segment, color }: BlockProps): ReactElement {
-  const progress = usePlayhead(({ bar, stepIndex }) => getSegmentProgress(segment, bar, stepIndex));
+  const isCurrent = usePlayhead(
+    ({ bar, stepIndex }) => getSegmentProgress(segment, bar, stepIndex) !== null,
+  );
   return (
     <>
-      <View
-        style={[styles.block, { backgroundColor: color }, progress === null && styles.dimmed]}
-      />
-      {progress !== null && <View style={[styles.cursor, { left: `${100 * progress}%` }]} />}
+      <View style={[styles.block, { backgroundColor: color }, !isCurrent && styles.dimmed]} />
+      {isCurrent && <BlockCursor segment={segment} />}
     </>
+  );
+}
+
+/** Moves by a transform, which needs no layout. A percentage refers to the moved view's width. */
+function BlockCursor({ segment }: { segment: SongSegment }): ReactElement {
+  const progress = usePlayhead(({ bar, stepIndex }) => getSegmentProgress(segment, bar, stepIndex));
+  const translateX = `${100 * (progress ?? 0)}%` as const;
+  return (
+    <View style={[styles.cursorArea, movingViewStyle, { transform: [{ translateX }] }]}>
+      <View style={styles.cursor} />
+    </View>
   );
 }
 
@@ -69,6 +81,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
   block: { flex: 1, borderRadius: 6 },
   dimmed: { opacity: 0.45 },
+  cursorArea: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   cursor: {
     position: 'absolute',
     top: -CURSOR_WIDTH,

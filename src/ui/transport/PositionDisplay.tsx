@@ -5,9 +5,14 @@ import { getBeatsPerBar } from '../../music/meter';
 import { selectTransportRhythm } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
 import { SyncIndicator } from '../link/SyncIndicator';
+import { movingViewStyle } from '../reactNativeWeb';
 import { useAppSelector } from '../storeHooks';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
+
+/** In points. */
+const DOT_SIZE = 8;
+const DOT_GAP = spacing.xs;
 
 export function PositionDisplay(): ReactElement {
   return (
@@ -48,25 +53,39 @@ function BarCounter(): ReactElement {
 
 function BeatIndicator(): ReactElement {
   const timeSig = useAppSelector((state) => selectTransportRhythm(state)?.timeSig ?? '4/4');
-  const currentBeatIndex = usePlayhead(({ bar, beatIndex, beatsUntilStart }) =>
-    bar.section === 'audition' || beatsUntilStart > 0 ? null : beatIndex,
-  );
   return (
     <View aria-hidden style={styles.beats}>
       {Array.from({ length: getBeatsPerBar(timeSig) }, (_, beatIndex) => (
-        <View
-          key={beatIndex}
-          style={[styles.beat, beatIndex === currentBeatIndex && styles.currentBeat]}
-        />
+        <View key={beatIndex} style={styles.beat} />
       ))}
+      <CurrentBeat />
     </View>
+  );
+}
+
+/** Covers one of the dots. Moving it is cheaper than repainting two of them. */
+function CurrentBeat(): ReactElement | null {
+  const currentBeatIndex = usePlayhead(({ bar, beatIndex, beatsUntilStart }) =>
+    bar.section === 'audition' || beatsUntilStart > 0 ? null : beatIndex,
+  );
+  if (currentBeatIndex === null) return null;
+  const translateX = currentBeatIndex * (DOT_SIZE + DOT_GAP);
+  return (
+    <View
+      style={[styles.beat, styles.currentBeat, movingViewStyle, { transform: [{ translateX }] }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   counter: { minWidth: 42 },
-  beats: { flexDirection: 'row', gap: spacing.xs },
-  beat: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.border },
-  currentBeat: { backgroundColor: colors.accent },
+  beats: { flexDirection: 'row', gap: DOT_GAP },
+  beat: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  currentBeat: { position: 'absolute', backgroundColor: colors.accent },
 });

@@ -1,32 +1,36 @@
-import { MotiView } from 'moti';
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-
-/** A glide would trail the sound, and its extra frames double the load on the main thread. */
-const JUMP = { type: 'timing', duration: 0 } as const;
-const TRANSITION = {
-  translateX: JUMP,
-  rotate: JUMP,
-  opacity: { type: 'timing', duration: 60 },
-} as const;
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { MotionView } from '../../controls/MotionView';
+import { movingViewStyle } from '../../reactNativeWeb';
+import { useCursorStep } from '../useCursorStep';
 
 interface StepCursorProps {
-  position: { translateX: number } | { rotate: string };
+  /** Returns null for a step that is out of view. */
+  getPosition(stepIndex: number): { translateX: number } | { rotate: string } | null;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Fades in when it is mounted, then moves its children from step to step. */
-export function StepCursor({ position, style, children }: StepCursorProps): ReactElement {
+/** Fades its children in, then moves them to each step in a jump. A glide would trail the sound. */
+export function StepCursor({ getPosition, style, children }: StepCursorProps): ReactElement | null {
+  const stepIndex = useCursorStep();
+  const position = stepIndex === null ? null : getPosition(stepIndex);
+  if (!position) return null;
   return (
-    <MotiView
-      testID="step-cursor"
-      from={{ ...position, opacity: 0.3 }}
-      animate={{ ...position, opacity: 1 }}
-      transition={TRANSITION}
-      style={style}
-    >
-      {children}
-    </MotiView>
+    <View testID="step-cursor" style={[style, movingViewStyle, { transform: [position] }]}>
+      <FadeIn>{children}</FadeIn>
+    </View>
   );
 }
+
+const FadeIn = memo(function FadeIn({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <MotionView
+      from={{ opacity: 0.3 }}
+      animate={{ opacity: 1 }}
+      transition={{ opacity: { type: 'timing', duration: 60 } }}
+    >
+      {children}
+    </MotionView>
+  );
+});

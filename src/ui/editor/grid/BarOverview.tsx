@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectionChanged } from '../../../state/editor/editorSlice';
 import { Touchable } from '../../controls/Touchable';
+import { movingViewStyle } from '../../reactNativeWeb';
 import { useAppDispatch } from '../../storeHooks';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import type { BarRow } from '../barRows';
@@ -66,7 +67,13 @@ function PageCursor({ pageLength, firstStepIndex }: PageProps): ReactElement | n
     return null;
   const translateX = `${100 * (stepIndex - firstStepIndex)}%` as const;
   return (
-    <View style={[styles.cursor, { width: `${100 / pageLength}%`, transform: [{ translateX }] }]} />
+    <View
+      style={[
+        styles.cursor,
+        movingViewStyle,
+        { width: `${100 / pageLength}%`, transform: [{ translateX }] },
+      ]}
+    />
   );
 }
 

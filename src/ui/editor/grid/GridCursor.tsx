@@ -1,8 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme';
 import { StepCursor } from '../controls/StepCursor';
-import { useCursorStep } from '../useCursorStep';
 import { CELL_INSET, getColumnOffset, type GridLayout } from './gridLayout';
 
 interface GridCursorProps {
@@ -11,35 +10,25 @@ interface GridCursorProps {
   firstStepIndex: number;
 }
 
-export function GridCursor({
-  layout,
-  rowCount,
-  firstStepIndex,
-}: GridCursorProps): ReactElement | null {
-  const stepIndex = useCursorStep();
-  if (stepIndex === null) return null;
-  const columnIndex = stepIndex - firstStepIndex;
-  if (columnIndex < 0 || columnIndex >= layout.pageLength) return null;
+export function GridCursor({ layout, rowCount, firstStepIndex }: GridCursorProps): ReactElement {
+  function getPosition(stepIndex: number): { translateX: number } | null {
+    const columnIndex = stepIndex - firstStepIndex;
+    if (columnIndex < 0 || columnIndex >= layout.pageLength) return null;
+    return { translateX: getColumnOffset(layout, columnIndex) };
+  }
+
+  const cellSize = { height: layout.cellHeight, marginTop: layout.topLabelHeight };
   return (
     <StepCursor
-      position={{ translateX: getColumnOffset(layout, columnIndex) }}
-
+      getPosition={getPosition}
       style={[styles.column, { left: layout.sideLabelWidth, width: layout.cellWidth }]}
     >
-      <CellOutlines layout={layout} rowCount={rowCount} />
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={[styles.outline, cellSize]} />
+      ))}
     </StepCursor>
   );
 }
-
-const CellOutlines = memo(function CellOutlines({
-  layout,
-  rowCount,
-}: Omit<GridCursorProps, 'firstStepIndex'>): ReactElement[] {
-  const size = { height: layout.cellHeight, marginTop: layout.topLabelHeight };
-  return Array.from({ length: rowCount }, (_, rowIndex) => (
-    <View key={rowIndex} style={[styles.outline, size]} />
-  ));
-});
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', top: 0, pointerEvents: 'none' },

@@ -1,10 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createSegmentPath, WHEEL_RADIUS, WHEEL_VIEW_BOX } from '../../rhythm/wheelGeometry';
 import { colors } from '../../theme';
 import { StepCursor } from '../controls/StepCursor';
-import { useCursorStep } from '../useCursorStep';
 import { HUB_RADIUS } from './wheelLayout';
 
 const ALL_RINGS = { innerRadius: HUB_RADIUS, outerRadius: WHEEL_RADIUS };
@@ -15,33 +14,21 @@ interface WheelCursorProps {
   size: number;
 }
 
-export function WheelCursor({ stepCount, size }: WheelCursorProps): ReactElement | null {
-  const stepIndex = useCursorStep();
-  if (stepIndex === null) return null;
+export function WheelCursor({ stepCount, size }: WheelCursorProps): ReactElement {
   return (
     <StepCursor
-      position={{ rotate: `${(360 * stepIndex) / stepCount}deg` }}
-
+      getPosition={(stepIndex) => ({ rotate: `${(360 * stepIndex) / stepCount}deg` })}
       style={StyleSheet.absoluteFill}
     >
-      <CursorSector stepCount={stepCount} size={size} />
+      <Svg width={size} height={size} viewBox={WHEEL_VIEW_BOX}>
+        <Path
+          d={createSegmentPath(ALL_RINGS, 0, stepCount, 1)}
+          fill={colors.text}
+          fillOpacity={0.25}
+          stroke={colors.text}
+          strokeLinejoin="round"
+        />
+      </Svg>
     </StepCursor>
   );
 }
-
-const CursorSector = memo(function CursorSector({
-  stepCount,
-  size,
-}: WheelCursorProps): ReactElement {
-  return (
-    <Svg width={size} height={size} viewBox={WHEEL_VIEW_BOX}>
-      <Path
-        d={createSegmentPath(ALL_RINGS, 0, stepCount, 1)}
-        fill={colors.text}
-        fillOpacity={0.25}
-        stroke={colors.text}
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
-});

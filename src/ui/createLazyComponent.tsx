@@ -1,0 +1,32 @@
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+export type LazyComponent<Props> = ComponentType<Props> & {
+  /** Loads the component before its first use, which then renders at once. */
+  preload(): Promise<void>;
+};
+
+/**
+ * Renders nothing until the component has loaded, and passes a failure to the nearest error
+ * boundary. It replaces `React.lazy`, because Suspense holds content back for at least 300 ms.
+ */
+export function createLazyComponent<Props extends object>(
+  importComponent: () => Promise<ComponentType<Props>>,
+): LazyComponent<Props> {
+  let Component: ComponentType<Props> | undefined;
+
+  async function preload(): Promise<void> {
+    Component = await importComponent();
+  }
+
+  function Loader(props: Props): ReactElement | null {
+    const [isLoaded, setIsLoaded] = useState(Component !== undefined);
+    const { showBoundary } = useErrorBoundary();
+    useEffect(() => {
+      if (!isLoaded) preload().then(() => setIsLoaded(true), showBoundary);
+    }, [isLoaded, showBoundary]);
+    return isLoaded && Component ? <Component {...props} /> : null;
+  }
+
+  return Object.assign(Loader, { preload });
+}
