@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { MAX_MIDI_FILE_BYTES } from '../../src/formats/midiImport/importFailure';
 import type { PickedFile } from '../../src/ports/files';
 import {
-  createPreviewRhythm,
+  createImportPreview,
   getImportName,
   playImportPreview,
   saveImportedGroove,
@@ -65,7 +65,7 @@ test('two imports of one file survive a restart under different names', () => {
 
 test("the preview plays at the file's tempo and stores no rhythm", () => {
   const { store } = createTestApp();
-  store.dispatch(playImportPreview(createPreviewRhythm(groove, 'Rock')));
+  store.dispatch(playImportPreview(createImportPreview(groove, 'Rock')));
   const state = store.getState();
   expect([selectIsImportPlaying(state), state.records.settings.bpm]).toEqual([true, 97]);
   expect(state.records.rhythms).toEqual({});
@@ -73,13 +73,13 @@ test("the preview plays at the file's tempo and stores no rhythm", () => {
 
 test('a changed choice leaves the tempo alone while the preview is stopped', () => {
   const { store } = createTestApp();
-  store.dispatch(updateImportPreview(createPreviewRhythm(groove, 'Rock')));
+  store.dispatch(updateImportPreview(createImportPreview(groove, 'Rock')));
   expect(store.getState().records.settings.bpm).toBe(120);
 });
 
 test('saving stops the preview', () => {
   const { store } = createTestApp();
-  store.dispatch(playImportPreview(createPreviewRhythm(groove, 'Rock')));
+  store.dispatch(playImportPreview(createImportPreview(groove, 'Rock')));
   store.dispatch(saveImportedGroove(groove, 'Rock'));
   expect(selectIsPlaying(store.getState())).toBe(false);
 });

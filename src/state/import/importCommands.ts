@@ -19,7 +19,7 @@ export function getImportName(fileName: string, fallback: string): string {
   return shortenName(baseName.trim(), MAX_NAME_LENGTH) || fallback;
 }
 
-export function createPreviewRhythm(groove: ImportedGroove, name: string): Rhythm {
+export function createImportPreview(groove: ImportedGroove, name: string): Rhythm {
   return { ...createRhythm(groove, name), id: PREVIEW_ID };
 }
 

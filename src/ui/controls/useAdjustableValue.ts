@@ -16,7 +16,7 @@ const KEY_INCREMENTS = new Map([
   ['Home', -Infinity],
 ]);
 
-export interface DragState {
+interface DragState {
   startValue: number;
   /** Distance of the touch-down from the control's left edge, in points. */
   startX: number;

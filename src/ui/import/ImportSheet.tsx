@@ -10,7 +10,7 @@ import {
   listChannels,
   type NoteSource,
 } from '../../formats/midiImport/noteSource';
-import { createPreviewRhythm, saveImportedGroove } from '../../state/import/importCommands';
+import { createImportPreview, saveImportedGroove } from '../../state/import/importCommands';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import type { RhythmOpenerProps } from '../editor/editorProps';
@@ -49,7 +49,7 @@ export function ImportSheet({ score, name, onOpen, onClose }: ImportSheetProps):
     () => convertBar(selection.part, selection),
     [selection],
   );
-  const rhythm = useMemo(() => createPreviewRhythm(groove, name), [groove, name]);
+  const rhythm = useMemo(() => createImportPreview(groove, name), [groove, name]);
   const hasNotes = mappings.some(({ isIncluded }) => isIncluded);
 
   function updateChoices(changes: Partial<BarChoices>): void {

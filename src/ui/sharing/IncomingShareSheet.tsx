@@ -8,12 +8,12 @@ export function IncomingShareSheet(): ReactElement | null {
   const shareLinks = useAppDispatch()(getShareLinks());
   const [url, setUrl] = useState<string | null>(null);
   // On each mount, because Android can start a new activity for a link in a running process.
-  useEffect(() => shareLinks?.addLinkListener(setUrl), [shareLinks]);
+  useEffect(() => shareLinks.addLinkListener(setUrl), [shareLinks]);
   const source = useMemo(() => (url ? ({ type: 'link', text: url } as const) : null), [url]);
   if (!source) return null;
 
   function closeSheet(): void {
-    shareLinks?.dismissLink();
+    shareLinks.dismissLink();
     setUrl(null);
   }
 

@@ -3,8 +3,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ShareLinks } from '../../ports/shareLinks';
 import { createShareLink } from '../../state/sharing/outgoingCommands';
+import { getShareLinks } from '../../state/sharing/sourceCommands';
 import type { TransferSubject } from '../../state/transfer/transferSlice';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
@@ -15,14 +15,10 @@ import { getProblem, ProblemText, type Problem } from './ProblemText';
 /** Characters. Several messengers limit a message to about this length. */
 const SAFE_LINK_LENGTH = 4000;
 
-interface LinkActionsProps {
-  subject: TransferSubject;
-  shareLinks: ShareLinks;
-}
-
-export function LinkActions({ subject, shareLinks }: LinkActionsProps): ReactElement {
+export function LinkActions({ subject }: { subject: TransferSubject }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const shareLinks = dispatch(getShareLinks());
   const [status, setStatus] = useState<'idle' | 'copied' | 'failed'>('idle');
   const [link] = useState((): string | Problem => {
     try {

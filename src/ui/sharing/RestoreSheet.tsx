@@ -14,7 +14,7 @@ import { SheetActions } from '../overlay/SheetActions';
 import { useAppDispatch } from '../storeHooks';
 import { ConflictChoice } from './ConflictChoice';
 import { RestoreSummary } from './RestoreSummary';
-import { ResultSheet } from './ResultSheet';
+import { ResultSheet, StorageFullSheet } from './ResultSheet';
 import { UnknownSoundsText } from './UnknownSoundsText';
 
 interface RestoreSheetProps {
@@ -38,10 +38,7 @@ export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactEleme
       <ResultSheet title={t('sharing.restore.doneTitle')} result={message} onClose={onClose} />
     );
   }
-  if (status === 'storageFull') {
-    const title = t('common.notices.saveFailed.title');
-    return <ResultSheet title={title} result={{ type: status }} onClose={onClose} />;
-  }
+  if (status === 'storageFull') return <StorageFullSheet onClose={onClose} />;
 
   const choices = { policy, replacesPads, replacesSettings };
   const hasChanges = listRestoreChanges(plan, choices).length > 0;

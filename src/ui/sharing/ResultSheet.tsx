@@ -28,3 +28,9 @@ export function ResultSheet({ title, result, onClose }: ResultSheetProps): React
     </Sheet>
   );
 }
+
+export function StorageFullSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const title = t('common.notices.saveFailed.title');
+  return <ResultSheet title={title} result={{ type: 'storageFull' }} onClose={onClose} />;
+}

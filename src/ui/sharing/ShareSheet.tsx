@@ -2,7 +2,6 @@ import FileMusic from 'lucide-react-native/icons/file-music';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deliverSharedFile } from '../../state/sharing/outgoingCommands';
-import { getShareLinks } from '../../state/sharing/sourceCommands';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch } from '../storeHooks';
@@ -13,7 +12,6 @@ import { getProblem, ProblemText, type Problem } from './ProblemText';
 export default function ShareSheet({ subject, onClose }: TransferSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const shareLinks = dispatch(getShareLinks());
   const [problem, setProblem] = useState<Problem | null>(null);
   const { name } = subject.type === 'song' ? subject.song : subject.rhythm;
 
@@ -26,7 +24,7 @@ export default function ShareSheet({ subject, onClose }: TransferSheetProps): Re
 
   return (
     <Sheet title={t('sharing.share.title', { name })} onClose={onClose}>
-      {shareLinks && <LinkActions subject={subject} shareLinks={shareLinks} />}
+      <LinkActions subject={subject} />
       <Button label={t('sharing.share.file')} icon={FileMusic} onPress={shareFile} />
       {problem && <ProblemText problem={problem} />}
     </Sheet>

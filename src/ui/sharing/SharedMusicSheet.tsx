@@ -15,7 +15,7 @@ import { Button } from '../controls/Button';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { RhythmPreview, SongPreview } from './MusicPreview';
-import { ResultSheet } from './ResultSheet';
+import { ResultSheet, StorageFullSheet } from './ResultSheet';
 import { UnknownSoundsText } from './UnknownSoundsText';
 
 interface SharedMusicSheetProps {
@@ -34,10 +34,7 @@ export function SharedMusicSheet({ music, onClose }: SharedMusicSheetProps): Rea
   );
   useEffect(() => () => dispatch(stopPreview()), [dispatch]);
 
-  if (result?.status === 'storageFull') {
-    const title = t('common.notices.saveFailed.title');
-    return <ResultSheet title={title} result={{ type: result.status }} onClose={onClose} />;
-  }
+  if (result?.status === 'storageFull') return <StorageFullSheet onClose={onClose} />;
   if (result) {
     const title = t(`sharing.preview.${result.status}Title`);
     const message = t(`sharing.preview.${music.kind}Location`, { name: result.name });
