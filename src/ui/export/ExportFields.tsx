@@ -96,10 +96,10 @@ function MidiFields({ options, onChange }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ChoiceField
-      label={t('exporting.noteMap')}
+      label={t('midi.notes.map')}
       hint={t(`exporting.noteMapHints.${options.noteMapId}`)}
       values={NOTE_MAP_IDS}
-      getValueLabel={(id) => t(`exporting.noteMaps.${id}`)}
+      getValueLabel={(id) => t(`midi.notes.maps.${id}`)}
       value={options.noteMapId}
       onChange={(noteMapId) => onChange({ noteMapId })}
     />

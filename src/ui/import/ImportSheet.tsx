@@ -12,8 +12,8 @@ import {
 } from '../../formats/midiImport/noteSource';
 import { createImportPreview, saveImportedGroove } from '../../state/import/importCommands';
 import { AppText } from '../controls/AppText';
-import { Button } from '../controls/Button';
 import type { RhythmOpenerProps } from '../editor/editorProps';
+import { FooterButton } from '../overlay/FooterButton';
 import { Sheet } from '../overlay/Sheet';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { spacing } from '../theme';
@@ -72,13 +72,12 @@ export function ImportSheet({ score, name, onOpen, onClose }: ImportSheetProps):
       onClose={onClose}
       footer={
         <>
-          <ListenButton rhythm={rhythm} style={styles.flexible} />
-          <Button
+          <ListenButton rhythm={rhythm} />
+          <FooterButton
             label={t('importing.save')}
             tone="accent"
             disabled={!hasNotes}
             onPress={saveRhythm}
-            style={styles.flexible}
           />
         </>
       }
@@ -133,7 +132,6 @@ function createSelection(score: MidiScore, source: NoteSource): Selection {
 }
 
 const styles = StyleSheet.create({
-  flexible: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   labels: { flex: 1, gap: spacing.xs },

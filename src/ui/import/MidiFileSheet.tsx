@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   MAX_MIDI_FILE_MEGABYTES,
   MAX_MIDI_TRACK_COUNT,
@@ -9,9 +8,9 @@ import {
 import { readMidiScore } from '../../formats/midiImport/midiScore';
 import { getImportName } from '../../state/import/importCommands';
 import type { PickedMidiFile } from '../../state/import/pickMidiFile';
-import { Button } from '../controls/Button';
 import { MessageCard } from '../controls/MessageCard';
 import type { RhythmOpenerProps } from '../editor/editorProps';
+import { FooterButton } from '../overlay/FooterButton';
 import { Sheet } from '../overlay/Sheet';
 import { ImportSheet } from './ImportSheet';
 
@@ -42,12 +41,7 @@ export default function MidiFileSheet({
       title={t('importing.failures.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('importing.failures.retry')}
-          tone="accent"
-          onPress={onRetry}
-          style={styles.button}
-        />
+        <FooterButton label={t('importing.failures.retry')} tone="accent" onPress={onRetry} />
       }
     >
       <MessageCard
@@ -65,7 +59,3 @@ export default function MidiFileSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

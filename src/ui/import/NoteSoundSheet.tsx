@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { NoteMapping } from '../../formats/midiImport/convertBar';
-import { Button } from '../controls/Button';
 import { SoundSheet } from '../editor/sheets/SoundSheet';
+import { FooterButton } from '../overlay/FooterButton';
 
 interface NoteSoundSheetProps {
   mapping: NoteMapping;
@@ -27,14 +26,10 @@ export function NoteSoundSheet({ mapping, onChange, onClose }: NoteSoundSheetPro
       onClose={onClose}
       footer={
         <>
-          <Button label={t('importing.leaveOut')} onPress={leaveNoteOut} style={styles.button} />
-          <Button label={t('editor.done')} tone="accent" onPress={onClose} style={styles.button} />
+          <FooterButton label={t('importing.leaveOut')} onPress={leaveNoteOut} />
+          <FooterButton label={t('editor.done')} tone="accent" onPress={onClose} />
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, type ButtonProps } from '../controls/Button';
+import { type ButtonProps } from '../controls/Button';
+import { FooterButton } from './FooterButton';
 
 interface SheetActionsProps {
   confirmLabel: string;
@@ -20,12 +20,8 @@ export function SheetActions({
   const { t } = useTranslation();
   return (
     <>
-      <Button label={t('common.cancel')} onPress={onCancel} style={styles.button} />
-      <Button label={confirmLabel} tone={confirmTone} onPress={onConfirm} style={styles.button} />
+      <FooterButton label={t('common.cancel')} onPress={onCancel} />
+      <FooterButton label={confirmLabel} tone={confirmTone} onPress={onConfirm} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { assignPad } from '../../state/pads/padCommands';
 import { selectPadRhythm, selectPadRhythmId } from '../../state/pads/padSelectors';
-import { Button } from '../controls/Button';
 import { ScreenHeader } from '../controls/ScreenHeader';
+import { FooterButton } from '../overlay/FooterButton';
 import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
 import { AssignBankButton } from './AssignBankButton';
@@ -47,20 +46,10 @@ function PadPicker({ padIndex, onClose }: { padIndex: number; onClose(): void })
       title={t('pads.padTitle', { number: padIndex + 1 })}
       currentRhythm={rhythm}
       footer={
-        isAssigned && (
-          <Button
-            label={t('pads.clearPad')}
-            onPress={() => assignRhythm(null)}
-            style={styles.clearButton}
-          />
-        )
+        isAssigned && <FooterButton label={t('pads.clearPad')} onPress={() => assignRhythm(null)} />
       }
       onPick={({ id }) => assignRhythm(id)}
       onClose={onClose}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  clearButton: { flex: 1 },
-});

@@ -2,7 +2,6 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { SharedMusic } from '../../formats/sharedMusic';
 import {
   createPreview,
@@ -11,7 +10,7 @@ import {
   type SaveResult,
 } from '../../state/sharing/sharedMusicCommands';
 import { selectIsPreviewPlaying, stopPreview } from '../../state/transfer/previewCommands';
-import { Button } from '../controls/Button';
+import { FooterButton } from '../overlay/FooterButton';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { RhythmPreview, SongPreview } from './MusicPreview';
@@ -48,17 +47,15 @@ export function SharedMusicSheet({ music, onClose }: SharedMusicSheetProps): Rea
       onClose={onClose}
       footer={
         <>
-          <Button
+          <FooterButton
             label={t(isPlaying ? 'sharing.preview.stop' : 'sharing.preview.play')}
             icon={isPlaying ? Square : Play}
             onPress={() => dispatch(isPlaying ? stopPreview() : playSharedMusic(preview))}
-            style={styles.button}
           />
-          <Button
+          <FooterButton
             label={t('common.save')}
             tone="accent"
             onPress={() => setResult(dispatch(saveSharedMusic(music)))}
-            style={styles.button}
           />
         </>
       }
@@ -72,7 +69,3 @@ export function SharedMusicSheet({ music, onClose }: SharedMusicSheetProps): Rea
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,9 +1,8 @@
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { addInstrumentRow, replaceRowSound } from '../../../library/randomizers/instrumentRows';
 import { applyEdit } from '../../../state/editor/editCommands';
-import { Button } from '../../controls/Button';
+import { FooterButton } from '../../overlay/FooterButton';
 import { useAppDispatch } from '../../storeHooks';
 import { useWindowLayout } from '../../useWindowLayout';
 import type { EditorSheetProps } from '../editorProps';
@@ -37,20 +36,7 @@ export function SoundPicker({
       soundId={soundId}
       onChoose={chooseSound}
       onClose={onClose}
-      footer={
-        !isShort && (
-          <Button
-            label={t('editor.done')}
-            tone="accent"
-            onPress={onClose}
-            style={styles.flexible}
-          />
-        )
-      }
+      footer={!isShort && <FooterButton label={t('editor.done')} tone="accent" onPress={onClose} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  flexible: { flex: 1 },
-});

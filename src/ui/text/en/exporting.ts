@@ -14,8 +14,6 @@ export const exporting = {
   sampleRates: { hz44100: '44.1 kHz', hz48000: '48 kHz' },
   bitDepth: 'Bit depth',
   bits: '{{bitDepth}}-bit',
-  noteMap: 'Note map',
-  noteMaps: { slots: 'By row', generalMidi: 'General MIDI' },
   noteMapHints: {
     slots: 'Keeps every stroke apart, for this app or your own drum rack.',
     generalMidi: 'Plays on any General MIDI drum kit. Some strokes share a note.',

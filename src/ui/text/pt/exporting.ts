@@ -16,8 +16,6 @@ export const exporting: Translation<typeof en> = {
   sampleRates: { hz44100: '44,1 kHz', hz48000: '48 kHz' },
   bitDepth: 'Resolução',
   bits: '{{bitDepth}} bits',
-  noteMap: 'Mapa de notas',
-  noteMaps: { slots: 'Por linha', generalMidi: 'General MIDI' },
   noteMapHints: {
     slots: 'Mantém cada toque separado, para este app ou para o seu drum rack.',
     generalMidi: 'Toca em qualquer bateria General MIDI. Alguns toques dividem a mesma nota.',
