@@ -17,10 +17,10 @@ import { useExportRun } from './useExportRun';
 export default function ExportSheet({ subject, onClose }: TransferSheetProps): ReactElement {
   const { t } = useTranslation();
   // An export depends on the records, and not on the transport, which changes at every bar.
-  const state = useAppSelector(
-    (latest) => latest,
-    (previous, latest) => previous.records === latest.records,
-  );
+  const state = useAppSelector((latest) => latest, {
+    equalityFn: (previous, latest) => previous.records === latest.records,
+    devModeChecks: { identityFunctionCheck: 'never' },
+  });
   const [options, setOptions] = useState(() => selectDefaultExportOptions(state));
   const summary = useMemo(
     () => selectExportSummary(state, subject, options),
