@@ -16,4 +16,6 @@ body {
 body :focus-visible {
   outline: 2px solid #fff6ea;
   outline-offset: -2px;
+  /* A dark inner ring keeps the outline visible on gold. */
+  box-shadow: inset 0 0 0 4px #14110e;
 }
