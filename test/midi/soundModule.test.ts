@@ -47,6 +47,16 @@ test('a note that another app sends ahead plays at its timestamp', async () => {
   expect(listPlayedHits(app)).toMatchObject([{ time: START_TIME + 0.25 }]);
 });
 
+test('"Current rhythm" follows the selected pad', async () => {
+  const app = await createModuleApp({
+    'settings/soundSetId': 'current-rhythm',
+    'settings/midiMode': 'pc',
+  });
+  app.sendProgram(1);
+  app.sendNote(36);
+  expect(listPlayedHits(app)).toMatchObject([{ soundId: 'agogo-low' }]);
+});
+
 test('a note changes no state', async () => {
   const app = await createModuleApp();
   const state = app.store.getState();

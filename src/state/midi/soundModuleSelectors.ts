@@ -4,9 +4,9 @@ import { MAX_DATA_VALUE } from '../../midi/message';
 import { findNoteStroke } from '../../midi/noteMap';
 import type { Track } from '../../music/rhythm';
 import { detachFromRhythm, resolveRowSound, type RowSound } from '../../playback/rhythmSounds';
-import { selectCurrentRhythm } from '../rhythms/rhythmSelectors';
 import type { RootState } from '../rootReducer';
 import { createSettingSelector } from '../settings/settingsSelectors';
+import { selectShownRhythm } from '../transport/transportSelectors';
 
 type SoundModuleRow = Pick<Track, 'soundId' | 'levelDb' | 'pan'>;
 
@@ -18,7 +18,7 @@ const ROWS_BY_SOUND_SET_ID = new Map(
 /** The rows of the sound set chosen in Settings. "Current rhythm" keeps its levels and pans. */
 function selectSoundSetRows(state: RootState): SoundModuleRow[] {
   const { soundSetId } = state.records.settings;
-  return ROWS_BY_SOUND_SET_ID.get(soundSetId) ?? selectCurrentRhythm(state).tracks;
+  return ROWS_BY_SOUND_SET_ID.get(soundSetId) ?? selectShownRhythm(state).tracks;
 }
 
 export const selectSoundSetSoundIds = createSelector([selectSoundSetRows], (rows) =>

@@ -47,6 +47,11 @@ export function selectTransportRhythm(state: RootState): Rhythm | undefined {
   return getFirstBar(createStartRequest(state, false), createRepertoire(state))?.rhythm;
 }
 
+/** The transport's rhythm or, for a song with nothing to play, the one chosen on the Grooves tab. */
+export function selectShownRhythm(state: RootState): Rhythm {
+  return selectTransportRhythm(state) ?? selectCurrentRhythm(state);
+}
+
 function selectPlayableSong({ records, transfer }: RootState, songId: string): Song | undefined {
   const previewSong = transfer.preview?.song;
   return previewSong?.id === songId ? previewSong : records.songs[songId];
