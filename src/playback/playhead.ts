@@ -22,6 +22,7 @@ export interface PlayheadPosition {
 export class Playhead {
   private position: PlayheadPosition | null = null;
   private readonly listeners = new Set<() => void>();
+  /** Wakes at the next step. After a change of tempo it is stale for one step, and ticks cover that. */
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -40,7 +41,6 @@ export class Playhead {
   };
 
   updatePosition(): void {
-    clearTimeout(this.timer);
     const barPosition = this.getBarPosition();
     if (!barPosition) return this.setPosition(null);
 
@@ -54,10 +54,13 @@ export class Playhead {
     );
     this.setPosition({ bar, stepIndex, beatIndex, isFill, beatsUntilStart });
 
-    if (this.listeners.size === 0) return;
+    if (this.timer !== undefined || this.listeners.size === 0) return;
     const msUntilNextStep = (((stepIndex + 1) / stepsPerBeat - beat) * 60_000) / timeline.bpm;
     this.timer = setTimeout(
-      () => this.updatePosition(),
+      () => {
+        this.timer = undefined;
+        this.updatePosition();
+      },
       Math.max(MIN_TIMER_DELAY_MS, msUntilNextStep),
     );
   }
@@ -69,6 +72,8 @@ export class Playhead {
       position?.stepIndex === previous?.stepIndex &&
       position?.beatsUntilStart === previous?.beatsUntilStart;
     if (isUnchanged) return;
+    clearTimeout(this.timer);
+    this.timer = undefined;
     this.position = position;
     for (const listener of this.listeners) listener();
   }

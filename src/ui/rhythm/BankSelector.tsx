@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BROWSER_BANK_IDS, type BrowserBankId } from '../../state/settings/settingsSchema';
@@ -12,7 +12,10 @@ export interface BankSelectorProps {
   onBankChange(bankId: BrowserBankId): void;
 }
 
-export function BankSelector({ bankId, onBankChange }: BankSelectorProps): ReactElement {
+export const BankSelector = memo(function BankSelector({
+  bankId,
+  onBankChange,
+}: BankSelectorProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isShort } = useWindowLayout();
   const { scrollViewRef, handleChipLayout } = useChipInView(bankId);
@@ -47,7 +50,7 @@ export function BankSelector({ bankId, onBankChange }: BankSelectorProps): React
       {chips}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AudioSection } from '../audio/AudioSection';
@@ -15,21 +15,25 @@ import { TempoSection } from './TempoSection';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useWindowLayout();
+  // The MIDI sections fill a phone's screen, so the others render after the first frame.
+  const showsAllSections = useDeferredValue(true, isWide);
   return (
     <>
       <ScreenHeader title={t('common.tabs.settings')} />
       <ScrollView contentContainerStyle={[styles.content, isWide && styles.columns]}>
         <View style={isWide && styles.column}>
           <MidiSections />
-          <SoundSetSection />
+          {showsAllSections && <SoundSetSection />}
         </View>
-        <View style={isWide && styles.column}>
-          <TempoSection />
-          <AudioSection />
-          <BackupSection />
-          <LanguageSection />
-          <OfflineSection />
-        </View>
+        {showsAllSections && (
+          <View style={isWide && styles.column}>
+            <TempoSection />
+            <AudioSection />
+            <BackupSection />
+            <LanguageSection />
+            <OfflineSection />
+          </View>
+        )}
       </ScrollView>
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
@@ -12,7 +12,11 @@ import { PlayButton } from './PlayButton';
 import { PositionDisplay } from './PositionDisplay';
 import { TempoControl } from './TempoControl';
 
-export function TransportBar({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+export const TransportBar = memo(function TransportBar({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   const { t } = useTranslation();
   const title = useAppSelector(
     (state) => (selectTransportSong(state) ?? selectTransportRhythm(state))?.name,
@@ -29,7 +33,7 @@ export function TransportBar({ style }: { style?: StyleProp<ViewStyle> }): React
       <TempoControl />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
