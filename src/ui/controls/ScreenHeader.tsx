@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_TARGET_SIZE } from '../theme';
+import { useViewSize } from '../useViewSize';
 import { useWindowLayout } from '../useWindowLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** In characters. On a phone, a longer name is set smaller and on two lines. */
-const MAX_LARGE_NAME_LENGTH = 11;
+/** The mean for a heading, in points. A name that would not fit is set smaller and on two lines. */
+const CHARACTER_WIDTH = 11;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -22,13 +23,13 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, status, onBack, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide, isNarrow, isShort } = useWindowLayout();
-  const isCompact =
-    !!onBack && !isWide && (isNarrow || (title ?? '').length > MAX_LARGE_NAME_LENGTH);
+  const { isNarrow, isShort } = useWindowLayout();
+  const [{ width }, handleLayout] = useViewSize();
+  const isCompact = !!onBack && width > 0 && (title ?? '').length * CHARACTER_WIDTH > width;
   const compactVariant = isNarrow ? 'label' : 'strong';
   const regularVariant = onBack || isShort ? 'heading' : 'title';
   return (
-    <View style={[styles.header, isShort && styles.shortHeader, isCompact && styles.compactHeader]}>
+    <View style={[styles.header, isShort && styles.shortHeader, isNarrow && styles.narrowHeader]}>
       {onBack && (
         <IconButton
           label={t('common.back')}
@@ -39,7 +40,7 @@ export function ScreenHeader({ title, status, onBack, children }: ScreenHeaderPr
         />
       )}
       {title !== undefined && (
-        <View style={styles.labels}>
+        <View onLayout={handleLayout} style={styles.labels}>
           <AppText
             role="heading"
             variant={isCompact ? compactVariant : regularVariant}
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
   },
   shortHeader: { marginVertical: spacing.xs },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  compactHeader: { gap: spacing.xs },
+  narrowHeader: { gap: spacing.xs },
   labels: {
     flex: 1,
     flexDirection: 'row',
