@@ -4,8 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { selectCurrentRhythm } from '../../state/rhythms/rhythmSelectors';
-import { selectTransportRhythm } from '../../state/transport/transportSelectors';
+import { selectShownRhythm } from '../../state/transport/transportSelectors';
 import { IconButton } from '../controls/IconButton';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { TextField } from '../controls/TextField';
@@ -94,9 +93,7 @@ function GrooveBrowser({ hasDetailsButton }: { hasDetailsButton: boolean }): Rea
 }
 
 function TransportRhythmDetails({ wheelSize }: { wheelSize: number }): ReactElement {
-  const rhythm = useAppSelector(
-    (state) => selectTransportRhythm(state) ?? selectCurrentRhythm(state),
-  );
+  const rhythm = useAppSelector(selectShownRhythm);
   return <RhythmDetails rhythm={rhythm} wheelSize={wheelSize} />;
 }
 

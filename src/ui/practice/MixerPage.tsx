@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listAudibleStripIds, listStripIds } from '../../playback/instrumentMix';
 import { resetMix } from '../../state/practice/mixCommands';
 import { selectInstrumentMix, selectMutedStripIds } from '../../state/practice/practiceSelectors';
-import { selectCurrentRhythm } from '../../state/rhythms/rhythmSelectors';
-import { selectTransportRhythm } from '../../state/transport/transportSelectors';
+import { selectShownRhythm } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
@@ -14,9 +13,7 @@ import { MixerStrip } from './MixerStrip';
 export function MixerPage(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const rhythm = useAppSelector(
-    (state) => selectTransportRhythm(state) ?? selectCurrentRhythm(state),
-  );
+  const rhythm = useAppSelector(selectShownRhythm);
   const mix = useAppSelector(selectInstrumentMix);
   const mutedStripIds = useAppSelector(selectMutedStripIds);
   // Read once, so that a strip does not vanish under the finger that unmutes it.
