@@ -13,11 +13,6 @@
     <meta name="apple-mobile-web-app-status-bar-style" content="black" />
     <link rel="icon" href="./icon.svg" />
     <link rel="apple-touch-icon" href="./icons/icon-180.png?no-inline" />
-    <script>
-      // The first context blocks while the browser starts its audio service. Here, that wait
-      // overlaps the download of the app's script.
-      new AudioContext().close();
-    </script>
     <script type="module" src="./main.ts"></script>
   </head>
   <body>
