@@ -13,7 +13,10 @@ interface ChipInView<Value> {
 export function useChipInView<Value>(selectedValue: Value): ChipInView<Value> {
   const scrollViewRef: ScrollViewRef = useRef(null);
   const chipOffsetsRef = useRef(new Map<Value, number>());
+  // A browser reports a layout to the handler of an earlier render.
+  const selectedValueRef = useRef(selectedValue);
   useEffect(() => {
+    selectedValueRef.current = selectedValue;
     const offset = chipOffsetsRef.current.get(selectedValue);
     if (offset === undefined) return;
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
@@ -24,7 +27,7 @@ export function useChipInView<Value>(selectedValue: Value): ChipInView<Value> {
     scrollViewRef,
     handleChipLayout(value, { nativeEvent: { layout } }) {
       chipOffsetsRef.current.set(value, layout.x);
-      if (value === selectedValue) scrollToChip(scrollViewRef, layout.x, false);
+      if (value === selectedValueRef.current) scrollToChip(scrollViewRef, layout.x, false);
     },
   };
 }
