@@ -4,6 +4,7 @@ import testConfig from '../../playwright.config';
 /** Opens every screen, sheet and error in both languages. It is too slow for `npm test`. */
 export default defineConfig({
   ...testConfig,
+  retries: 0,
   testDir: '.',
   testMatch: '*.screens.ts',
   timeout: 300_000,
