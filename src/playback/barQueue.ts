@@ -93,6 +93,10 @@ export class BarQueue {
     this.updateTimeline((timeline) => changeTempoAtTime(timeline, bpm, time));
   }
 
+  isFollowing(): boolean {
+    return this.hasExternalTimeline;
+  }
+
   /** Moves every bar onto `timeline`. With null, the bars continue from the last one received. */
   setExternalTimeline(timeline: Timeline | null): void {
     if (timeline) this.bars = this.bars.map((queued) => ({ ...queued, timeline }));

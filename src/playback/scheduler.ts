@@ -44,7 +44,6 @@ export class Scheduler {
   private readonly lookahead: Lookahead;
   private runCount = 0;
   private queuedUntil = 0;
-  private isFollowing = false;
   private resumeTime = 0;
 
   constructor(
@@ -83,7 +82,6 @@ export class Scheduler {
         ? this.follower.lockToSourcePosition(beatsPerBar)
         : this.follower.lockToNextBar(beatsPerBar, this.getCommitTime(), countInBeats);
       this.bars.setExternalTimeline(timeline);
-      this.isFollowing = timeline !== null;
     }
     if (usesSourcePosition) {
       this.bars.advanceTo(startTime - MAX_START_LATENESS_SECONDS);
@@ -94,7 +92,6 @@ export class Scheduler {
 
   stop(): void {
     this.bars = null;
-    this.isFollowing = false;
     this.resumeTime = 0;
     this.sampler.stopVoices();
   }
@@ -132,13 +129,13 @@ export class Scheduler {
     const bar = refreshBar(position.bar, inputs.repertoire);
     this.bars?.setCurrentBar(bar, inputs);
     const editedBpm = findTempoChange(position.bar, bar);
-    if (editedBpm && !this.isFollowing) this.bars?.setTempo(editedBpm, this.getCommitTime());
+    if (editedBpm && !this.isFollowing()) this.bars?.setTempo(editedBpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
   }
 
   setTempo(bpm: number): void {
     const position = this.getPosition();
-    if (!position || position.timeline.bpm === bpm || this.isFollowing) return;
+    if (!position || position.timeline.bpm === bpm || this.isFollowing()) return;
     this.bars?.setTempo(bpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
   }
@@ -149,9 +146,8 @@ export class Scheduler {
     if (!position || position.bar.section === 'audition') return;
     const now = this.getTime();
     const timeline = this.follower.followSource(position, now);
-    const wasFollowing = this.isFollowing;
+    const wasFollowing = this.isFollowing();
     this.bars?.setExternalTimeline(timeline);
-    this.isFollowing = timeline !== null;
     if (!timeline) {
       // The tempos of a song or the trainer apply again to the bars ahead.
       if (wasFollowing) this.replaceVoices(this.getCommitTime);
@@ -216,7 +212,7 @@ export class Scheduler {
   }
 
   private readonly getTimeTolerance = (secondsUntilHit: number): number => {
-    if (!this.isFollowing) return 0;
+    if (!this.isFollowing()) return 0;
     const isNear = secondsUntilHit <= DRIFT_WINDOW_SECONDS;
     return isNear ? NEAR_DRIFT_TOLERANCE_SECONDS : FAR_DRIFT_TOLERANCE_SECONDS;
   };
@@ -227,6 +223,10 @@ export class Scheduler {
       this.resumeTime,
       this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS,
     );
+
+  private isFollowing(): boolean {
+    return this.bars?.isFollowing() ?? false;
+  }
 
   private getTime(): number {
     return this.output.context.currentTime;
