@@ -129,7 +129,8 @@ export class Scheduler {
     const bar = refreshBar(position.bar, inputs.repertoire);
     this.bars?.setCurrentBar(bar, inputs);
     const editedBpm = findTempoChange(position.bar, bar);
-    if (editedBpm && !this.isFollowing()) this.bars?.setTempo(editedBpm, this.getCommitTime());
+    const usesSongTempo = !this.isFollowing() && !inputs.practice.trainer;
+    if (editedBpm && usesSongTempo) this.bars?.setTempo(editedBpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
   }
 
