@@ -1,4 +1,5 @@
 import type { Bar } from './transport/bar';
+import { findTempoChange } from './transport/songOrder';
 
 export interface TempoTrainer {
   stepBpm: number;
@@ -38,6 +39,15 @@ export function findTrainerTempo(
   return trainer.targetBpm > currentBpm
     ? Math.min(trainer.targetBpm, currentBpm + trainer.stepBpm)
     : Math.max(trainer.targetBpm, currentBpm - trainer.stepBpm);
+}
+
+/** Returns the tempo that a song sets at `bar`, or null. The trainer overrides a song's tempos. */
+export function findSongTempo(
+  { trainer }: PracticeOptions,
+  previousBar: Bar | null,
+  bar: Bar,
+): number | null {
+  return trainer ? null : findTempoChange(previousBar, bar);
 }
 
 /** Intros and endings always sound. */

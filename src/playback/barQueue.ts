@@ -1,10 +1,9 @@
 import { clamp } from '../music/math';
 import { getBeatsPerBar } from '../music/meter';
-import { findTrainerTempo } from '../music/practice';
+import { findSongTempo, findTrainerTempo } from '../music/practice';
 import { changeTempoAtTime, getBeatAtTime, getTimeAtBeat, type Timeline } from '../music/timeline';
 import { getNextBar } from '../music/transport/advance';
 import type { Bar } from '../music/transport/bar';
-import { findTempoChange } from '../music/transport/songOrder';
 import { listBarHits, listClicks, type PlanInputs } from './barHits';
 import type { RowSound } from './rhythmSounds';
 
@@ -147,10 +146,11 @@ export class BarQueue {
 
   private findNewTempo(previous: PlacedBar, bar: Bar): number | null {
     if (this.hasExternalTimeline) return null;
-    const { trainer } = this.inputs.practice;
-    return trainer
-      ? findTrainerTempo(trainer, bar, previous.timeline.bpm)
-      : findTempoChange(previous.bar, bar);
+    const { practice } = this.inputs;
+    return (
+      findSongTempo(practice, previous.bar, bar) ??
+      findTrainerTempo(practice.trainer, bar, previous.timeline.bpm)
+    );
   }
 
   private planHits({ bar, startBeat }: PlacedBar): PlacedHit[] {

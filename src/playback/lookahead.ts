@@ -4,6 +4,8 @@ import type { AudioLimits } from '../ports/audioOutput';
 const MIN_REDUCED_SECONDS = 0.4;
 const MAX_REDUCED_SECONDS = 1.2;
 const SECONDS_PER_IDLE_SECOND = 8;
+/** Voices are added in batches of this share of the full lookahead. */
+const BATCH_SHARE = 0.08;
 
 /**
  * How far ahead voices are queued. A change shortens it, so that a moving slider does not rebuild
@@ -28,6 +30,15 @@ export class Lookahead {
   getEndTime(now: number): number {
     const regrownSeconds = this.reducedSeconds + this.getGrowthSeconds(now);
     return now + Math.min(regrownSeconds, this.limits.lookaheadSeconds);
+  }
+
+  /** Returns 0 or less once a whole batch after `queuedUntil` fits into the lookahead. */
+  getSecondsUntilRefill(now: number, queuedUntil: number): number {
+    const { lookaheadSeconds } = this.limits;
+    const endTime = this.getEndTime(now);
+    const missingSeconds = queuedUntil + lookaheadSeconds * BATCH_SHARE - endTime;
+    const isGrowing = endTime < now + lookaheadSeconds;
+    return isGrowing ? missingSeconds / (1 + SECONDS_PER_IDLE_SECOND) : missingSeconds;
   }
 
   private getGrowthSeconds(now: number): number {

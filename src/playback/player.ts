@@ -1,6 +1,4 @@
 import type { Sound } from '../library/sounds/types';
-import { clamp } from '../music/math';
-import type { Rhythm } from '../music/rhythm';
 import { clampTempo } from '../music/tempo';
 import type { TempoSource } from '../music/tempoSource';
 import type { TransportCommand } from '../music/transport/commands';
@@ -12,16 +10,16 @@ import { CLICK_SOUNDS, type PlanInputs } from './barHits';
 import { HostClockMapper } from './hostClockMapper';
 import { MidiSender, type MidiOutOptions } from './midiOut/midiSender';
 import { Mixer, type MixerLevels } from './mixer';
+import { NotePlayer } from './notePlayer';
+import { OutputActivator } from './outputActivator';
 import { Playhead } from './playhead';
-import { listSounds, resolveSingleSound, type RowSound } from './rhythmSounds';
+import { listSounds } from './rhythmSounds';
 import { Sampler } from './sampler';
 import { Scheduler } from './scheduler';
 import { SoundLoader } from './soundLoader';
 import { TempoFollower } from './tempoFollower';
+import { TickLoop } from './tickLoop';
 
-const TICK_INTERVAL_MS = 40;
-/** A browser that takes longer to start audio is waiting for a tap. */
-const ACTIVATION_TIMEOUT_MS = 1500;
 /** The reported tempo ignores smaller changes of an external one, so that it does not flicker. */
 const TEMPO_HYSTERESIS_BPM = 0.7;
 
@@ -51,13 +49,13 @@ export interface PlayerOptions {
 
 /** The interface of the playback layer. */
 export class Player {
-  readonly playhead = new Playhead(
-    () => this.scheduler.getPosition(),
-    () => this.inputs.settings,
-  );
+  readonly playhead: Playhead;
+  readonly notes: NotePlayer;
   private readonly output: AudioOutput;
   private readonly mixer: Mixer;
   private readonly loader: SoundLoader;
+  private readonly activator: OutputActivator;
+  private readonly tickLoop: TickLoop;
   private readonly sampler: Sampler;
   private readonly clockMapper: HostClockMapper;
   private readonly follower: TempoFollower;
@@ -66,25 +64,43 @@ export class Player {
   private bpm: number;
   private inputs: PlanInputs;
   private pendingStart: StartRequest | null = null;
-  private stopTicker: (() => void) | null = null;
   private lastStatusJson = '';
-  private strokeCount = 0;
 
   constructor(private readonly options: PlayerOptions) {
-    const { output } = options;
+    const { output, ticker } = options;
     this.output = output;
     this.bpm = options.bpm;
     this.inputs = options.inputs;
     this.mixer = new Mixer(output, options.levels);
     this.loader = new SoundLoader(output, {
-      onSampleSettled: () => this.scheduler.invalidateVoices(),
+      onPrimarySampleSettled: () => this.scheduler.invalidateVoices(),
       onError: (sound) => options.onError({ type: 'sampleLoadFailed', soundId: sound.id }),
     });
+    this.activator = new OutputActivator(output, this.loader, {
+      onBlockedChange: options.onAudioBlockedChange,
+      onUnavailable: () => options.onError({ type: 'audioUnavailable' }),
+    });
+    this.tickLoop = new TickLoop(ticker, () => this.handleTick());
     this.sampler = new Sampler(output, this.mixer, this.loader.cache);
-    this.clockMapper = new HostClockMapper(output, options.ticker);
+    this.clockMapper = new HostClockMapper(output, ticker);
     this.follower = new TempoFollower(this.clockMapper);
     this.midiSender = new MidiSender(this.clockMapper);
-    this.scheduler = new Scheduler(output, this.sampler, this.follower);
+    this.scheduler = new Scheduler(output, this.sampler, this.follower, this.tickLoop);
+    this.playhead = new Playhead({
+      getBarPosition: () => this.scheduler.getPosition(),
+      getSettings: () => this.inputs.settings,
+      getHostTimeMs: () => ticker.getHostTimeMs(),
+    });
+    const { activator, clockMapper, loader, sampler, tickLoop } = this;
+    this.notes = new NotePlayer({
+      output,
+      ticker,
+      activator,
+      clockMapper,
+      loader,
+      sampler,
+      tickLoop,
+    });
     output.addInterruptionListener?.(() => this.stop());
   }
 
@@ -96,10 +112,10 @@ export class Player {
     const rhythm = getFirstBar(request, this.inputs.repertoire)?.rhythm;
     const sounds = [...listSounds(rhythm ? [rhythm] : []), ...this.listClickSounds()];
     this.pendingStart = request;
-    if (!this.isReady(sounds)) {
+    if (!this.activator.isReady(sounds)) {
       this.scheduler.stop();
       this.publishChanges();
-      await this.prepareOutput(sounds);
+      await this.activator.prepareOutput(sounds);
       if (this.pendingStart !== request) return;
     }
     this.pendingStart = null;
@@ -109,7 +125,7 @@ export class Player {
       if (this.usesHostClock()) this.clockMapper.updateOffset();
       this.scheduler.start(firstBar, this.bpm, this.inputs, usesSourcePosition);
     }
-    this.startClocks();
+    this.activator.startClock();
     this.publishChanges();
   }
 
@@ -122,30 +138,6 @@ export class Player {
   sendCommand(command: TransportCommand): void {
     this.scheduler.sendCommand(command, this.inputs.repertoire);
     this.publishChanges();
-  }
-
-  /** Plays one stroke as soon as it has loaded, whatever the transport is doing. */
-  async playSound(soundId: string, midiVelocity: number): Promise<void> {
-    const rowSound = resolveSingleSound(soundId);
-    if (!rowSound) return;
-    if (!this.isReady([rowSound.sound])) await this.prepareOutput([rowSound.sound]);
-    if (this.output.isActive())
-      this.playHit(rowSound, midiVelocity, this.output.context.currentTime);
-  }
-
-  /**
-   * Plays one stroke at once, or at `hostTimeMs` if another app has sent it ahead. It is dropped
-   * while the output is not running, because a late note is a wrong note.
-   */
-  playNote(rowSound: RowSound, midiVelocity: number, hostTimeMs: number): void {
-    if (!isClockRunning(this.output)) return void this.activateOutput();
-    let time = this.output.context.currentTime;
-    if (hostTimeMs > this.options.ticker.getHostTimeMs()) {
-      this.clockMapper.updateOffset();
-      const dueTime = this.clockMapper.toAudioTime(hostTimeMs / 1000);
-      time = clamp(dueTime, time, time + this.output.limits.lookaheadSeconds);
-    }
-    this.playHit(rowSound, midiVelocity, time);
   }
 
   /** While an external clock is followed, this is a request that the clock may ignore. */
@@ -203,65 +195,23 @@ export class Player {
     this.loader.preloadSounds([...this.listClickSounds(), ...activeSounds], standbySounds);
   }
 
-  /** Makes `playNote` ready: starts the audio clock, and preloads every layer and round robin. */
-  prepareForNotes(): void {
-    this.loader.enableFullPreloading();
-    void this.activateOutput();
-  }
-
-  /** Resolves when every layer and round robin of `rhythm` has loaded or failed. */
-  loadRhythm(rhythm: Rhythm): Promise<void> {
-    return this.loader.loadAllSamples(listSounds([rhythm]));
-  }
-
   private listClickSounds(): Sound[] {
     const { hasClick, countInBars } = this.inputs.practice;
     return hasClick || countInBars > 0 ? CLICK_SOUNDS : [];
-  }
-
-  private playHit(rowSound: RowSound, midiVelocity: number, time: number): void {
-    this.sampler.playHit({ key: `stroke:${this.strokeCount++}`, time, midiVelocity, rowSound });
-    this.startClocks();
-  }
-
-  private isReady(sounds: Sound[]): boolean {
-    return this.output.isActive() && this.loader.arePlayable(sounds);
   }
 
   private usesHostClock(): boolean {
     return this.follower.hasSource() || this.midiSender.isEnabled();
   }
 
-  private async prepareOutput(sounds: Sound[]): Promise<void> {
-    await Promise.all([this.activateOutput(), this.loader.loadPrimarySamples(sounds)]);
-    if (!this.output.isActive()) this.options.onError({ type: 'audioUnavailable' });
-  }
-
-  private async activateOutput(): Promise<void> {
-    const { onAudioBlockedChange } = this.options;
-    const timer = setTimeout(() => onAudioBlockedChange(true), ACTIVATION_TIMEOUT_MS);
-    await Promise.allSettled([this.output.activate()]);
-    clearTimeout(timer);
-    onAudioBlockedChange(false);
-  }
-
   /** The offset between the two clocks can be measured only while the audio clock runs. */
   private startListening(): void {
-    if (!isClockRunning(this.output)) void this.activateOutput();
-    this.startTicker();
+    if (!isClockRunning(this.output)) void this.activator.activateOutput();
+    this.tickLoop.requestTick();
   }
 
-  /** Called once the first voices are queued, so that the clock cannot overtake them. */
-  private startClocks(): void {
-    if (this.output.isActive() && !isClockRunning(this.output)) void this.prepareOutput([]);
-    this.startTicker();
-  }
-
-  private startTicker(): void {
-    this.stopTicker ??= this.options.ticker.startTicking(() => this.handleTick(), TICK_INTERVAL_MS);
-  }
-
-  private handleTick(): void {
+  /** Returns the seconds until the next tick is due, or null if there is nothing left to do. */
+  private handleTick(): number | null {
     // A change of output device can halt the clock without an interruption event.
     if (!this.output.isActive()) this.scheduler.stop();
     this.scheduler.finishEnding();
@@ -271,11 +221,9 @@ export class Player {
     this.sampler.releaseEndedVoices();
     this.loader.enableFullPreloading();
 
+    if (this.usesHostClock()) return 0;
     const isIdle = !this.scheduler.getPosition() && !this.sampler.hasVoices();
-    if ((isIdle || !this.output.isActive()) && !this.usesHostClock()) {
-      this.stopTicker?.();
-      this.stopTicker = null;
-    }
+    return isIdle || !this.output.isActive() ? null : this.scheduler.getSecondsUntilTick();
   }
 
   /** Brings MIDI out, the playhead and the store up to date. */

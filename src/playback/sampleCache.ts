@@ -9,7 +9,7 @@ export interface SampleCacheOptions {
   maxBytes: number;
   loadSample(path: string): Promise<AudioBuffer>;
   /** Called after each attempt, whether it succeeded or failed. */
-  onSettled(): void;
+  onSettled(path: string): void;
   /** Called on the first failure of a path. */
   onError(path: string): void;
 }
@@ -89,7 +89,7 @@ export class SampleCache {
       this.failedPaths.add(path);
     }
     this.loadingPaths.delete(path);
-    this.options.onSettled();
+    this.options.onSettled(path);
     this.startLoads();
   }
 

@@ -1,25 +1,23 @@
 import { getBeatsPerBar, getStepsPerBeat } from '../music/meter';
+import { findSongTempo } from '../music/practice';
 import { getBeatAtTime, getTimeAtBeat } from '../music/timeline';
 import { refreshBar } from '../music/transport/advance';
 import type { Bar, Repertoire } from '../music/transport/bar';
 import { applyCommand, type TransportCommand } from '../music/transport/commands';
-import { findTempoChange } from '../music/transport/songOrder';
 import { getFirstBar } from '../music/transport/start';
 import type { AudioOutput } from '../ports/audioOutput';
 import type { PlanInputs } from './barHits';
-import { BarQueue, type BarPosition } from './barQueue';
+import { BarQueue, getEndTime, type BarPosition } from './barQueue';
 import { Lookahead } from './lookahead';
 import type { Sampler } from './sampler';
 import { MAX_DRIFT_SECONDS, type TempoFollower } from './tempoFollower';
+import type { TickLoop } from './tickLoop';
 
 /** Time allowed for replacing the nearest voices after a change. */
 const REPLACEMENT_BUDGET_SECONDS = 0.004;
 
 /** Voices due within this time are replaced in a pass of their own, before all the others. */
 const URGENT_WINDOW_SECONDS = 0.12;
-
-/** Voices are added in batches, once this share of the lookahead has been played. */
-const REFILL_SHARE = 0.08;
 
 /** An external clock drifts all the time, so a voice is corrected finely only when it is near. */
 const DRIFT_WINDOW_SECONDS = 0.25;
@@ -50,6 +48,7 @@ export class Scheduler {
     private readonly output: AudioOutput,
     private readonly sampler: Sampler,
     private readonly follower: TempoFollower,
+    private readonly tickLoop: TickLoop,
   ) {
     this.lookahead = new Lookahead(output.limits);
   }
@@ -70,7 +69,7 @@ export class Scheduler {
     const beatsPerBar = getBeatsPerBar(firstBar.rhythm.timeSig);
     const countInBars = isAudition || usesSourcePosition ? 0 : inputs.practice.countInBars;
     const countInBeats = countInBars * beatsPerBar;
-    const bpm = inputs.practice.trainer ? defaultBpm : (firstBar.song?.tempo ?? defaultBpm);
+    const bpm = findSongTempo(inputs.practice, null, firstBar) ?? defaultBpm;
     this.bars = new BarQueue({ runIndex: this.runCount++, firstBar, bpm, countInBeats }, inputs);
 
     // The clock is read after planning. One that has not started cannot pass the downbeat.
@@ -128,9 +127,8 @@ export class Scheduler {
     if (!position) return;
     const bar = refreshBar(position.bar, inputs.repertoire);
     this.bars?.setCurrentBar(bar, inputs);
-    const editedBpm = findTempoChange(position.bar, bar);
-    const usesSongTempo = !this.isFollowing() && !inputs.practice.trainer;
-    if (editedBpm && usesSongTempo) this.bars?.setTempo(editedBpm, this.getCommitTime());
+    const editedBpm = findSongTempo(inputs.practice, position.bar, bar);
+    if (editedBpm && !this.isFollowing()) this.bars?.setTempo(editedBpm, this.getCommitTime());
     this.replaceVoices(this.getCommitTime);
   }
 
@@ -172,17 +170,27 @@ export class Scheduler {
     }
   }
 
-  /** Makes the next refill check every queued voice, for example after a sample has loaded. */
+  /** Checks every queued voice soon, for example after a missing sample has loaded. */
   invalidateVoices(): void {
     this.queuedUntil = -Infinity;
+    if (this.bars) this.tickLoop.requestTick();
   }
 
   /** Extends the queue to the lookahead. It is idempotent, so any timer may call it. */
   refillVoices(): void {
-    const batchSeconds = this.output.limits.lookaheadSeconds * REFILL_SHARE;
-    if (!this.getPosition()) return;
-    const unqueuedSeconds = this.lookahead.getEndTime(this.getTime()) - this.queuedUntil;
-    if (unqueuedSeconds >= batchSeconds) this.syncAllVoices(this.getCommitTime);
+    if (this.getPosition() && this.getSecondsUntilRefill() <= 0)
+      this.syncAllVoices(this.getCommitTime);
+  }
+
+  /** The time until a refill is due or the bar ends. An ending can finish at any moment. */
+  getSecondsUntilTick(): number {
+    const position = this.getPosition();
+    if (!position || position.bar.section === 'ending') return 0;
+    return Math.min(this.getSecondsUntilRefill(), getEndTime(position) - this.getTime());
+  }
+
+  private getSecondsUntilRefill(): number {
+    return this.lookahead.getSecondsUntilRefill(this.getTime(), this.queuedUntil);
   }
 
   private replaceVoices(getCommitTime: () => number): void {
@@ -191,6 +199,7 @@ export class Scheduler {
     this.syncVoices(getCommitTime, urgentUntil, urgentUntil);
     this.lookahead.recordChange(now);
     this.syncAllVoices(getCommitTime);
+    this.tickLoop.requestTick();
   }
 
   private syncAllVoices(getCommitTime: () => number): void {

@@ -4,8 +4,10 @@ import type { AudioOutput } from '../ports/audioOutput';
 import { SampleCache } from './sampleCache';
 import { getPrimarySamplePath, listSamplePaths } from './sampleSelection';
 
+const PRIMARY_PATHS = new Set(SOUNDS.map(getPrimarySamplePath));
+
 export interface SoundLoaderListeners {
-  onSampleSettled(): void;
+  onPrimarySampleSettled(): void;
   onError(sound: Sound): void;
 }
 
@@ -28,9 +30,9 @@ export class SoundLoader {
       maxBytes: output.limits.sampleCacheBytes,
       loadSample: (path) => output.loadSample(path),
       onError: (path) => listeners.onError(SOUNDS.find(({ samples }) => samples.includes(path))!),
-      onSettled: () => {
+      onSettled: (path) => {
         this.resolveRequests();
-        listeners.onSampleSettled();
+        if (PRIMARY_PATHS.has(path)) listeners.onPrimarySampleSettled();
       },
     });
   }
@@ -57,16 +59,9 @@ export class SoundLoader {
     return sounds.every((sound) => this.cache.getBuffer(getPrimarySamplePath(sound)));
   }
 
-  loadPrimarySamples(sounds: Sound[]): Promise<void> {
-    return this.loadSamples(sounds.map(getPrimarySamplePath));
-  }
-
-  loadAllSamples(sounds: Sound[]): Promise<void> {
-    return this.loadSamples(listSamplePaths(sounds));
-  }
-
   /** Resolves when each sample has loaded or failed. It takes priority over preloading. */
-  private loadSamples(paths: string[]): Promise<void> {
+  loadPrimarySamples(sounds: Sound[]): Promise<void> {
+    const paths = sounds.map(getPrimarySamplePath);
     return new Promise((resolve) => {
       this.requests.add({ paths, resolve });
       this.updateCache();

@@ -58,7 +58,7 @@ export async function runRandomSession(seed: number, commandCount: number) {
 
   app.store.dispatch(stopPlayback());
   await output.activate();
-  await getPlayer(app).playSound('clave-hit', 100);
+  await getPlayer(app).notes.playSound('clave-hit', 100);
   output.advanceBy(5);
   app.store.dispatch(flushRecords());
   const hits = output.listPlayedHits();

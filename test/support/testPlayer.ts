@@ -6,8 +6,9 @@ import type { StartRequest } from '../../src/music/transport/start';
 import { NEUTRAL_MIX, type InstrumentMix } from '../../src/playback/instrumentMix';
 import type { MixerLevels } from '../../src/playback/mixer';
 import { Player, type PlayerError, type PlayerStatus } from '../../src/playback/player';
+import { listSounds } from '../../src/playback/rhythmSounds';
 import { createRepertoire, PLAIN_SETTINGS } from './builders';
-import { SimulatedOutput } from './simulatedOutput';
+import { flushPromises, SimulatedOutput } from './simulatedOutput';
 
 export const START_GROOVE: StartRequest = {
   type: 'rhythm',
@@ -64,10 +65,28 @@ export function createTestPlayer(rhythm: Rhythm, options: TestPlayerOptions = {}
   return { player, output, statuses, errors, stopAt };
 }
 
+async function loadAllSamples(player: Player, output: SimulatedOutput, rhythm: Rhythm) {
+  const loads: Promise<unknown>[] = [];
+  const loadSample = output.loadSample.bind(output);
+  output.loadSample = (path) => {
+    const load = loadSample(path);
+    loads.push(load);
+    return load;
+  };
+  player.preloadSounds(listSounds([rhythm]), []);
+  player.notes.prepareForNotes();
+  // Each finished load starts the next one.
+  while (loads.length > 0) {
+    await Promise.allSettled(loads.splice(0));
+    await flushPromises();
+  }
+  output.loadSample = loadSample;
+}
+
 /** Starts `options.song`, or else the rhythm, at time 0 with all samples loaded. */
 export async function startTestPlayer(rhythm: Rhythm, options: TestPlayerOptions = {}) {
   const testPlayer = createTestPlayer(rhythm, options);
-  await testPlayer.player.loadRhythm(rhythm);
+  await loadAllSamples(testPlayer.player, testPlayer.output, rhythm);
   await testPlayer.player.start(
     options.song ? { type: 'song', songId: options.song.id } : START_GROOVE,
   );

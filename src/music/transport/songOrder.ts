@@ -38,9 +38,9 @@ export function refreshCursor(cursor: SongCursor, repertoire: Repertoire): SongC
 }
 
 /** Returns null where the song's tempo stays the same, so that a manual tempo lasts until it changes. */
-export function findTempoChange(previous: Bar, next: Bar): number | null {
+export function findTempoChange(previous: Bar | null, next: Bar): number | null {
   const tempo = next.song?.tempo ?? null;
-  return tempo === previous.song?.tempo ? null : tempo;
+  return tempo === previous?.song?.tempo ? null : tempo;
 }
 
 export function findPartIndex(song: Song, partId: string): number {

@@ -31,7 +31,7 @@ export function connectMidi(store: AppStore, dependencies: CommandDependencies):
     store,
     ({ records }) => [records.settings.soundModuleOn],
     ({ records }) => {
-      if (records.settings.soundModuleOn) player.prepareForNotes();
+      if (records.settings.soundModuleOn) player.notes.prepareForNotes();
     },
   );
 

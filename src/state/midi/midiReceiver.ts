@@ -53,7 +53,7 @@ export class MidiReceiver {
 
   private playNote({ data1: noteNumber, data2: velocity, timestamp }: MidiMessage): void {
     const rowSound = selectSoundModuleNotes(this.store.getState())[noteNumber];
-    if (rowSound) this.player.playNote(rowSound, velocity, timestamp);
+    if (rowSound) this.player.notes.playNote(rowSound, velocity, timestamp);
   }
 
   /** Many controllers send Bank Select before each Program Change, so that is never learned. */

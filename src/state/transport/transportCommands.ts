@@ -51,7 +51,7 @@ export function auditionRhythm(rhythmId: string): Command {
 
 export function auditionSound(soundId: string, stepVelocity: number = ACCENT): Command {
   return (_dispatch, _getState, { player }) => {
-    void player.playSound(soundId, getMidiVelocity(stepVelocity, false));
+    void player.notes.playSound(soundId, getMidiVelocity(stepVelocity, false));
   };
 }
 
