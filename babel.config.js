@@ -2,5 +2,8 @@ module.exports = {
   // Jest runs CommonJS, where `import()` must become `require`. Metro handles it itself.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    ['babel-plugin-react-compiler', { sources: [`${__dirname}/src/ui`] }],
+    'react-native-worklets/plugin',
+  ],
 };

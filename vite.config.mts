@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
-import react from '@vitejs/plugin-react';
+import babel from '@rolldown/plugin-babel';
+import react, { reactCompilerPreset } from '@vitejs/plugin-react';
 import { defineConfig, type Plugin, type Rolldown } from 'vite';
 import { createOfflinePlugins } from './web/offlinePlugins.mts';
 
@@ -56,7 +57,12 @@ const rolldownOptions = {
 export default defineConfig(({ mode }) => ({
   base: './',
   publicDir: PUBLIC_DIRECTORY,
-  plugins: [react(), workletsPlugin, createOfflinePlugins(PUBLIC_DIRECTORY)],
+  plugins: [
+    react(),
+    babel({ presets: [reactCompilerPreset()], include: /\/src\/ui\// }),
+    workletsPlugin,
+    createOfflinePlugins(PUBLIC_DIRECTORY),
+  ],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 export type LazyComponent<Props> = ComponentType<Props> & {
@@ -13,19 +13,21 @@ export type LazyComponent<Props> = ComponentType<Props> & {
 export function createLazyComponent<Props extends object>(
   importComponent: () => Promise<ComponentType<Props>>,
 ): LazyComponent<Props> {
-  let Component: ComponentType<Props> | undefined;
+  let loadedComponent: ComponentType<Props> | undefined;
 
   async function preload(): Promise<void> {
-    Component = await importComponent();
+    loadedComponent = await importComponent();
   }
 
   function Loader(props: Props): ReactElement | null {
-    const [isLoaded, setIsLoaded] = useState(Component !== undefined);
+    // React Compiler cannot track `loadedComponent`.
+    'use no memo';
+    const [isLoaded, setIsLoaded] = useState(loadedComponent !== undefined);
     const { showBoundary } = useErrorBoundary();
     useEffect(() => {
       if (!isLoaded) preload().then(() => setIsLoaded(true), showBoundary);
     }, [isLoaded, showBoundary]);
-    return isLoaded && Component ? <Component {...props} /> : null;
+    return isLoaded && loadedComponent ? createElement(loadedComponent, props) : null;
   }
 
   return Object.assign(Loader, { preload });

@@ -14,6 +14,7 @@ export const colors = {
   onAccent: '#14110E',
   danger: '#FF8A7A',
   dangerSurface: '#3A1E19',
+  translucentCursor: 'rgba(255, 246, 234, 0.3)',
   scrim: 'rgba(0, 0, 0, 0.65)',
 } as const;
 

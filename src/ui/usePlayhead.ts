@@ -1,5 +1,5 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import type { Playhead, PlayheadPosition } from '../playback/playhead';
+import type { BarTiming, Playhead, PlayheadPosition } from '../playback/playhead';
 
 type PlayheadSource = Pick<Playhead, 'subscribe' | 'getPosition'>;
 
@@ -14,7 +14,7 @@ export const PlayheadContext = createContext(STOPPED_PLAYHEAD);
  * Renders the caller again when the selected value changes, so call it in a leaf component.
  * Returns null while nothing is playing.
  */
-export function usePlayhead<Value extends string | number | boolean | null>(
+export function usePlayhead<Value extends string | number | boolean | BarTiming | null>(
   selectValue: (position: PlayheadPosition) => Value,
 ): Value | null {
   const playhead = useContext(PlayheadContext);

@@ -1,9 +1,9 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MessageCard } from '../controls/MessageCard';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { BufferSizeControl } from './BufferSizeControl';
 
 export function AudioSection(): ReactElement | null {

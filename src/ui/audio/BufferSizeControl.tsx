@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '../controls/Field';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 const SYSTEM_CHOICE = 0;
 const FRAME_COUNTS = [128, 256, 512, 1024];

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../text/useTranslation';
 import { spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { useViewSize } from '../useViewSize';
 import { useWindowLayout } from '../useWindowLayout';

@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../text/useTranslation';
 import { IconButton } from './IconButton';
 import { Slider, type SliderProps } from './Slider';
 import { spacing } from '../theme';

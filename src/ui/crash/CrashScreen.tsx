@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { resetSelections } from '../../state/crashReports/crashCommands';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, spacing } from '../theme';
 
 interface CrashScreenProps {

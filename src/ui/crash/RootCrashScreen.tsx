@@ -1,6 +1,5 @@
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { stopPlayback } from '../../state/transport/transportCommands';
@@ -8,6 +7,7 @@ import { selectIsPlaying } from '../../state/transport/transportSelectors';
 import { Button } from '../controls/Button';
 import { OverlayHost } from '../overlay/OverlayHost';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, spacing } from '../theme';
 import { CrashScreen } from './CrashScreen';
 

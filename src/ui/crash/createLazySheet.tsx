@@ -1,11 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { reportError } from '../../state/crashReports/crashCommands';
 import { AppText } from '../controls/AppText';
-import { createLazyComponent } from '../createLazyComponent';
+import { createLazyComponent, type LazyComponent } from '../createLazyComponent';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 interface SheetProps {
   onClose(): void;
@@ -14,10 +14,10 @@ interface SheetProps {
 /** Loads a sheet on first use. If that fails, a message takes its place and the app stays usable. */
 export function createLazySheet<Props extends SheetProps>(
   importSheet: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> {
+): LazyComponent<Props> {
   const ImportedSheet = createLazyComponent(async () => (await importSheet()).default);
 
-  return function LazySheet(props: Props): ReactElement {
+  function LazySheet(props: Props): ReactElement {
     const dispatch = useAppDispatch();
     return (
       <ErrorBoundary
@@ -27,7 +27,9 @@ export function createLazySheet<Props extends SheetProps>(
         <ImportedSheet {...props} />
       </ErrorBoundary>
     );
-  };
+  }
+
+  return Object.assign(LazySheet, { preload: ImportedSheet.preload });
 }
 
 function FailureSheet({ onClose }: SheetProps): ReactElement {

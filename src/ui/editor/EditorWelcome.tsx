@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { editCopy } from '../../state/editor/documentCommands';
 import { selectCurrentRhythm } from '../../state/rhythms/rhythmSelectors';
@@ -7,6 +6,7 @@ import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import type { RhythmOpenerProps } from './editorProps';

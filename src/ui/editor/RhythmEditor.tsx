@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import { redoEdit, undoEdit } from '../../state/editor/editCommands';
+import { Deferred } from '../controls/Deferred';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { SegmentedControl } from '../controls/SegmentedControl';
@@ -61,7 +62,9 @@ export function RhythmEditor({ onBack }: { onBack(): void }): ReactElement | nul
         {!isWide && <View style={styles.row}>{viewControls}</View>}
         <EditorBanners />
         {selection.patternId !== 'groove' && <PatternToolbar document={document} />}
-        <BarEditor rhythm={rhythm} selection={selection} onOpenSheet={setSheetName} />
+        <Deferred key={viewName} placeholder={<View style={styles.flexible} />}>
+          <BarEditor rhythm={rhythm} selection={selection} onOpenSheet={setSheetName} />
+        </Deferred>
         <View style={isWide && isShort ? styles.row : styles.column}>
           {soundId && (
             <RowToolbar soundId={soundId} stroke={selection.stroke} onOpenSheet={setSheetName} />

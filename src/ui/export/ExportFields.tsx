@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PART_BARS } from '../../formats/fieldSchemas';
 import { BIT_DEPTHS } from '../../formats/wavFile';
@@ -13,6 +12,7 @@ import { ChoiceField } from '../controls/ChoiceField';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { StepperSlider } from '../controls/StepperSlider';
 import { TempoSlider } from '../songs/TempoSlider';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 interface FieldsProps {

@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectDefaultExportOptions, type ExportOptions } from '../../state/export/exportOptions';
 import { selectExportSummary } from '../../state/export/exportSummary';
@@ -8,6 +7,7 @@ import { Button } from '../controls/Button';
 import { ProgressBar } from '../controls/ProgressBar';
 import { Sheet } from '../overlay/Sheet';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import type { TransferSheetProps } from '../transfer/transferProps';
 import { ExportFields } from './ExportFields';

@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ExportResult } from '../../state/export/exportCommands';
 import {
   MAX_EXPORT_BYTES,
@@ -11,6 +10,7 @@ import { AppText } from '../controls/AppText';
 import { MessageCard } from '../controls/MessageCard';
 import { getStripName } from '../practice/getStripName';
 import { formatDuration } from '../songs/songDisplay';
+import { useTranslation } from '../text/useTranslation';
 
 const LIMITS = { minutes: MAX_EXPORT_MINUTES, gigabytes: MAX_EXPORT_BYTES / 1e9 };
 

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { exportFile, type ExportResult } from '../../state/export/exportCommands';
 import type { ExportOptions } from '../../state/export/exportOptions';
 import type { TransferSubject } from '../../state/transfer/transferSlice';
 import { getStripName } from '../practice/getStripName';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 interface ExportRun {
   /** 0 to 100, or null while no export runs. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_VOLUME } from '../../playback/mixer';
 import { Slider, type SliderProps } from '../controls/Slider';
 import { Switch } from '../controls/Switch';
 import { FillIntervalSlider } from '../rhythm/FillIntervalSlider';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 export function GrooveControls(): ReactElement {

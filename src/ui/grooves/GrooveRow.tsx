@@ -1,7 +1,6 @@
 import Metronome from 'lucide-react-native/icons/metronome';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Rhythm } from '../../music/rhythm';
 import { pickRhythm, toggleFavourite } from '../../state/rhythms/rhythmCommands';
 import { selectCurrentRhythm, selectIsFavourite } from '../../state/rhythms/rhythmSelectors';
@@ -9,6 +8,7 @@ import type { RootState } from '../../state/rootReducer';
 import { IconButton } from '../controls/IconButton';
 import { RhythmRow } from '../rhythm/RhythmRow';
 import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 export const GrooveRow = memo(function GrooveRow({ rhythm }: { rhythm: Rhythm }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findStyle } from '../../library/rhythms/catalog';
 import type { Rhythm } from '../../music/rhythm';
 import { AppText } from '../controls/AppText';
-import type { Language } from '../language/resolveLanguage';
 import { describeRhythm } from '../rhythm/describeRhythm';
 import { InstrumentChips } from '../rhythm/InstrumentChips';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { TransferButtons } from '../transfer/TransferButtons';
 
@@ -17,7 +16,7 @@ interface RhythmDetailsProps {
 }
 
 export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const style = findStyle(rhythm.style);
   const { tempoRange } = rhythm;
   return (
@@ -39,7 +38,7 @@ export function RhythmDetails({ rhythm, wheelSize }: RhythmDetailsProps): ReactE
           )}
         </View>
       </View>
-      {style && <AppText>{style.description[i18n.resolvedLanguage as Language]}</AppText>}
+      {style && <AppText>{style.description[language]}</AppText>}
       {style?.evidence === 'unconfirmed' && (
         <AppText variant="caption" color="textMuted">
           {t('grooves.unconfirmedStyle')}

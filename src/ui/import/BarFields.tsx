@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BarChoices, ImportedGroove } from '../../formats/midiImport/convertBar';
 import type { FileBar } from '../../formats/midiImport/fileBars';
 import { hasTripletGrid } from '../../music/meter';
 import { StepperSlider } from '../controls/StepperSlider';
 import { GridControl } from '../editor/sheets/GridControl';
+import { useTranslation } from '../text/useTranslation';
 
 interface BarFieldsProps {
   bars: FileBar[];

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ImportWarning } from '../../formats/midiImport/convertBar';
 import { MessageCard } from '../controls/MessageCard';
+import { useTranslation } from '../text/useTranslation';
 
 interface FitReportProps {
   warnings: ImportWarning[];

@@ -1,11 +1,11 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { pickMidiFile, type PickedMidiFile } from '../../state/import/pickMidiFile';
 import { Button } from '../controls/Button';
 import { createLazySheet } from '../crash/createLazySheet';
 import type { RhythmOpenerProps } from '../editor/editorProps';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 const MidiFileSheet = createLazySheet(() => import('./MidiFileSheet'));
 

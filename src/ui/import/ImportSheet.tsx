@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { convertBar, type BarChoices } from '../../formats/midiImport/convertBar';
 import { readDrumPart, type DrumPart } from '../../formats/midiImport/drumPart';
@@ -16,6 +15,7 @@ import type { RhythmOpenerProps } from '../editor/editorProps';
 import { FooterButton } from '../overlay/FooterButton';
 import { Sheet } from '../overlay/Sheet';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { BarFields } from './BarFields';

@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Rhythm } from '../../music/rhythm';
 import {
   playImportPreview,
@@ -11,6 +10,7 @@ import {
 import { stopPreview } from '../../state/transfer/previewCommands';
 import { FooterButton } from '../overlay/FooterButton';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 /** Loops `rhythm`, follows its changes, and stops it on unmount. */
 export function ListenButton({ rhythm }: { rhythm: Rhythm }): ReactElement {

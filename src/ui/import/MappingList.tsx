@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NoteMapping } from '../../formats/midiImport/convertBar';
 import { listAlternativeStrokes } from '../../library/sounds/catalog';
@@ -10,6 +9,7 @@ import { AppText } from '../controls/AppText';
 import { Field } from '../controls/Field';
 import { Touchable } from '../controls/Touchable';
 import { getInstrumentName, getSoundColor, getSoundName } from '../rhythm/soundDisplay';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { NoteSoundSheet } from './NoteSoundSheet';
 

@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MAX_MIDI_FILE_MEGABYTES,
   MAX_MIDI_TRACK_COUNT,
@@ -12,6 +11,7 @@ import { MessageCard } from '../controls/MessageCard';
 import type { RhythmOpenerProps } from '../editor/editorProps';
 import { FooterButton } from '../overlay/FooterButton';
 import { Sheet } from '../overlay/Sheet';
+import { useTranslation } from '../text/useTranslation';
 import { ImportSheet } from './ImportSheet';
 
 interface MidiFileSheetProps extends RhythmOpenerProps {

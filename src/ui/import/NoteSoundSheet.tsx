@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { NoteMapping } from '../../formats/midiImport/convertBar';
 import { SoundSheet } from '../editor/sheets/SoundSheet';
 import { FooterButton } from '../overlay/FooterButton';
+import { useTranslation } from '../text/useTranslation';
 
 interface NoteSoundSheetProps {
   mapping: NoteMapping;

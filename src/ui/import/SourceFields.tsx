@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DRUM_CHANNEL } from '../../formats/midiFile';
 import type { MidiScore } from '../../formats/midiImport/midiScore';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../formats/midiImport/noteSource';
 import { AppText } from '../controls/AppText';
 import { ChipGroup } from '../editor/controls/ChipGroup';
+import { useTranslation } from '../text/useTranslation';
 import { colors } from '../theme';
 
 const ALL_TRACKS = 'all';

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSetting } from '../storeHooks';
 import { i18n } from '../text/i18n';
-import { resolveLanguage } from './resolveLanguage';
+import { TranslatorContext, type Translator } from '../text/useTranslation';
+import { resolveLanguage, type Language } from './resolveLanguage';
 
 interface LanguageProviderProps {
   languageTags: string[];
@@ -13,15 +13,23 @@ interface LanguageProviderProps {
 export function LanguageProvider({ languageTags, children }: LanguageProviderProps): ReactElement {
   const [setting] = useSetting('language');
   const language = resolveLanguage(setting, languageTags);
-  const requestedLanguage = useRef(i18n.language);
-  const [hasText, setHasText] = useState(language === i18n.language);
+  const [translator, setTranslator] = useState(
+    language === i18n.language ? createTranslator : null,
+  );
 
   useEffect(() => {
     // A redundant change would render every screen again during start-up.
-    if (language === requestedLanguage.current) return;
-    requestedLanguage.current = language;
-    void i18n.changeLanguage(language).then(() => setHasText(true));
-  }, [language]);
+    if (language === translator?.requestedLanguage && language === i18n.language) return;
+    void i18n.changeLanguage(language).then(() => setTranslator(createTranslator));
+  }, [language, translator]);
 
-  return <I18nextProvider i18n={i18n}>{hasText && children}</I18nextProvider>;
+  return <TranslatorContext value={translator}>{translator && children}</TranslatorContext>;
+}
+
+function createTranslator(): Translator {
+  return {
+    t: i18n.getFixedT(i18n.language),
+    language: i18n.resolvedLanguage as Language,
+    requestedLanguage: i18n.language as Language,
+  };
 }

@@ -1,15 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MessageCard } from '../controls/MessageCard';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 export function LanguageSection(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language, requestedLanguage } = useTranslation();
   const [setting, setSetting] = useSetting('language');
-  const hasLoadFailed = i18n.resolvedLanguage !== i18n.language;
+  const hasLoadFailed = language !== requestedLanguage;
   return (
     <SettingsSection title={t('settings.language.title')}>
       <SegmentedControl

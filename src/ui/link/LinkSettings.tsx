@@ -1,7 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openNetworkSettings, requestNetworkAccess } from '../../state/link/linkCommands';
 import { selectLinkStatus, selectPeerCount } from '../../state/link/linkSelectors';
 import { setLinkEnabled } from '../../state/settings/settingsCommands';
@@ -9,6 +8,7 @@ import { Button } from '../controls/Button';
 import { MessageCard } from '../controls/MessageCard';
 import { Switch } from '../controls/Switch';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 export function LinkSettings(): ReactElement {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import Link from 'lucide-react-native/icons/link-2';
 import Unlink from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectLinkStatus, selectPeerCount } from '../../state/link/linkSelectors';
 import { selectSyncMode } from '../../state/settings/settingsSelectors';
 import { AppText } from '../controls/AppText';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors } from '../theme';
 
 export function SyncIndicator(): ReactElement {

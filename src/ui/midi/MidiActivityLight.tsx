@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MidiActivity } from '../../state/midi/midiSlice';
 import { AppText } from '../controls/AppText';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 import { describeTrigger } from './describeTrigger';
 

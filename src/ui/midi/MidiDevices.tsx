@@ -1,7 +1,6 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Cable from 'lucide-react-native/icons/cable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MidiDevice } from '../../ports/midiPort';
 import { setDeviceEnabled, showBluetoothPairing } from '../../state/midi/midiCommands';
@@ -12,6 +11,7 @@ import { Field } from '../controls/Field';
 import { MessageCard } from '../controls/MessageCard';
 import { Switch } from '../controls/Switch';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { MidiActivityLight } from './MidiActivityLight';
 
 export function MidiDevices(): ReactElement {

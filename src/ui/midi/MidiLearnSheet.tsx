@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isPadAction, MIDI_ACTIONS, PAD_ACTIONS, type MidiAction } from '../../midi/controlMap';
 import { forgetTrigger } from '../../state/midi/midiCommands';
@@ -11,6 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { useTriggerLabel } from './useTriggerLabel';
 

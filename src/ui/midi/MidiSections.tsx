@@ -1,6 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MIDI_MODES, PAD_LAYOUTS } from '../../midi/controlMap';
 import { CHANNEL_COUNT } from '../../midi/message';
 import { NOTE_MAP_IDS } from '../../midi/noteMap';
@@ -11,6 +10,7 @@ import { StepperSlider } from '../controls/StepperSlider';
 import { Switch } from '../controls/Switch';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { MidiDevices } from './MidiDevices';
 import { MidiLearnSheet } from './MidiLearnSheet';
 

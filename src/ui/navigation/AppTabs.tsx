@@ -8,7 +8,7 @@ import { GroovesScreen } from '../grooves/GroovesScreen';
 import { useAppDispatch } from '../storeHooks';
 import { colors } from '../theme';
 import { BottomBar } from './BottomBar';
-import { LAZY_SCREENS, useScreenPreloading } from './lazyScreens';
+import { LAZY_SCREENS, usePreloadedTabs } from './lazyScreens';
 import { TabScreenLayout } from './TabScreenLayout';
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
@@ -20,13 +20,16 @@ const NAVIGATION_THEME = {
 
 export function AppTabs(): ReactElement {
   const dispatch = useAppDispatch();
-  useScreenPreloading();
+  const preloadedTabs = usePreloadedTabs();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
         <Tab.Navigator
           tabBar={(props) => <BottomBar {...props} />}
-          screenOptions={{ headerShown: false }}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            lazy: !preloadedTabs.includes(route.name),
+          })}
           screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
           screenListeners={({ route }) => ({ focus: () => dispatch(tabActivated(route.name)) })}
         >

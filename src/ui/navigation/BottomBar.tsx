@@ -1,33 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import Disc3 from 'lucide-react-native/icons/disc-3';
-import Drum from 'lucide-react-native/icons/drum';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import ListMusic from 'lucide-react-native/icons/list-music';
-import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabName } from '../../state/transport/transportSlice';
-import { AppText } from '../controls/AppText';
-import { Touchable } from '../controls/Touchable';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii } from '../theme';
 import { TransportBar } from '../transport/TransportBar';
 import { useWindowLayout } from '../useWindowLayout';
 import { StatusRow } from './StatusRow';
+import { TabButton } from './TabButton';
 import { useDiscardGuard } from './useDiscardGuard';
-
-const TAB_ICONS: Record<TabName, LucideIcon> = {
-  grooves: Drum,
-  songs: ListMusic,
-  pads: LayoutGrid,
-  editor: Disc3,
-  settings: Settings2,
-};
 
 /** Notices, the transport bar and the tabs: everything that stays in view on every tab. */
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
   const { isWide } = useWindowLayout();
   const { requestExit, discardDialog } = useDiscardGuard();
 
@@ -44,26 +27,14 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
           <TransportBar style={isWide && styles.transportColumn} />
           <View role="navigation" style={isWide && styles.tabColumn}>
             <View role="tablist" style={styles.row}>
-              {state.routes.map((route, index) => {
-                const tabName = route.name as TabName;
-                const isSelected = index === state.index;
-                const color = isSelected ? 'accent' : 'textMuted';
-                const Icon = TAB_ICONS[tabName];
-                return (
-                  <Touchable
-                    key={route.key}
-                    role="tab"
-                    aria-selected={isSelected}
-                    onPress={() => openTab(tabName)}
-                    style={styles.tab}
-                  >
-                    <Icon size={22} color={colors[color]} />
-                    <AppText variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                      {t(`common.tabs.${tabName}`)}
-                    </AppText>
-                  </Touchable>
-                );
-              })}
+              {state.routes.map((route, index) => (
+                <TabButton
+                  key={route.key}
+                  tabName={route.name as TabName}
+                  isSelected={index === state.index}
+                  onOpen={openTab}
+                />
+              ))}
             </View>
           </View>
         </View>
@@ -82,12 +53,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   transportColumn: { flex: 1.15 },
   tabColumn: { flex: 1 },
-  tab: {
-    flex: 1,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderRadius: radii.md,
-  },
 });

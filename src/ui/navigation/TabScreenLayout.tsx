@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../crash/CrashBoundary';
+import { inactiveTabStyle, preloadedTabStyle } from '../reactNativeWeb';
 import { colors } from '../theme';
 import { PlayheadContext, STOPPED_PLAYHEAD } from '../usePlayhead';
 
@@ -9,9 +10,12 @@ import { PlayheadContext, STOPPED_PLAYHEAD } from '../usePlayhead';
 export function TabScreenLayout({ children }: { children: ReactNode }): ReactElement {
   const playhead = useContext(PlayheadContext);
   const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  const hiddenStyle = hasBeenFocused ? inactiveTabStyle : preloadedTabStyle;
   return (
     <PlayheadContext value={isFocused ? playhead : STOPPED_PLAYHEAD}>
-      <View role="main" style={styles.screen}>
+      <View role="main" style={[styles.screen, !isFocused && hiddenStyle]}>
         <CrashBoundary>{children}</CrashBoundary>
       </View>
     </PlayheadContext>
@@ -19,5 +23,6 @@ export function TabScreenLayout({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  // A browser would otherwise restyle every view when the navigator changes `pointerEvents`.
+  screen: { flex: 1, backgroundColor: colors.background, pointerEvents: 'auto' },
 });

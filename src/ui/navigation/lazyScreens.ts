@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { createLazyComponent } from '../createLazyComponent';
 
 /** Lets the first screen, the first samples and an immediate Play go first. */
@@ -14,15 +14,28 @@ export const LAZY_SCREENS = {
   ),
 };
 
-/** Loads the other tabs soon after start-up, so that a first visit waits for nothing. */
-export function useScreenPreloading(): void {
+type LazyTabName = keyof typeof LAZY_SCREENS;
+
+/**
+ * Loads the other tabs soon after start-up, and returns those that can be mounted in the background.
+ * A first visit then waits for nothing.
+ */
+export function usePreloadedTabs(): string[] {
+  const [tabNames, setTabNames] = useState<LazyTabName[]>([]);
   useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    // A transition renders in slices, between which input and ticks are handled.
+    const addTab = (tabName: LazyTabName): void =>
+      startTransition(() => setTabNames((previous) => [...previous, tabName]));
+    const timer = setTimeout(() => preloadScreens(addTab), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+  return tabNames;
 }
 
 /** One at a time, so that input is handled in between. A visit to a tab reports its failure. */
-async function preloadScreens(): Promise<void> {
-  for (const screen of Object.values(LAZY_SCREENS)) await Promise.allSettled([screen.preload()]);
+async function preloadScreens(onLoad: (tabName: LazyTabName) => void): Promise<void> {
+  for (const tabName of Object.keys(LAZY_SCREENS) as LazyTabName[]) {
+    const [{ status }] = await Promise.allSettled([LAZY_SCREENS[tabName].preload()]);
+    if (status === 'fulfilled') onLoad(tabName);
+  }
 }

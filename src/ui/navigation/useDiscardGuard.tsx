@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { closeDocument } from '../../state/editor/documentCommands';
 import { selectHasUnsavedChanges } from '../../state/editor/editorSelectors';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 interface DiscardGuard {
   /** Calls `exit` now or, if the editor has unsaved changes, once the user has discarded them. */

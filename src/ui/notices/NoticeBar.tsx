@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../controls/AppText';
 import { MessageCard } from '../controls/MessageCard';
 import { Touchable } from '../controls/Touchable';
 import { Sheet } from '../overlay/Sheet';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { getNoticeTitle } from './getNoticeTitle';

@@ -1,11 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { noticeCleared, type Notice } from '../../state/notices/noticesSlice';
 import { flushRecords } from '../../state/storage/storageCommands';
 import { IconButton } from '../controls/IconButton';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 /** A failed save cannot be dismissed, because the changes are still at risk. */
 export function NoticeButton({ notice }: { notice: Notice }): ReactElement {

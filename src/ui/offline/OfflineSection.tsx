@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   applyUpdate,
   resumeOfflineDownload,
@@ -12,6 +11,7 @@ import { Button } from '../controls/Button';
 import { MessageCard } from '../controls/MessageCard';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 export function OfflineSection(): ReactElement | null {
   const { t } = useTranslation();

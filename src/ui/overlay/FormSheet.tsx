@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../text/useTranslation';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Sheet } from './Sheet';
 import { SheetActions } from './SheetActions';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { safeParse } from 'valibot';
 import { MAX_NAME_LENGTH, nameSchema } from '../../formats/fieldSchemas';
 import { TextField } from '../controls/TextField';
+import { useTranslation } from '../text/useTranslation';
 import { FormSheet } from './FormSheet';
 
 interface NamePromptProps {

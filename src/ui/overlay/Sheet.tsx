@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../controls/AppText';
 import { IconButton } from '../controls/IconButton';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { Overlay } from './OverlayHost';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ButtonProps } from '../controls/Button';
+import { useTranslation } from '../text/useTranslation';
 import { FooterButton } from './FooterButton';
 
 interface SheetActionsProps {

@@ -1,6 +1,5 @@
 import Grid2x2Plus from 'lucide-react-native/icons/grid-2x2-plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { assignPadsFromBank } from '../../state/pads/padCommands';
 import { selectBankRhythms } from '../../state/rhythms/rhythmSelectors';
@@ -9,6 +8,7 @@ import { IconButton } from '../controls/IconButton';
 import { ActionMenu } from '../overlay/ActionMenu';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 /** Assigns all pads from a bank, after a confirmation if any pad is in use. */
 export function AssignBankButton(): ReactElement {

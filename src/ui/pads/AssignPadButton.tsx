@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { PAD_INDICES } from '../../state/pads/padSelectors';
 import { IconButton } from '../controls/IconButton';
 import { ActionMenu } from '../overlay/ActionMenu';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { selectPadName } from './selectPadName';
 
 /** The visible and keyboard alternative to a long press on a pad. */

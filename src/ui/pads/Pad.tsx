@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PAD_ACTIONS } from '../../midi/controlMap';
 import { getBeatsPerBar } from '../../music/meter';
@@ -12,6 +11,7 @@ import { useTriggerLabel } from '../midi/useTriggerLabel';
 import { getCurrentItemProps, NO_PRESS_DELAY_PROPS } from '../reactNativeWeb';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
 import type { PadLayout } from './padLayout';

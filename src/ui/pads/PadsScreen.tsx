@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { assignPad } from '../../state/pads/padCommands';
 import { selectPadRhythm, selectPadRhythmId } from '../../state/pads/padSelectors';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { FooterButton } from '../overlay/FooterButton';
 import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { AssignBankButton } from './AssignBankButton';
 import { AssignPadButton } from './AssignPadButton';
 import { PadGrid } from './PadGrid';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   requestEnding,
@@ -10,6 +9,7 @@ import { fillNextChangeSet } from '../../state/transport/transportSlice';
 import { Button } from '../controls/Button';
 import { Switch } from '../controls/Switch';
 import { useAppDispatch, useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 

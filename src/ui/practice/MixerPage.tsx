@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listAudibleStripIds, listStripIds } from '../../playback/instrumentMix';
 import { resetMix } from '../../state/practice/mixCommands';
 import { selectInstrumentMix, selectMutedStripIds } from '../../state/practice/practiceSelectors';
@@ -8,6 +7,7 @@ import { selectShownRhythm } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { MixerStrip } from './MixerStrip';
 
 export function MixerPage(): ReactElement {

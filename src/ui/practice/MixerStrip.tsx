@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findInstrument } from '../../library/sounds/catalog';
 import type { Rhythm } from '../../music/rhythm';
@@ -11,6 +10,7 @@ import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { Slider } from '../controls/Slider';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, familyColors, radii, spacing } from '../theme';
 import { getStripName } from './getStripName';
 

@@ -1,7 +1,7 @@
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../controls/IconButton';
+import { useTranslation } from '../text/useTranslation';
 import { PracticeSheet } from './PracticeSheet';
 
 export function PracticeButton(): ReactElement {

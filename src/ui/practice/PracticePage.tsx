@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import {
@@ -12,6 +11,7 @@ import { ChoiceField } from '../controls/ChoiceField';
 import { StepperSlider } from '../controls/StepperSlider';
 import { Switch } from '../controls/Switch';
 import { useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 const COUNT_IN_CHOICES = Array.from({ length: MAX_COUNT_IN_BARS + 1 }, (_, barCount) => barCount);

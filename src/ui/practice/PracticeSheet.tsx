@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Deferred } from '../controls/Deferred';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Sheet } from '../overlay/Sheet';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { PlayButton } from '../transport/PlayButton';
 import { useWindowLayout } from '../useWindowLayout';
@@ -61,7 +62,7 @@ export function PracticeSheet({ initialPage, onClose }: PracticeSheetProps): Rea
 function Page({ name }: { name: PracticePageName }): ReactElement {
   return (
     <ScrollView style={styles.flexible} contentContainerStyle={styles.content}>
-      {name === 'mixer' ? <MixerPage /> : <PracticePage />}
+      <Deferred>{name === 'mixer' ? <MixerPage /> : <PracticePage />}</Deferred>
     </ScrollView>
   );
 }

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { selectMutedStripIds } from '../../state/practice/practiceSelectors';
 import type { RootState } from '../../state/rootReducer';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { getStripName } from './getStripName';
 import { PracticeSheet, type PracticePageName } from './PracticeSheet';

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BROWSER_BANK_IDS, type BrowserBankId } from '../../state/settings/settingsSchema';
 import { Chip } from '../controls/Chip';
 import { useChipInView } from '../controls/useChipInView';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_FILL_EVERY } from '../../formats/fieldSchemas';
 import { Slider, type SliderProps } from '../controls/Slider';
+import { useTranslation } from '../text/useTranslation';
 
 export function FillIntervalSlider(
   props: Pick<SliderProps, 'value' | 'onChange' | 'style'>,

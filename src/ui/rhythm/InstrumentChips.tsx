@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { auditionSound } from '../../state/transport/transportCommands';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { getInstrumentName, getSoundColor, getSoundName } from './soundDisplay';
 

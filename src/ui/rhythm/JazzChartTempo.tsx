@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findStyle } from '../../library/rhythms/catalog';
 import type { Rhythm } from '../../music/rhythm';
 import { AppText } from '../controls/AppText';
+import { useTranslation } from '../text/useTranslation';
 
 interface JazzChartTempoProps {
   bpm: number;

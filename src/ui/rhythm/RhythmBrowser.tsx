@@ -1,13 +1,13 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, type ReactElement } from 'react';
 import type { Rhythm } from '../../music/rhythm';
 import { searchRhythms } from '../../state/rhythms/rhythmSearch';
 import { selectAllRhythms, selectBankRhythms } from '../../state/rhythms/rhythmSelectors';
 import { EmptyState } from '../controls/EmptyState';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { BankSelector, type BankSelectorProps } from './BankSelector';
 import { RhythmList } from './RhythmList';
 
@@ -18,22 +18,37 @@ interface RhythmBrowserProps extends BankSelectorProps {
   renderRow(rhythm: Rhythm): ReactElement;
 }
 
-export function RhythmBrowser({
+/** The chips and the search field answer at once, and the list follows in a background render. */
+export function RhythmBrowser({ onBankChange, ...listProps }: RhythmBrowserProps): ReactElement {
+  const bankId = useDeferredValue(listProps.bankId);
+  const query = useDeferredValue(listProps.query);
+  return (
+    <>
+      {query.trim() === '' && (
+        <BankSelector bankId={listProps.bankId} onBankChange={onBankChange} />
+      )}
+      <BrowserList
+        bankId={bankId}
+        query={query}
+        currentRhythmId={listProps.currentRhythmId}
+        renderRow={listProps.renderRow}
+      />
+    </>
+  );
+}
+
+function BrowserList({
   bankId,
-  onBankChange,
   query,
   currentRhythmId,
   renderRow,
-}: RhythmBrowserProps): ReactElement {
+}: Omit<RhythmBrowserProps, 'onBankChange'>): ReactElement {
   const { t } = useTranslation();
   const isSearching = query.trim() !== '';
   const candidates = useAppSelector((state) =>
     isSearching ? selectAllRhythms(state) : selectBankRhythms(state, bankId),
   );
-  const rhythms = useMemo(
-    () => (isSearching ? searchRhythms(candidates, query) : candidates),
-    [candidates, isSearching, query],
-  );
+  const rhythms = isSearching ? searchRhythms(candidates, query) : candidates;
 
   function renderEmptyState(): ReactElement {
     if (isSearching)
@@ -43,17 +58,14 @@ export function RhythmBrowser({
     return <EmptyState icon={Disc3} message={t('grooves.empty.user')} />;
   }
 
+  // The key resets the scroll position.
   return (
-    <>
-      {!isSearching && <BankSelector bankId={bankId} onBankChange={onBankChange} />}
-      {/* The key resets the scroll position. */}
-      <RhythmList
-        key={isSearching ? 'search' : bankId}
-        rhythms={rhythms}
-        currentRhythmId={isSearching ? undefined : currentRhythmId}
-        renderRow={renderRow}
-        emptyState={renderEmptyState()}
-      />
-    </>
+    <RhythmList
+      key={isSearching ? 'search' : bankId}
+      rhythms={rhythms}
+      currentRhythmId={isSearching ? undefined : currentRhythmId}
+      renderRow={renderRow}
+      emptyState={renderEmptyState()}
+    />
   );
 }

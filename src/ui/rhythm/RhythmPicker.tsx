@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
+import { Deferred } from '../controls/Deferred';
 import { TextField } from '../controls/TextField';
 import { Sheet } from '../overlay/Sheet';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { RhythmBrowser } from './RhythmBrowser';
 import { RhythmRow } from './RhythmRow';
@@ -36,18 +37,20 @@ export function RhythmPicker({
         onChangeText={setQuery}
         style={styles.search}
       />
-      <RhythmBrowser
-        bankId={bankId}
-        onBankChange={setBankId}
-        query={query}
-        renderRow={(rhythm) => (
-          <RhythmRow
-            rhythm={rhythm}
-            highlight={rhythm.id === currentRhythm?.id ? 'current' : undefined}
-            onPress={() => onPick(rhythm)}
-          />
-        )}
-      />
+      <Deferred>
+        <RhythmBrowser
+          bankId={bankId}
+          onBankChange={setBankId}
+          query={query}
+          renderRow={(rhythm) => (
+            <RhythmRow
+              rhythm={rhythm}
+              highlight={rhythm.id === currentRhythm?.id ? 'current' : undefined}
+              onPress={() => onPick(rhythm)}
+            />
+          )}
+        />
+      </Deferred>
     </Sheet>
   );
 }

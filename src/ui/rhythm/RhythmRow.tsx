@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
 import { AppText } from '../controls/AppText';
 import { Touchable } from '../controls/Touchable';
 import { getCurrentItemProps } from '../reactNativeWeb';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 import { describeRhythm } from './describeRhythm';
 import { RhythmWheel } from './RhythmWheel';

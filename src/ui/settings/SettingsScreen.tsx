@@ -1,5 +1,4 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AudioSection } from '../audio/AudioSection';
 import { ScreenHeader } from '../controls/ScreenHeader';
@@ -7,6 +6,7 @@ import { LanguageSection } from '../language/LanguageSection';
 import { MidiSections } from '../midi/MidiSections';
 import { OfflineSection } from '../offline/OfflineSection';
 import { BackupSection } from '../sharing/BackupSection';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { SoundSetSection } from './SoundSetSection';

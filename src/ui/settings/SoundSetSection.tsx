@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SOUND_SETS } from '../../library/sounds/soundSets';
 import { selectSoundSetSoundIds } from '../../state/midi/soundModuleSelectors';
@@ -8,6 +7,7 @@ import { AppText } from '../controls/AppText';
 import { Chip } from '../controls/Chip';
 import { InstrumentChips } from '../rhythm/InstrumentChips';
 import { useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { SettingsSection } from './SettingsSection';
 

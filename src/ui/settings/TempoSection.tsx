@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setMidiClockMode } from '../../state/settings/settingsCommands';
 import {
   MAX_EXTRA_LATENCY_MS,
@@ -11,6 +10,7 @@ import { Field } from '../controls/Field';
 import { StepperSlider } from '../controls/StepperSlider';
 import { LinkSettings } from '../link/LinkSettings';
 import { useAppDispatch, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { TempoLockSwitch } from '../transport/TempoLockSwitch';
 import { SettingsSection } from './SettingsSection';
 

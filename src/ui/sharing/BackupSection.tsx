@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DocumentSource } from '../../state/sharing/readDocument';
 import { pickDocumentFile } from '../../state/sharing/sourceCommands';
@@ -7,6 +6,7 @@ import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { SettingsSection } from '../settings/SettingsSection';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { LazyDocumentSheet } from './LazyDocumentSheet';
 import { LinkPrompt } from './LinkPrompt';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONFLICT_POLICIES, type ConflictPolicy } from '../../state/sharing/mergeItems';
 import type { MusicMerge } from '../../state/sharing/mergeMusic';
 import { AppText } from '../controls/AppText';
 import { SegmentedControl } from '../controls/SegmentedControl';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 const MAX_NAME_COUNT = 8;

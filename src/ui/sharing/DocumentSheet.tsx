@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Backup } from '../../formats/backupFile';
 import type { SharedMusic } from '../../formats/sharedMusic';
 import { readDocument, type DocumentSource } from '../../state/sharing/readDocument';
 import { Sheet } from '../overlay/Sheet';
+import { useTranslation } from '../text/useTranslation';
 import { colors } from '../theme';
 import { getProblem, type Problem } from './ProblemText';
 import { RestoreSheet } from './RestoreSheet';

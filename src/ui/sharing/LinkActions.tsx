@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createShareLink } from '../../state/sharing/outgoingCommands';
 import { getShareLinks } from '../../state/sharing/sourceCommands';
 import type { TransferSubject } from '../../state/transfer/transferSlice';
@@ -10,6 +9,7 @@ import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { TextField } from '../controls/TextField';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { getProblem, ProblemText, type Problem } from './ProblemText';
 
 /** Characters. Several messengers limit a message to about this length. */

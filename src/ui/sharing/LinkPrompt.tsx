@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../controls/TextField';
 import { Sheet } from '../overlay/Sheet';
 import { SheetActions } from '../overlay/SheetActions';
+import { useTranslation } from '../text/useTranslation';
 
 interface LinkPromptProps {
   onSubmit(text: string): void;

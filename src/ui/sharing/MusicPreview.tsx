@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findBuiltInRhythm } from '../../library/rhythms/catalog';
 import type { Rhythm } from '../../music/rhythm';
@@ -11,6 +10,7 @@ import { InstrumentChips } from '../rhythm/InstrumentChips';
 import { RhythmWheel } from '../rhythm/RhythmWheel';
 import { describePart, describeSong, getPartTitle } from '../songs/songDisplay';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 const MAX_LISTED_PART_COUNT = 24;

@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DocumentError, type DocumentProblem } from '../../formats/documentError';
 import { MessageCard } from '../controls/MessageCard';
+import { useTranslation } from '../text/useTranslation';
 
 type PlatformProblemType = 'readFailed' | 'writeFailed' | 'sendFailed' | 'storageFull';
 

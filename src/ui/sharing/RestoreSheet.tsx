@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../formats/backupFile';
 import type { ConflictPolicy } from '../../state/sharing/mergeItems';
 import {
@@ -12,6 +11,7 @@ import { Switch } from '../controls/Switch';
 import { Sheet } from '../overlay/Sheet';
 import { SheetActions } from '../overlay/SheetActions';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { ConflictChoice } from './ConflictChoice';
 import { RestoreSummary } from './RestoreSummary';
 import { ResultSheet, StorageFullSheet } from './ResultSheet';
@@ -24,7 +24,7 @@ interface RestoreSheetProps {
 
 /** Shows what a restore will change. By default it replaces nothing that the user has set. */
 export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const dispatch = useAppDispatch();
   const [policy, setPolicy] = useState<ConflictPolicy>('keepBoth');
   const plan = useMemo(() => dispatch(planRestore(backup, policy)), [backup, dispatch, policy]);
@@ -44,7 +44,7 @@ export function RestoreSheet({ backup, onClose }: RestoreSheetProps): ReactEleme
   const hasChanges = listRestoreChanges(plan, choices).length > 0;
   const padNumbers = plan.assignedPadChanges.map(({ id }) => Number(id) + 1);
   const settingCount = plan.settingChanges.length;
-  const date = new Date(backup.createdAt).toLocaleDateString(i18n.language, { dateStyle: 'long' });
+  const date = new Date(backup.createdAt).toLocaleDateString(language, { dateStyle: 'long' });
   return (
     <Sheet
       title={t('sharing.restore.title')}

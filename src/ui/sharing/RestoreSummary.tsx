@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MERGE_OUTCOMES, type MergedItem, type MergeOutcome } from '../../state/sharing/mergeItems';
 import type { RestoreChoices, RestorePlan } from '../../state/sharing/restoreCommands';
 import { AppText } from '../controls/AppText';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 
 interface RestoreSummaryProps {

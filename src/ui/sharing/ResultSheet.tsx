@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../controls/AppText';
 import { Sheet } from '../overlay/Sheet';
+import { useTranslation } from '../text/useTranslation';
 import { ProblemText, type Problem } from './ProblemText';
 
 interface ResultSheetProps {

@@ -1,10 +1,10 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { deliverSharedFile } from '../../state/sharing/outgoingCommands';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import type { TransferSheetProps } from '../transfer/transferProps';
 import { LinkActions } from './LinkActions';
 import { getProblem, ProblemText, type Problem } from './ProblemText';

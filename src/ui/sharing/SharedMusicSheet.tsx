@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SharedMusic } from '../../formats/sharedMusic';
 import {
   createPreview,
@@ -13,6 +12,7 @@ import { selectIsPreviewPlaying, stopPreview } from '../../state/transfer/previe
 import { FooterButton } from '../overlay/FooterButton';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { RhythmPreview, SongPreview } from './MusicPreview';
 import { ResultSheet, StorageFullSheet } from './ResultSheet';
 import { UnknownSoundsText } from './UnknownSoundsText';

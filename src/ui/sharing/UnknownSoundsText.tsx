@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findSound } from '../../library/sounds/catalog';
 import type { Rhythm } from '../../music/rhythm';
 import { MessageCard } from '../controls/MessageCard';
+import { useTranslation } from '../text/useTranslation';
 
 /** Warns of rows whose sound this release lacks. They are kept, for a release that has it. */
 export function UnknownSoundsText({ rhythms }: { rhythms: Rhythm[] }): ReactElement | null {

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Song } from '../../music/song';
 import { getNewPartSettings, type PartSettings } from '../../music/songEdits';
@@ -8,6 +7,7 @@ import { selectCurrentRhythm } from '../../state/rhythms/rhythmSelectors';
 import { addPart } from '../../state/songs/partCommands';
 import { Button } from '../controls/Button';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { PartSheet } from './PartSheet';
 
 interface AddPartButtonProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_NAME_LENGTH, MAX_PART_BARS } from '../../formats/fieldSchemas';
 import { findStyle } from '../../library/rhythms/catalog';
@@ -9,6 +8,7 @@ import { AppText } from '../controls/AppText';
 import { Chip } from '../controls/Chip';
 import { Switch } from '../controls/Switch';
 import { TextField } from '../controls/TextField';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { StepperSlider } from '../controls/StepperSlider';
 import { TempoHints, TempoSlider } from './TempoSlider';

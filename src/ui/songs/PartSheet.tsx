@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Song } from '../../music/song';
@@ -9,6 +8,7 @@ import { selectSongTempo } from '../../state/songs/songSelectors';
 import { Slider } from '../controls/Slider';
 import { FillIntervalSlider } from '../rhythm/FillIntervalSlider';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { FormSheet } from '../overlay/FormSheet';
 import { BarsField, LabelField, PartTempoField } from './PartFields';

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
 import { auditionPart } from '../../state/songs/partCommands';
@@ -12,6 +11,7 @@ import { IconButton } from '../controls/IconButton';
 import { RhythmPicker } from '../rhythm/RhythmPicker';
 import { RhythmRow } from '../rhythm/RhythmRow';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii } from '../theme';
 
 interface RhythmFieldProps {

@@ -3,16 +3,17 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Song } from '../../music/song';
 import { selectPlayingPartId } from '../../state/songs/songSelectors';
 import { playSong } from '../../state/transport/transportCommands';
 import { Button } from '../controls/Button';
+import { Deferred } from '../controls/Deferred';
 import { EmptyState } from '../controls/EmptyState';
 import { IconButton } from '../controls/IconButton';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { AddPartButton } from './AddPartButton';
@@ -44,19 +45,25 @@ export function SongDetail({ song, onBack }: SongDetailProps): ReactElement {
       ) : (
         <>
           <SongTimeline song={song} />
-          <PartList song={song} selectedPartId={selectedPartId} onSelectPart={setSelectedPartId} />
+          <Deferred placeholder={<View style={styles.flexible} />}>
+            <PartList
+              song={song}
+              selectedPartId={selectedPartId}
+              onSelectPart={setSelectedPartId}
+            />
+          </Deferred>
         </>
       )}
       {!isWide && <SongPerformanceButtons />}
       <View style={styles.footer}>
-        <AddPartButton song={song} onAdded={setSelectedPartId} style={styles.button} />
+        <AddPartButton song={song} onAdded={setSelectedPartId} style={styles.flexible} />
         <Button
           label={t('songs.preview')}
           icon={Play}
           tone={isPlayable && playingPartId === null ? 'accent' : 'neutral'}
           disabled={!isPlayable}
           onPress={() => dispatch(playSong(song.id))}
-          style={styles.button}
+          style={styles.flexible}
         />
       </View>
     </>
@@ -103,5 +110,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
-  button: { flex: 1 },
+  flexible: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Song } from '../../music/song';
 import {
   changeSong,
@@ -16,6 +15,7 @@ import { selectOrderedSongIds, selectSong } from '../../state/songs/songSelector
 import { ActionMenu, type MenuAction } from '../overlay/ActionMenu';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { useTransferActions } from '../transfer/useTransferActions';
 import { createMoveActions } from './moveActions';
 import { NamePrompt } from '../overlay/NamePrompt';

@@ -1,7 +1,6 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { addSong, moveSong } from '../../state/songs/songCommands';
 import { selectOrderedSongIds } from '../../state/songs/songSelectors';
@@ -10,6 +9,7 @@ import { EmptyState } from '../controls/EmptyState';
 import { IconButton } from '../controls/IconButton';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { ReorderableList, type ReorderableRowProps } from './ReorderableList';
 import { SongDialogs, type SongDialog } from './SongDialogs';
 import { NamePrompt } from '../overlay/NamePrompt';

@@ -1,6 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   requestEnding,
@@ -9,6 +8,7 @@ import {
 } from '../../state/transport/transportCommands';
 import { Button } from '../controls/Button';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 /** Shown only while a song plays. */

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Song } from '../../music/song';
 import { pickSong } from '../../state/songs/songCommands';
@@ -8,6 +7,7 @@ import { selectPlayingPartId, selectSong } from '../../state/songs/songSelectors
 import { AppText } from '../controls/AppText';
 import { IconButton } from '../controls/IconButton';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import type { ReorderableRowProps } from './ReorderableList';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Song } from '../../music/song';
 import { changeSong } from '../../state/songs/songCommands';
 import { selectSongTempo } from '../../state/songs/songSelectors';
 import { Switch } from '../controls/Switch';
 import { Sheet } from '../overlay/Sheet';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { TempoHints, TempoSlider } from './TempoSlider';
 import { useSongLayout } from './useSongLayout';
 

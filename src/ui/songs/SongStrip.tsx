@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Song } from '../../music/song';
 import { getSegmentProgress, type SongLayout, type SongSegment } from '../../music/songLayout';
 import { selectPlayingPartId } from '../../state/songs/songSelectors';
-import { movingViewStyle } from '../reactNativeWeb';
+import { BarCursor } from '../controls/BarCursor';
 import { useAppSelector } from '../storeHooks';
 import { colors } from '../theme';
 import { usePlayhead } from '../usePlayhead';
@@ -68,12 +68,16 @@ function PlayheadBlock({ segment, color }: BlockProps): ReactElement {
 
 /** Moves by a transform, which needs no layout. A percentage refers to the moved view's width. */
 function BlockCursor({ segment }: { segment: SongSegment }): ReactElement {
-  const progress = usePlayhead(({ bar, stepIndex }) => getSegmentProgress(segment, bar, stepIndex));
-  const translateX = `${100 * (progress ?? 0)}%` as const;
+  const startProgress = usePlayhead(({ bar }) => getSegmentProgress(segment, bar, 0)) ?? 0;
+  const { stepsPerBar } = segment.rhythm;
+  const positions = Array.from({ length: stepsPerBar }, (_, stepIndex) => {
+    const progress = Math.min(1, startProgress + stepIndex / stepsPerBar / segment.barCount);
+    return { translateX: `${100 * progress}%` as const };
+  });
   return (
-    <View style={[styles.cursorArea, movingViewStyle, { transform: [{ translateX }] }]}>
+    <BarCursor positions={positions} style={styles.cursorArea}>
       <View style={styles.cursor} />
-    </View>
+    </BarCursor>
   );
 }
 

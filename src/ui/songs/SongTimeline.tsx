@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Song } from '../../music/song';
 import { getElapsedSeconds, type SongLayout } from '../../music/songLayout';
 import { AppText } from '../controls/AppText';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
 import { useWindowLayout } from '../useWindowLayout';

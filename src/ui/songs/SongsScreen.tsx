@@ -1,10 +1,10 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectCurrentSong, selectOrderedSongs } from '../../state/songs/songSelectors';
 import { EmptyState } from '../controls/EmptyState';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, spacing } from '../theme';
 import { useWindowLayout } from '../useWindowLayout';
 import { SongDetail } from './SongDetail';

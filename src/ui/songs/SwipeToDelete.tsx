@@ -1,9 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { clamp } from '../../music/math';
+import { verticalScrollStyle } from '../reactNativeWeb';
 import { colors, radii, spacing } from '../theme';
 import { useWebEventFilter } from './useWebEventFilter';
+
+/** Distances are in points. */
+const START_DISTANCE = 10;
+const DELETE_DISTANCE = 40;
+const MAX_DISTANCE = 80;
+const RETURN_ANIMATION = { toValue: 0, duration: 120, useNativeDriver: Platform.OS !== 'web' };
 
 interface SwipeToDeleteProps {
   isEnabled: boolean;
@@ -12,57 +19,83 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
+/** Uses the responder system, because a gesture handler for each row doubles a list's mount time. */
 export function SwipeToDelete({ isEnabled, onSwipe, children }: SwipeToDeleteProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+  const touchRef = useRef({ pageX: 0, pageY: 0, distance: 0 });
   const isClickSuppressedRef = useRef(false);
-  const attachContent = useWebEventFilter('click', 'stopPropagation', isClickSuppressedRef);
+  const attachRow = useWebEventFilter('click', 'stopPropagation', isClickSuppressedRef);
 
-  /** A browser follows the release of a mouse swipe with a click, in the same task. */
-  function suppressClick(): void {
+  function recordTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+    touchRef.current = { pageX, pageY, distance: 0 };
+    return false;
+  }
+
+  function isSwipe({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+    const touch = touchRef.current;
+    const minDistance = Math.max(START_DISTANCE, Math.abs(pageY - touch.pageY));
+    return isEnabled && touch.pageX - pageX > minDistance;
+  }
+
+  /** The result keeps Android's scroll view from taking the touch. */
+  function startSwipe(): boolean {
+    setIsSwiping(true);
+    return true;
+  }
+
+  function moveRow({ nativeEvent: { pageX } }: GestureResponderEvent): void {
+    const distance = clamp(touchRef.current.pageX - pageX, 0, MAX_DISTANCE);
+    touchRef.current.distance = distance;
+    translateX.setValue(-distance);
+  }
+
+  function returnRow(): void {
+    Animated.timing(translateX, RETURN_ANIMATION).start(({ finished }) => setIsSwiping(!finished));
+  }
+
+  function finishSwipe(): void {
+    // A browser follows the release of a mouse swipe with a click, in the same task.
     isClickSuppressedRef.current = true;
     setTimeout(() => {
       isClickSuppressedRef.current = false;
     }, 0);
-  }
-
-  function finishSwipe(): void {
-    suppressClick();
-    swipeableRef.current?.close();
-    onSwipe();
+    returnRow();
+    if (touchRef.current.distance >= DELETE_DISTANCE) onSwipe();
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      overshootFriction={4}
-      renderRightActions={renderDeleteIcon}
-      onSwipeableWillOpen={finishSwipe}
-      onSwipeableWillClose={suppressClick}
-      containerStyle={styles.container}
-      childrenContainerStyle={styles.container}
+    <View
+      ref={attachRow}
+      onStartShouldSetResponderCapture={recordTouch}
+      onMoveShouldSetResponderCapture={isSwipe}
+      onResponderGrant={startSwipe}
+      onResponderMove={moveRow}
+      onResponderRelease={finishSwipe}
+      onResponderTerminationRequest={() => false}
+      onResponderTerminate={returnRow}
+      style={[styles.row, verticalScrollStyle]}
     >
-      <View ref={attachContent} style={styles.container}>
+      {isSwiping && (
+        <View aria-hidden style={styles.deleteIcon}>
+          <Trash size={22} color={colors.onAccent} />
+        </View>
+      )}
+      <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
         {children}
-      </View>
-    </Swipeable>
-  );
-}
-
-function renderDeleteIcon(): ReactElement {
-  return (
-    <View aria-hidden style={styles.deleteIcon}>
-      <Trash size={22} color={colors.onAccent} />
+      </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A dragged row grows beyond its container.
-  container: { flex: 1, overflow: 'visible' },
+  row: { flex: 1 },
   deleteIcon: {
-    width: 72,
-    margin: spacing.xs,
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    bottom: spacing.xs,
+    width: MAX_DISTANCE - 2 * spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.lg,

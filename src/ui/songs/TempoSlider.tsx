@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Rhythm } from '../../music/rhythm';
 import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import { AppText } from '../controls/AppText';
 import type { SliderProps } from '../controls/Slider';
 import { JazzChartTempo } from '../rhythm/JazzChartTempo';
 import { StepperSlider } from '../controls/StepperSlider';
+import { useTranslation } from '../text/useTranslation';
 
 export function TempoSlider(
   props: Pick<SliderProps, 'label' | 'value' | 'onChange'>,

@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useTranslation } from 'react-i18next';
 import { transferSheetSet, type TransferSubject } from '../../state/transfer/transferSlice';
 import type { MenuAction } from '../overlay/ActionMenu';
 import { useAppDispatch } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 export function useTransferActions(subject: TransferSubject): MenuAction[] {
   const { t } = useTranslation();

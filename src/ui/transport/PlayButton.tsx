@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { togglePlayback } from '../../state/transport/transportCommands';
 import { selectIsPlaying, selectTransportRhythm } from '../../state/transport/transportSelectors';
 import { IconButton } from '../controls/IconButton';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, TOUCH_TARGET_SIZE } from '../theme';
 
 export function PlayButton({ size = TOUCH_TARGET_SIZE }: { size?: number }): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getBeatsPerBar } from '../../music/meter';
 import { selectTransportRhythm } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
+import { BarCursor } from '../controls/BarCursor';
 import { SyncIndicator } from '../link/SyncIndicator';
-import { movingViewStyle } from '../reactNativeWeb';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
 
@@ -65,16 +65,14 @@ function BeatIndicator(): ReactElement {
 
 /** Covers one of the dots. Moving it is cheaper than repainting two of them. */
 function CurrentBeat(): ReactElement | null {
-  const currentBeatIndex = usePlayhead(({ bar, beatIndex, beatsUntilStart }) =>
-    bar.section === 'audition' || beatsUntilStart > 0 ? null : beatIndex,
+  const beatCount = usePlayhead(({ bar, beatsUntilStart }) =>
+    bar.section === 'audition' || beatsUntilStart > 0 ? null : getBeatsPerBar(bar.rhythm.timeSig),
   );
-  if (currentBeatIndex === null) return null;
-  const translateX = currentBeatIndex * (DOT_SIZE + DOT_GAP);
-  return (
-    <View
-      style={[styles.beat, styles.currentBeat, movingViewStyle, { transform: [{ translateX }] }]}
-    />
-  );
+  if (beatCount === null) return null;
+  const positions = Array.from({ length: beatCount }, (_, beatIndex) => ({
+    translateX: beatIndex * (DOT_SIZE + DOT_GAP),
+  }));
+  return <BarCursor positions={positions} style={[styles.beat, styles.currentBeat]} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import { adjustTempo } from '../../state/settings/settingsCommands';
@@ -11,6 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { useAdjustableValue } from '../controls/useAdjustableValue';
 import { freeDragStyle } from '../reactNativeWeb';
 import { useAppDispatch, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { colors, radii, TOUCH_TARGET_SIZE } from '../theme';
 import { TempoSheet } from './TempoSheet';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { is } from 'valibot';
 import { bpmSchema } from '../../formats/fieldSchemas';
@@ -7,6 +6,7 @@ import { MAX_BPM, MIN_BPM } from '../../music/tempo';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { TextField } from '../controls/TextField';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 
 interface TempoFieldProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Switch } from '../controls/Switch';
 import { useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 
 export function TempoLockSwitch(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addTap, getTappedTempo } from '../../music/tempo';
 import { selectTransportRhythm } from '../../state/transport/transportSelectors';
@@ -9,6 +8,7 @@ import { Sheet } from '../overlay/Sheet';
 import { PracticeSheet } from '../practice/PracticeSheet';
 import { JazzChartTempo } from '../rhythm/JazzChartTempo';
 import { useAppSelector, useSetting } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { TempoField } from './TempoField';
 import { TempoLockSwitch } from './TempoLockSwitch';
 

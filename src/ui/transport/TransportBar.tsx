@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   selectTransportRhythm,
@@ -7,6 +6,7 @@ import {
 } from '../../state/transport/transportSelectors';
 import { AppText } from '../controls/AppText';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../text/useTranslation';
 import { spacing } from '../theme';
 import { PlayButton } from './PlayButton';
 import { PositionDisplay } from './PositionDisplay';

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_ROW_COUNT } from '../../../music/rhythm';
 import { Button, type ButtonProps } from '../../controls/Button';
+import { useTranslation } from '../../text/useTranslation';
 import type { SheetOpenerProps } from '../editorProps';
 
 interface AddRowButtonProps extends SheetOpenerProps, Pick<ButtonProps, 'style'> {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countHits, createEuclideanPhrase } from '../../../music/edits/phraseEdits';
 import type { Phrase } from '../../../music/phrase';
 import { applyPhraseEdit } from '../../../state/editor/editCommands';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { EditSlider } from './EditSlider';
 
 /** `phrase` is that of the selected row. */

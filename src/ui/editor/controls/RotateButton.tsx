@@ -1,11 +1,11 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { rotateSelectedRow } from '../../../state/editor/editCommands';
 import { IconButton } from '../../controls/IconButton';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 
 interface RotateButtonProps {
   stepCount: 1 | -1;

@@ -1,36 +1,30 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { BarCursor, type CursorPosition } from '../../controls/BarCursor';
 import { MotionView } from '../../controls/MotionView';
-import { movingViewStyle } from '../../reactNativeWeb';
-import { useCursorStep } from '../useCursorStep';
+import { useCursorStepCount } from '../useCursorStepCount';
 
 interface StepCursorProps {
   /** Returns null for a step that is out of view. */
-  getPosition(stepIndex: number): { translateX: number } | { rotate: string } | null;
+  getPosition(stepIndex: number): CursorPosition;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Fades its children in, then moves them to each step in a jump. A glide would trail the sound. */
+/** Fades its children in when the selected bar plays, and moves them to each of its steps. */
 export function StepCursor({ getPosition, style, children }: StepCursorProps): ReactElement | null {
-  const stepIndex = useCursorStep();
-  const position = stepIndex === null ? null : getPosition(stepIndex);
-  if (!position) return null;
+  const stepCount = useCursorStepCount();
+  if (stepCount === null) return null;
+  const positions = Array.from({ length: stepCount }, (_, stepIndex) => getPosition(stepIndex));
   return (
-    <View testID="step-cursor" style={[style, movingViewStyle, { transform: [position] }]}>
-      <FadeIn>{children}</FadeIn>
-    </View>
+    <BarCursor testID="step-cursor" positions={positions} style={style}>
+      <MotionView
+        from={{ opacity: 0.3 }}
+        animate={{ opacity: 1 }}
+        transition={{ opacity: { type: 'timing', duration: 60 } }}
+      >
+        {children}
+      </MotionView>
+    </BarCursor>
   );
 }
-
-const FadeIn = memo(function FadeIn({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <MotionView
-      from={{ opacity: 0.3 }}
-      animate={{ opacity: 1 }}
-      transition={{ opacity: { type: 'timing', duration: 60 } }}
-    >
-      {children}
-    </MotionView>
-  );
-});

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectionChanged } from '../../../state/editor/editorSlice';
+import { BarCursor } from '../../controls/BarCursor';
 import { Touchable } from '../../controls/Touchable';
-import { movingViewStyle } from '../../reactNativeWeb';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import type { BarRow } from '../barRows';
 import { PhraseChart } from '../controls/PhraseChart';
-import { useCursorStep } from '../useCursorStep';
+import { useCursorStepCount } from '../useCursorStepCount';
 import { GROUP_GAP } from './gridLayout';
 
 interface PageProps {
@@ -62,18 +62,15 @@ export function BarOverview({
 }
 
 function PageCursor({ pageLength, firstStepIndex }: PageProps): ReactElement | null {
-  const stepIndex = useCursorStep();
-  if (stepIndex === null || stepIndex < firstStepIndex || stepIndex >= firstStepIndex + pageLength)
-    return null;
-  const translateX = `${100 * (stepIndex - firstStepIndex)}%` as const;
+  const stepCount = useCursorStepCount();
+  if (stepCount === null) return null;
+  const positions = Array.from({ length: stepCount }, (_, stepIndex) => {
+    const columnIndex = stepIndex - firstStepIndex;
+    const isOnPage = columnIndex >= 0 && columnIndex < pageLength;
+    return isOnPage ? { translateX: `${100 * columnIndex}%` as const } : null;
+  });
   return (
-    <View
-      style={[
-        styles.cursor,
-        movingViewStyle,
-        { width: `${100 / pageLength}%`, transform: [{ translateX }] },
-      ]}
-    />
+    <BarCursor positions={positions} style={[styles.cursor, { width: `${100 / pageLength}%` }]} />
   );
 }
 
@@ -96,7 +93,6 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     borderRadius: 2,
-    backgroundColor: colors.text,
-    opacity: 0.3,
+    backgroundColor: colors.translucentCursor,
   },
 });

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getStep } from '../../../music/edits/phraseEdits';
 import { chooseRow } from '../../../state/editor/previewCommands';
@@ -9,6 +8,7 @@ import { Touchable } from '../../controls/Touchable';
 import { getCurrentItemProps } from '../../reactNativeWeb';
 import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii, spacing } from '../../theme';
 import type { BarRow } from '../barRows';
 import type { SheetOpenerProps } from '../editorProps';

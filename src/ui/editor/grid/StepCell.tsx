@@ -1,5 +1,4 @@
 import { memo, useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type KeyDownEvent } from 'react-native';
 import type { Step } from '../../../music/edits/phraseEdits';
 import { ACCENT, REST } from '../../../music/rhythm';
@@ -9,6 +8,7 @@ import { AppText } from '../../controls/AppText';
 import { NO_PRESS_DELAY_PROPS } from '../../reactNativeWeb';
 import { getSoundColor } from '../../rhythm/soundDisplay';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii } from '../../theme';
 import { KEPT_GROOVE_OPACITY } from '../barRows';
 import { getShortStrokeName, getStepLabel } from '../editorLabels';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { deleteDocument } from '../../../state/editor/documentCommands';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../../state/editor/editorSelectors';
 import { ConfirmDialog } from '../../overlay/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import type { EditorSheetProps } from '../editorProps';
 
 export function DeleteDialog({ document, onClose }: EditorSheetProps): ReactElement {

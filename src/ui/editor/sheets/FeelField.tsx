@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BUILT_IN_RHYTHMS, STYLES } from '../../../library/rhythms/catalog';
 import { setFeelOffset } from '../../../music/edits/timingEdits';
 import { STRAIGHT } from '../../../music/microtiming';
@@ -8,6 +7,7 @@ import type { Feel } from '../../../music/rhythm';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { Field } from '../../controls/Field';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors } from '../../theme';
 import { ChipGroup } from '../controls/ChipGroup';
 import { EditSlider } from '../controls/EditSlider';

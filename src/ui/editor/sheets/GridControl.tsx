@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getAllowedGrids, hasTripletGrid } from '../../../music/meter';
 import type { Rhythm, StepsPerBar } from '../../../music/rhythm';
 import { SegmentedControl } from '../../controls/SegmentedControl';
+import { useTranslation } from '../../text/useTranslation';
 
 interface GridControlProps {
   meter: Pick<Rhythm, 'timeSig' | 'stepsPerBar'>;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getPatternMeter } from '../../../music/edits/barEdits';
 import type { PatternId } from '../../../music/edits/patternAccess';
 import { setGrid } from '../../../music/edits/timingEdits';
@@ -7,6 +6,7 @@ import type { Rhythm } from '../../../music/rhythm';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { Field } from '../../controls/Field';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { GridControl } from './GridControl';
 
 export function GridField({

@@ -1,5 +1,4 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { INSTRUMENTS } from '../../../library/sounds/catalog';
 import type { SoundFamily } from '../../../library/sounds/types';
@@ -7,6 +6,7 @@ import { AppText } from '../../controls/AppText';
 import { Touchable } from '../../controls/Touchable';
 import { getCurrentItemProps } from '../../reactNativeWeb';
 import { getStrokeName } from '../../text/getStrokeName';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, familyColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { ChipGroup } from '../controls/ChipGroup';
 

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findPattern, type PatternId } from '../../../music/edits/patternAccess';
 import { addPattern } from '../../../music/edits/patternEdits';
@@ -14,6 +13,7 @@ import { Touchable } from '../../controls/Touchable';
 import { Sheet } from '../../overlay/Sheet';
 import { getCurrentItemProps } from '../../reactNativeWeb';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii, spacing } from '../../theme';
 import { listBarRows } from '../barRows';
 import { PhraseChart } from '../controls/PhraseChart';

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findPattern, setPattern } from '../../../music/edits/patternAccess';
 import { setPatternBars } from '../../../music/edits/patternEdits';
 import { MAX_PATTERN_BARS } from '../../../music/rhythm';
@@ -9,6 +8,7 @@ import { Button } from '../../controls/Button';
 import { ChoiceField } from '../../controls/ChoiceField';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { getPatternName } from '../editorLabels';
 import type { EditorSheetProps } from '../editorProps';
 import { GridField } from './GridField';

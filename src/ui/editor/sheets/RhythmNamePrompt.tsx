@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { saveDocument } from '../../../state/editor/documentCommands';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { NamePrompt } from '../../overlay/NamePrompt';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import type { EditorSheetProps } from '../editorProps';
 
 export function RhythmNamePrompt({

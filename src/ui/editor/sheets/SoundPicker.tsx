@@ -1,9 +1,9 @@
 import { useId, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { addInstrumentRow, replaceRowSound } from '../../../library/randomizers/instrumentRows';
 import { applyEdit } from '../../../state/editor/editCommands';
 import { FooterButton } from '../../overlay/FooterButton';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { useWindowLayout } from '../../useWindowLayout';
 import type { EditorSheetProps } from '../editorProps';
 import { SoundSheet } from './SoundSheet';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findSoundInstrument } from '../../../library/sounds/catalog';
 import type { SoundFamily } from '../../../library/sounds/types';
 import { auditionSound } from '../../../state/transport/transportCommands';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { familyColors, spacing } from '../../theme';
 import { useWindowLayout } from '../../useWindowLayout';
 import { ChipGroup } from '../controls/ChipGroup';

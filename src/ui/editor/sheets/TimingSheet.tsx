@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setTimeSignature } from '../../../music/edits/timingEdits';
 import { STRAIGHT } from '../../../music/microtiming';
 import { TIME_SIGNATURES } from '../../../music/rhythm';
@@ -10,6 +9,7 @@ import { ChoiceField } from '../../controls/ChoiceField';
 import { Field } from '../../controls/Field';
 import { Sheet } from '../../overlay/Sheet';
 import { useAppDispatch, useSetting } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { EditSlider } from '../controls/EditSlider';
 import type { EditorSheetProps } from '../editorProps';
 import { FeelField } from './FeelField';

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectIsOtherRhythmPlaying } from '../../../state/editor/editorSelectors';
 import { restoreNoticeDismissed } from '../../../state/editor/editorSlice';
@@ -13,6 +12,7 @@ import { AppText } from '../../controls/AppText';
 import { IconButton } from '../../controls/IconButton';
 import { Touchable } from '../../controls/Touchable';
 import { useAppDispatch, useAppSelector } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 
 /** Shows at most one banner, so that a small phone keeps room for the steps. */

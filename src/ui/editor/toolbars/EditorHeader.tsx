@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { saveDocument } from '../../../state/editor/documentCommands';
 import { redoEdit, undoEdit } from '../../../state/editor/editCommands';
 import {
@@ -14,6 +13,7 @@ import { Button } from '../../controls/Button';
 import { IconButton } from '../../controls/IconButton';
 import { ScreenHeader } from '../../controls/ScreenHeader';
 import { useAppDispatch, useAppSelector } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { useWindowLayout } from '../../useWindowLayout';
 import type { SheetOpenerProps } from '../editorProps';
 

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PatternId } from '../../../music/edits/patternAccess';
 import { AppText } from '../../controls/AppText';
 import { Touchable } from '../../controls/Touchable';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { getPatternName } from '../editorLabels';
 import type { SheetOpenerProps } from '../editorProps';

@@ -1,7 +1,6 @@
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findPattern } from '../../../music/edits/patternAccess';
 import {
@@ -14,6 +13,7 @@ import { AppText } from '../../controls/AppText';
 import { Button } from '../../controls/Button';
 import { IconButton } from '../../controls/IconButton';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, spacing } from '../../theme';
 import { SegmentedControl } from '../../controls/SegmentedControl';
 import { useWindowLayout } from '../../useWindowLayout';

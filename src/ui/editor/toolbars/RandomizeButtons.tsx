@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../controls/Button';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { spacing } from '../../theme';
 import { useWindowLayout } from '../../useWindowLayout';
 import { RANDOMIZERS } from '../randomizers';

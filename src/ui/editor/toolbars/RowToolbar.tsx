@@ -1,6 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findSound, findSoundInstrument } from '../../../library/sounds/catalog';
 import { ORNAMENTS } from '../../../music/rhythm';
@@ -11,6 +10,7 @@ import { Touchable } from '../../controls/Touchable';
 import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
 import { useAppDispatch } from '../../storeHooks';
 import { getStrokeName } from '../../text/getStrokeName';
+import { useTranslation } from '../../text/useTranslation';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { useWindowLayout } from '../../useWindowLayout';
 import { ChipGroup } from '../controls/ChipGroup';

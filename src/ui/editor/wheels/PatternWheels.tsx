@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { chooseRow } from '../../../state/editor/previewCommands';
 import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { spacing } from '../../theme';
 import { useViewSize } from '../../useViewSize';
 import { useWindowLayout } from '../../useWindowLayout';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getStep } from '../../../music/edits/phraseEdits';
@@ -11,6 +10,7 @@ import { freeDragStyle } from '../../reactNativeWeb';
 import { getInstrumentName, getSoundColor } from '../../rhythm/soundDisplay';
 import { createSegmentPath, WHEEL_RADIUS, WHEEL_VIEW_BOX } from '../../rhythm/wheelGeometry';
 import { useAppDispatch } from '../../storeHooks';
+import { useTranslation } from '../../text/useTranslation';
 import { colors, radii } from '../../theme';
 import type { BarRow } from '../barRows';
 import { getStepLabel } from '../editorLabels';

@@ -4,17 +4,14 @@ import type { EditorDocument } from '../../state/editor/editorSlice';
 import { useAppSelector } from '../storeHooks';
 import { usePlayhead } from '../usePlayhead';
 
-/**
- * The step of the selected bar that is being heard, or null while that bar is not playing. The
- * caller renders on every step, so it must be a leaf component.
- */
-export function useCursorStep(): number | null {
+/** The selected bar's number of steps while that bar is playing, and otherwise null. */
+export function useCursorStepCount(): number | null {
   const document = useAppSelector((state) => state.editor.document);
-  return usePlayhead(({ bar, stepIndex }) => {
-    if (!document || !isSelectedBar(bar, document)) return null;
-    const { stepsPerBar } = getPatternMeter(document.rhythm, document.selection.patternId);
-    return Math.floor((stepIndex * stepsPerBar) / bar.rhythm.stepsPerBar);
-  });
+  return usePlayhead(({ bar }) =>
+    document && isSelectedBar(bar, document)
+      ? getPatternMeter(document.rhythm, document.selection.patternId).stepsPerBar
+      : null,
+  );
 }
 
 /** Mirrors `createPreviewRhythm`, which plays a fill as the intro. */
