@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { AppDispatch, RootState } from '../state/rootReducer';
 import { changeSetting } from '../state/settings/settingsCommands';
@@ -12,9 +11,5 @@ export function useSetting<Name extends keyof Settings>(
 ): [Settings[Name], (value: Settings[Name]) => void] {
   const dispatch = useAppDispatch();
   const value = useAppSelector((state) => state.records.settings[name]);
-  const setValue = useCallback(
-    (nextValue: Settings[Name]) => dispatch(changeSetting(name, nextValue)),
-    [dispatch, name],
-  );
-  return [value, setValue];
+  return [value, (nextValue) => dispatch(changeSetting(name, nextValue))];
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type KeyDownEvent } from 'react-native';
 import { redoEdit, undoEdit } from '../../state/editor/editCommands';
 import { Deferred } from '../controls/Deferred';
@@ -27,10 +27,11 @@ export function RhythmEditor({ onBack }: { onBack(): void }): ReactElement | nul
   const document = useAppSelector((state) => state.editor.document);
   const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('grid');
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  // A tap on a step of another row answers before that row's strokes are listed.
+  const soundId = useDeferredValue(document?.rhythm.tracks[document.selection.rowIndex]?.soundId);
   if (!document) return null;
 
   const { rhythm, selection } = document;
-  const soundId = rhythm.tracks[selection.rowIndex]?.soundId;
   const BarEditor = viewName === 'grid' ? StepGrid : PatternWheels;
 
   function handleKeyDown(event: KeyDownEvent): void {

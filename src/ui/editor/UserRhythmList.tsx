@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Rhythm } from '../../music/rhythm';
@@ -33,7 +33,7 @@ export function UserRhythmList({ isSidePane, onOpen }: UserRhythmListProps): Rea
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const drafts = useAppSelector(selectNeverSavedDrafts, shallowEqual);
   const savedRhythms = useAppSelector(selectUserRhythms);
-  const rhythms = useMemo(() => [...drafts, ...savedRhythms], [drafts, savedRhythms]);
+  const rhythms = [...drafts, ...savedRhythms];
 
   function duplicateRhythm(rhythm: Rhythm): void {
     setIsPickerOpen(false);

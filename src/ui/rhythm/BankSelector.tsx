@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BROWSER_BANK_IDS, type BrowserBankId } from '../../state/settings/settingsSchema';
 import { Chip } from '../controls/Chip';
@@ -12,10 +12,7 @@ export interface BankSelectorProps {
   onBankChange(bankId: BrowserBankId): void;
 }
 
-export const BankSelector = memo(function BankSelector({
-  bankId,
-  onBankChange,
-}: BankSelectorProps): ReactElement {
+export function BankSelector({ bankId, onBankChange }: BankSelectorProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isShort } = useWindowLayout();
   const { scrollViewRef, handleChipLayout } = useChipInView(bankId);
@@ -50,7 +47,7 @@ export const BankSelector = memo(function BankSelector({
       {chips}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },

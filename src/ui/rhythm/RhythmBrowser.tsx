@@ -2,6 +2,7 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
 import { searchRhythms } from '../../state/rhythms/rhythmSearch';
 import { selectAllRhythms, selectBankRhythms } from '../../state/rhythms/rhythmSelectors';
@@ -22,17 +23,20 @@ interface RhythmBrowserProps extends BankSelectorProps {
 export function RhythmBrowser({ onBankChange, ...listProps }: RhythmBrowserProps): ReactElement {
   const bankId = useDeferredValue(listProps.bankId);
   const query = useDeferredValue(listProps.query);
+  const isListStale = bankId !== listProps.bankId || query !== listProps.query;
   return (
     <>
       {query.trim() === '' && (
         <BankSelector bankId={listProps.bankId} onBankChange={onBankChange} />
       )}
-      <BrowserList
-        bankId={bankId}
-        query={query}
-        currentRhythmId={listProps.currentRhythmId}
-        renderRow={listProps.renderRow}
-      />
+      <View aria-busy={isListStale} style={styles.list}>
+        <BrowserList
+          bankId={bankId}
+          query={query}
+          currentRhythmId={listProps.currentRhythmId}
+          renderRow={listProps.renderRow}
+        />
+      </View>
     </>
   );
 }
@@ -69,3 +73,5 @@ function BrowserList({
     />
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Rhythm } from '../../music/rhythm';
 import { spacing } from '../theme';
@@ -23,10 +23,7 @@ export function RhythmList({
   const listRef = useRef<FlatList<Rhythm>>(null);
   const scrollOffsetRef = useRef(0);
   const [listHeight, setListHeight] = useState(0);
-  const rowIndex = useMemo(
-    () => rhythms.findIndex(({ id }) => id === currentRhythmId),
-    [rhythms, currentRhythmId],
-  );
+  const rowIndex = rhythms.findIndex(({ id }) => id === currentRhythmId);
   useRowInView({ listRef, scrollOffsetRef, listHeight, rowHeight: RHYTHM_ROW_HEIGHT, rowIndex });
 
   return (

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Song } from '../../music/song';
 import { movePart } from '../../state/songs/partCommands';
@@ -11,7 +11,6 @@ import { ReorderableList, type ReorderableRowProps } from './ReorderableList';
 interface PartListProps {
   song: Song;
   selectedPartId: string | null;
-  /** Must keep its identity. */
   onSelectPart(partId: string): void;
 }
 
@@ -21,22 +20,14 @@ export function PartList({ song, selectedPartId, onSelectPart }: PartListProps):
   const songId = song.id;
   const partIds = useAppSelector((state) => selectOrderedPartIds(state, songId), shallowEqual);
 
-  const moveRow = useCallback(
-    (partId: string, index: number) => dispatch(movePart(songId, partId, index)),
-    [dispatch, songId],
-  );
-
-  const renderRow = useCallback(
-    (props: ReorderableRowProps) => (
-      <PartRow
-        {...props}
-        songId={songId}
-        isSelected={props.id === selectedPartId}
-        onSelect={onSelectPart}
-        onOpenDialog={setDialog}
-      />
-    ),
-    [onSelectPart, selectedPartId, songId],
+  const renderRow = (props: ReorderableRowProps): ReactElement => (
+    <PartRow
+      {...props}
+      songId={songId}
+      isSelected={props.id === selectedPartId}
+      onSelect={onSelectPart}
+      onOpenDialog={setDialog}
+    />
   );
 
   return (
@@ -45,7 +36,7 @@ export function PartList({ song, selectedPartId, onSelectPart }: PartListProps):
         ids={partIds}
         currentId={selectedPartId}
         renderRow={renderRow}
-        onMove={moveRow}
+        onMove={(partId, index) => dispatch(movePart(songId, partId, index))}
       />
       {dialog && <PartDialogs song={song} dialog={dialog} onDialogChange={setDialog} />}
     </>

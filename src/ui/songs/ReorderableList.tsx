@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -28,13 +28,12 @@ interface ReorderableListProps {
   ids: string[];
   /** Scrolled into view whenever it or its index changes. */
   currentId: string | null;
-  /** Must keep its identity, or every row renders again. */
   renderRow(props: ReorderableRowProps): ReactElement;
   onMove(id: string, index: number): void;
 }
 
 /** A virtualized list of equally tall rows that can be dragged. */
-export const ReorderableList = memo(function ReorderableList({
+export function ReorderableList({
   ids,
   currentId,
   renderRow,
@@ -82,13 +81,10 @@ export const ReorderableList = memo(function ReorderableList({
     setDraggedViewportCount(0);
   }
 
-  const renderItem = useCallback(
-    ({ item, isActive, drag }: RenderItemParams<string>) => (
-      <View style={[styles.cell, { height: rowHeight }]}>
-        {renderRow({ id: item, isDragging: isActive, onDragStart: drag })}
-      </View>
-    ),
-    [renderRow, rowHeight],
+  const renderItem = ({ item, isActive, drag }: RenderItemParams<string>): ReactElement => (
+    <View style={[styles.cell, { height: rowHeight }]}>
+      {renderRow({ id: item, isDragging: isActive, onDragStart: drag })}
+    </View>
   );
 
   return (
@@ -114,7 +110,7 @@ export const ReorderableList = memo(function ReorderableList({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

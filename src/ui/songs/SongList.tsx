@@ -1,6 +1,6 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { addSong, moveSong } from '../../state/songs/songCommands';
 import { selectOrderedSongIds } from '../../state/songs/songSelectors';
@@ -16,12 +16,12 @@ import { NamePrompt } from '../overlay/NamePrompt';
 import { SongRow } from './SongRow';
 
 interface SongListProps {
-  /** Shows the selected song's parts. Must keep its identity. */
+  /** Shows the selected song's parts. */
   onOpenSelected(): void;
 }
 
 /** It subscribes to ids only, so an edit of a song renders that song's row and not the list. */
-export const SongList = memo(function SongList({ onOpenSelected }: SongListProps): ReactElement {
+export function SongList({ onOpenSelected }: SongListProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -29,15 +29,12 @@ export const SongList = memo(function SongList({ onOpenSelected }: SongListProps
   const songIds = useAppSelector(selectOrderedSongIds, shallowEqual);
   const selectedSongId = useAppSelector((state) => state.transport.selectedSongId);
 
-  const renderRow = useCallback(
-    (props: ReorderableRowProps) => (
-      <SongRow
-        {...props}
-        onOpenSelected={onOpenSelected}
-        onOpenMenu={() => setDialog({ type: 'menu', songId: props.id })}
-      />
-    ),
-    [onOpenSelected],
+  const renderRow = (props: ReorderableRowProps): ReactElement => (
+    <SongRow
+      {...props}
+      onOpenSelected={onOpenSelected}
+      onOpenMenu={() => setDialog({ type: 'menu', songId: props.id })}
+    />
   );
 
   function createSong(name: string): void {
@@ -81,4 +78,4 @@ export const SongList = memo(function SongList({ onOpenSelected }: SongListProps
       )}
     </>
   );
-});
+}

@@ -1,5 +1,5 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectCurrentSong, selectOrderedSongs } from '../../state/songs/songSelectors';
 import { EmptyState } from '../controls/EmptyState';
@@ -19,8 +19,8 @@ export function SongsScreen(): ReactElement {
   const song = useAppSelector(selectCurrentSong);
   const hasSongs = useAppSelector((state) => !!song || selectOrderedSongs(state).length > 0);
   const [isSongOpen, setIsSongOpen] = useState(false);
-  const openSong = useCallback(() => setIsSongOpen(true), []);
-  const closeSong = useCallback(() => setIsSongOpen(false), []);
+  const openSong = (): void => setIsSongOpen(true);
+  const closeSong = (): void => setIsSongOpen(false);
   // The open song has been deleted.
   if (isSongOpen && !song) closeSong();
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   selectTransportRhythm,
@@ -12,11 +12,7 @@ import { PlayButton } from './PlayButton';
 import { PositionDisplay } from './PositionDisplay';
 import { TempoControl } from './TempoControl';
 
-export const TransportBar = memo(function TransportBar({
-  style,
-}: {
-  style?: StyleProp<ViewStyle>;
-}): ReactElement {
+export function TransportBar({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
   const title = useAppSelector(
     (state) => (selectTransportSong(state) ?? selectTransportRhythm(state))?.name,
@@ -33,7 +29,7 @@ export const TransportBar = memo(function TransportBar({
       <TempoControl />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: {

@@ -20,7 +20,7 @@ export const test = base.extend<{ pageErrors: string[] }>({
 });
 
 /** Opens the app with `records`, such as `{ 'settings/bpm': 90 }`. A reload does not store them again. */
-export async function openApp(page: Page, records: Record<string, unknown> = {}) {
+export async function openApp(page: Page, records: Record<string, unknown> = {}, url = './') {
   const entries = Object.entries(records).map(([key, value]) => [
     STORAGE_PREFIX + key,
     JSON.stringify({ version: 1, value }),
@@ -30,7 +30,7 @@ export async function openApp(page: Page, records: Record<string, unknown> = {})
     sessionStorage.isSeeded = true;
     for (const [key, text] of entries) localStorage.setItem(key, text);
   }, entries);
-  await page.goto('./');
+  await page.goto(url);
 }
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
@@ -54,8 +54,9 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
-export function openBank(scope: Page | Locator, name: string) {
-  return scope.getByRole('radio', { name, exact: true }).click();
+export async function openBank(scope: Page | Locator, name: string) {
+  await scope.getByRole('radio', { name, exact: true }).click();
+  await expect(scope.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
 /** Fills `localStorage` to its quota, and returns a function that frees the space again. */

@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { rotateSelectedRow } from '../../../state/editor/editCommands';
 import { IconButton } from '../../controls/IconButton';
@@ -12,10 +12,7 @@ interface RotateButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const RotateButton = memo(function RotateButton({
-  stepCount,
-  style,
-}: RotateButtonProps): ReactElement {
+export function RotateButton({ stepCount, style }: RotateButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -26,4 +23,4 @@ export const RotateButton = memo(function RotateButton({
       style={style}
     />
   );
-});
+}

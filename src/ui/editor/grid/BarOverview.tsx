@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectionChanged } from '../../../state/editor/editorSlice';
 import { BarCursor } from '../../controls/BarCursor';
@@ -46,12 +46,7 @@ export function BarOverview({
             style={[styles.page, isSelected && styles.selected]}
           >
             <View style={styles.chart}>
-              <PhraseChart
-                rows={rows.map(({ soundId, phrase }) => ({
-                  soundId,
-                  steps: phrase.steps.slice(startIndex, endIndex),
-                }))}
-              />
+              <PageChart rows={rows} pageLength={pageLength} firstStepIndex={startIndex} />
               <PageCursor pageLength={pageLength} firstStepIndex={startIndex} />
             </View>
           </Touchable>
@@ -59,6 +54,21 @@ export function BarOverview({
       })}
     </View>
   );
+}
+
+/** Follows an edit in a background render, so that the tapped cell answers first. */
+function PageChart({
+  rows,
+  pageLength,
+  firstStepIndex,
+}: PageProps & { rows: BarRow[] }): ReactElement {
+  const pageRows = useDeferredValue(
+    rows.map(({ soundId, phrase }) => ({
+      soundId,
+      steps: phrase.steps.slice(firstStepIndex, firstStepIndex + pageLength),
+    })),
+  );
+  return <PhraseChart rows={pageRows} />;
 }
 
 function PageCursor({ pageLength, firstStepIndex }: PageProps): ReactElement | null {

@@ -19,6 +19,7 @@ export function StepGrid({ rhythm, selection, onOpenSheet }: BarEditorProps): Re
   const [{ width }, handleRowsLayout] = useViewSize();
   const [hasFocus, setHasFocus] = useState(false);
   const { timeSig, stepsPerBar } = getPatternMeter(rhythm, selection.patternId);
+  // React Compiler would tie it to `rhythm`, and each edit would then render every row.
   const layout = useMemo(
     () => createGridLayout({ timeSig, stepsPerBar }, { width, height }, isWide),
     [timeSig, stepsPerBar, width, height, isWide],

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectIsOtherRhythmPlaying } from '../../../state/editor/editorSelectors';
 import { restoreNoticeDismissed } from '../../../state/editor/editorSlice';
@@ -16,7 +16,7 @@ import { useTranslation } from '../../text/useTranslation';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 
 /** Shows at most one banner, so that a small phone keeps room for the steps. */
-export const EditorBanners = memo(function EditorBanners(): ReactElement | null {
+export function EditorBanners(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasRestoreNotice = useAppSelector((state) => state.editor.document?.hasRestoreNotice);
@@ -32,7 +32,7 @@ export const EditorBanners = memo(function EditorBanners(): ReactElement | null 
       />
     </Banner>
   );
-});
+}
 
 function OtherRhythmBanner(): ReactElement {
   const { t } = useTranslation();

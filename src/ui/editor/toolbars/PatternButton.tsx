@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PatternId } from '../../../music/edits/patternAccess';
 import { AppText } from '../../controls/AppText';
@@ -10,7 +10,7 @@ import { getPatternName } from '../editorLabels';
 import type { SheetOpenerProps } from '../editorProps';
 
 /** Names the pattern being edited, and opens the list of the rhythm's patterns. */
-export const PatternButton = memo(function PatternButton({
+export function PatternButton({
   patternId,
   onOpenSheet,
 }: SheetOpenerProps & { patternId: PatternId }): ReactElement {
@@ -29,7 +29,7 @@ export const PatternButton = memo(function PatternButton({
       <ChevronDown size={16} color={colors[color]} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../controls/Button';
 import { useAppDispatch } from '../../storeHooks';
@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import { useWindowLayout } from '../../useWindowLayout';
 import { RANDOMIZERS } from '../randomizers';
 
-export const RandomizeButtons = memo(function RandomizeButtons(): ReactElement {
+export function RandomizeButtons(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isWide, isShort } = useWindowLayout();
@@ -25,7 +25,7 @@ export const RandomizeButtons = memo(function RandomizeButtons(): ReactElement {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findSound, findSoundInstrument } from '../../../library/sounds/catalog';
 import { ORNAMENTS } from '../../../music/rhythm';
@@ -22,11 +22,7 @@ interface RowToolbarProps extends SheetOpenerProps {
 }
 
 /** The selected row's sound, the stroke that a tap writes, and the way to the row's options. */
-export const RowToolbar = memo(function RowToolbar({
-  soundId,
-  stroke,
-  onOpenSheet,
-}: RowToolbarProps): ReactElement {
+export function RowToolbar({ soundId, stroke, onOpenSheet }: RowToolbarProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isWide, isShort } = useWindowLayout();
@@ -61,7 +57,7 @@ export const RowToolbar = memo(function RowToolbar({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
