@@ -156,11 +156,7 @@ export class Scheduler {
     const shiftSeconds = getTimeAtBeat(timeline, getBeatAtTime(position.timeline, now)) - now;
     const stepSeconds = 60 / timeline.bpm / getStepsPerBeat(position.bar.rhythm);
     const hasJumped = Math.abs(shiftSeconds) > Math.min(MAX_DRIFT_SECONDS, stepSeconds / 2);
-    if (hasJumped) {
-      // Otherwise the hits that a forward jump skips would be played at once, on top of others.
-      this.sampler.cancelPendingVoices(this.getCommitTime());
-      this.resumeTime = this.getCommitTime() + JUMP_PAUSE_SECONDS;
-    }
+    if (hasJumped) this.resumeTime = this.getEarliestChangeTime() + JUMP_PAUSE_SECONDS;
     const hasNewTempo = Math.abs(timeline.bpm / position.timeline.bpm - 1) > MAX_TEMPO_DRIFT;
     if (hasJumped || hasNewTempo || !wasFollowing) {
       this.replaceVoices(this.getCommitTime);
@@ -195,6 +191,8 @@ export class Scheduler {
 
   private replaceVoices(getCommitTime: () => number): void {
     const now = this.getTime();
+    // The hits that a jump or a later change moves into the pause would all be played at its end.
+    if (now < this.resumeTime) this.sampler.cancelPendingVoices(this.getEarliestChangeTime());
     const urgentUntil = now + URGENT_WINDOW_SECONDS;
     this.syncVoices(getCommitTime, urgentUntil, urgentUntil);
     this.lookahead.recordChange(now);
@@ -229,10 +227,11 @@ export class Scheduler {
 
   /** A change leaves the voices that start before this time alone. */
   private readonly getCommitTime = (): number =>
-    Math.max(
-      this.resumeTime,
-      this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS,
-    );
+    Math.max(this.resumeTime, this.getEarliestChangeTime());
+
+  private getEarliestChangeTime(): number {
+    return this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS;
+  }
 
   private isFollowing(): boolean {
     return this.bars?.isFollowing() ?? false;

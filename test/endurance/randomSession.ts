@@ -14,6 +14,8 @@ import { createRandomCommands, USER_RHYTHMS } from './randomCommands';
 
 /** Half of the shortest step that the session's rhythms can have, at 240 BPM. */
 const MIN_HIT_GAP_SECONDS = 0.008;
+/** A device that is lost without an event is noticed on the next tick. */
+const MAX_TICK_SECONDS = 0.32;
 const SOUNDING_COMMANDS = ['sendNote', 'sendRandomBytes', 'tapStep'];
 const DELAYS_SECONDS = [0, 0.01, 0.05, 0.05, 0.2, 0.6];
 
@@ -47,7 +49,9 @@ export async function runRandomSession(seed: number, commandCount: number) {
     const delaySeconds = DELAYS_SECONDS[Math.floor(getRandom() * DELAYS_SECONDS.length)];
     output.advanceBy(delaySeconds);
     if (delaySeconds >= 0.05)
-      faults.push(...listFalseStates(app).map((fault) => `${index} ${name}: ${fault}`));
+      faults.push(
+        ...listFalseStates(app, delaySeconds).map((fault) => `${index} ${name}: ${fault}`),
+      );
 
     // A restart and a played note each rightly add a hit beside a planned one.
     const addsHit =
@@ -83,7 +87,7 @@ function hasWrittenCloseHits({ playhead, store }: TestApp) {
   );
 }
 
-function listFalseStates(app: TestApp) {
+function listFalseStates(app: TestApp, delaySeconds: number) {
   const state = app.store.getState();
   const { status } = state.transport;
   const position = getPlayer(app).scheduler.getPosition();
@@ -95,7 +99,8 @@ function listFalseStates(app: TestApp) {
   const checks = {
     'plays while shown as stopped': isPlaying && status.state === 'stopped',
     'has a queued voice while stopped': position === null && hasQueuedVoice,
-    'shows playing without an output': status.state !== 'stopped' && !app.output.isActive(),
+    'shows playing without an output':
+      status.state !== 'stopped' && !app.output.isActive() && delaySeconds > MAX_TICK_SECONDS,
     'shows playing long after the end':
       status.state !== 'stopped' && !getPlayer(app).scheduler.bars,
     'stays on Loading': status.isStarting,

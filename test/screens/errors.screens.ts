@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { fillStorage, openApp } from '../browser/support/app';
 import { test } from './appDriver';
-import { LIBRARY, PRACTICE_SETTINGS, RHYTHM_NAME } from './records';
+import { LIBRARY, PRACTICE_SETTINGS, RHYTHM_NAME, SONG_NAME } from './records';
 
 /** Makes every component that joins text with a middle dot throw when it next renders. */
 function breakTransportBar(page: Page) {
@@ -15,7 +15,7 @@ function breakTransportBar(page: Page) {
 }
 
 /** Makes every component that shows a duration throw when it next renders. */
-function breakSongList(page: Page) {
+function breakSongTimeline(page: Page) {
   return page.evaluate(() => {
     String.prototype.padStart = () => {
       throw new Error('Simulated rendering error');
@@ -49,12 +49,15 @@ test('crash screens', async ({ page, app, pageErrors }) => {
   await app.inspectState('crash-sheet');
   await app.closeSheet();
   await app.closeSheet();
-  await breakSongList(page);
   await app.openTab('songs');
+  await app.tapButton('songs.songMenu', { name: SONG_NAME });
+  await breakSongTimeline(page);
+  await app.tapButton('songs.actions.open');
   await page.getByText(app.t('crash.title')).waitFor();
   await app.inspectState('crash-tab');
   await breakTransportBar(page);
   await app.tapButton('transport.faster');
+  await expect(page.getByRole('tablist')).toBeHidden();
   await app.inspectState('crash-app');
   // The browser logs the aborted request, and React logs the errors that it caught.
   pageErrors.length = 0;

@@ -105,7 +105,9 @@ export function findLayoutProblems(userTexts: string[]): string[] {
     return visibleBoxes.map((box) => ({ element, box }));
   }
 
-  const elements = [...root.querySelectorAll('*')].filter((element) => element.checkVisibility());
+  const elements = [...root.querySelectorAll('*')].filter((element) =>
+    element.checkVisibility({ visibilityProperty: true }),
+  );
   elements.filter((element) => element.matches(CONTROL_SELECTOR)).forEach(checkControl);
   const lines = elements
     .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))

@@ -18,6 +18,8 @@ export function createWebAudio(): AudioOutput {
   const { audioSession } = navigator as { audioSession?: { type: string } };
   if (audioSession) audioSession.type = 'playback';
 
+  const isActive = (): boolean => context.state === 'running' || context.currentTime === 0;
+
   return {
     context,
     limits: {
@@ -43,7 +45,12 @@ export function createWebAudio(): AudioOutput {
       });
       return context.resume();
     },
-    isActive: () => context.state === 'running' || context.currentTime === 0,
+    isActive,
+    addInterruptionListener(listener) {
+      browserContext.addEventListener('statechange', () => {
+        if (!isActive()) listener();
+      });
+    },
     readHostTimeOffset() {
       const { contextTime, performanceTime } = browserContext.getOutputTimestamp();
       if (contextTime && performanceTime) return performanceTime / 1000 - contextTime;
