@@ -97,15 +97,11 @@ export class Sampler {
     this.updateDamping(hit.time);
   }
 
-  cancelPendingVoices(commitTime: number): void {
-    this.commitVoices(commitTime);
-    for (const scheduled of this.pending.values()) this.cancelVoice(scheduled);
-  }
-
   /** Cancels every voice that has not started and fades out the others. */
   stopVoices(): void {
     const now = this.output.context.currentTime;
-    this.cancelPendingVoices(now);
+    this.commitVoices(now);
+    for (const scheduled of this.pending.values()) this.cancelVoice(scheduled);
     this.releaseCommittedVoices((voice) => voice.spec.startTime > now);
     for (const { voice } of this.committed) {
       if (isDampingFinal(voice, now)) continue;

@@ -42,7 +42,8 @@ export class Scheduler {
   private readonly lookahead: Lookahead;
   private runCount = 0;
   private queuedUntil = 0;
-  private resumeTime = 0;
+  /** The end of the pause after the latest jump of an external clock. */
+  private resumeTime = -Infinity;
 
   constructor(
     private readonly output: AudioOutput,
@@ -91,7 +92,7 @@ export class Scheduler {
 
   stop(): void {
     this.bars = null;
-    this.resumeTime = 0;
+    this.resumeTime = -Infinity;
     this.sampler.stopVoices();
   }
 
@@ -156,7 +157,7 @@ export class Scheduler {
     const shiftSeconds = getTimeAtBeat(timeline, getBeatAtTime(position.timeline, now)) - now;
     const stepSeconds = 60 / timeline.bpm / getStepsPerBeat(position.bar.rhythm);
     const hasJumped = Math.abs(shiftSeconds) > Math.min(MAX_DRIFT_SECONDS, stepSeconds / 2);
-    if (hasJumped) this.resumeTime = this.getEarliestChangeTime() + JUMP_PAUSE_SECONDS;
+    if (hasJumped) this.resumeTime = this.getCommitTime() + JUMP_PAUSE_SECONDS;
     const hasNewTempo = Math.abs(timeline.bpm / position.timeline.bpm - 1) > MAX_TEMPO_DRIFT;
     if (hasJumped || hasNewTempo || !wasFollowing) {
       this.replaceVoices(this.getCommitTime);
@@ -191,8 +192,6 @@ export class Scheduler {
 
   private replaceVoices(getCommitTime: () => number): void {
     const now = this.getTime();
-    // The hits that a jump or a later change moves into the pause would all be played at its end.
-    if (now < this.resumeTime) this.sampler.cancelPendingVoices(this.getEarliestChangeTime());
     const urgentUntil = now + URGENT_WINDOW_SECONDS;
     this.syncVoices(getCommitTime, urgentUntil, urgentUntil);
     this.lookahead.recordChange(now);
@@ -214,9 +213,11 @@ export class Scheduler {
     maxLatenessSeconds = 0,
   ): void {
     const hits = this.bars?.listHits(verifyUntil + this.getTimeTolerance(Infinity)) ?? [];
+    // Otherwise the hits that a forward jump skips would be played at once, on top of others.
+    const playedHits = hits.filter(({ time }) => time >= this.resumeTime);
     const { getTimeTolerance } = this;
     const window = { getCommitTime, getTimeTolerance, createUntil, verifyUntil };
-    this.sampler.syncVoices(hits, { ...window, maxLatenessSeconds });
+    this.sampler.syncVoices(playedHits, { ...window, maxLatenessSeconds });
   }
 
   private readonly getTimeTolerance = (secondsUntilHit: number): number => {
@@ -227,11 +228,7 @@ export class Scheduler {
 
   /** A change leaves the voices that start before this time alone. */
   private readonly getCommitTime = (): number =>
-    Math.max(this.resumeTime, this.getEarliestChangeTime());
-
-  private getEarliestChangeTime(): number {
-    return this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS;
-  }
+    this.getTime() + this.output.limits.minLeadSeconds + REPLACEMENT_BUDGET_SECONDS;
 
   private isFollowing(): boolean {
     return this.bars?.isFollowing() ?? false;
