@@ -26,7 +26,7 @@ function RenderedCursor({ positions, style, ...props }: BarCursorProps): ReactEl
   return <View {...props} style={[style, position ? { transform: [position] } : { opacity: 0 }]} />;
 }
 
-/** A browser moves it on the compositor thread, as a phone draws on its UI thread. */
+/** The browser's compositor thread moves it, so that a step costs the main thread no frame. */
 function AnimatedCursor({ positions, ...props }: BarCursorProps): ReactElement {
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const barTiming = usePlayhead((position) => position.barTiming);

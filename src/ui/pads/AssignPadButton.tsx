@@ -6,14 +6,15 @@ import { IconButton } from '../controls/IconButton';
 import { ActionMenu } from '../overlay/ActionMenu';
 import { useAppSelector } from '../storeHooks';
 import { useTranslation } from '../text/useTranslation';
-import { selectPadName } from './selectPadName';
+import { createPadNameSelector } from './createPadNameSelector';
 
 /** The visible and keyboard alternative to a long press on a pad. */
 export function AssignPadButton({ onSelect }: { onSelect(padIndex: number): void }): ReactElement {
   const { t } = useTranslation();
+  const selectPadName = createPadNameSelector(t);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const padNames = useAppSelector(
-    (state) => PAD_INDICES.map((padIndex) => selectPadName(state, padIndex, t)),
+    (state) => PAD_INDICES.map((padIndex) => selectPadName(state, padIndex)),
     shallowEqual,
   );
   const actions = padNames.map((name, padIndex) => ({

@@ -14,8 +14,8 @@ import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useTranslation } from '../text/useTranslation';
 import { colors, radii, spacing } from '../theme';
 import { usePlayhead } from '../usePlayhead';
+import { createPadNameSelector } from './createPadNameSelector';
 import type { PadLayout } from './padLayout';
-import { selectPadName } from './selectPadName';
 
 const PRESS_TRANSITION = { scale: { type: 'timing', duration: 70 } } as const;
 
@@ -35,7 +35,8 @@ export function Pad({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPressed, setIsPressed] = useState(false);
-  const name = useAppSelector((state) => selectPadName(state, padIndex, t));
+  const selectPadName = createPadNameSelector(t);
+  const name = useAppSelector((state) => selectPadName(state, padIndex));
   const rhythm = useAppSelector((state) => selectPadRhythm(state, padIndex));
   const status = useAppSelector((state) => selectPadStatus(state, padIndex));
   const triggerLabel = useTriggerLabel(PAD_ACTIONS[padIndex]!);

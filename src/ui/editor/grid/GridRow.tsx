@@ -31,6 +31,8 @@ interface GridRowProps extends BarRow, SheetOpenerProps {
 
 export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement {
   const { soundId, phrase, rowIndex, layout, firstStepIndex, selectedStepIndex } = props;
+  // The width is 0 until the grid has been measured.
+  const isNarrow = layout.cellWidth > 0 && layout.cellWidth < MIN_NAMED_CELL_WIDTH;
   return (
     <View style={layout.sideLabelWidth > 0 && styles.row}>
       <RowLabel {...props} />
@@ -53,7 +55,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
               isOnBeat={stepIndex % layout.stepsPerBeat === 0}
               startsGroup={columnIndex > 0 && columnIndex % layout.groupLength === 0}
               keepsGroove={props.keepsGroove}
-              isNarrow={layout.cellWidth < MIN_NAMED_CELL_WIDTH}
+              isNarrow={isNarrow}
               isSelected={stepIndex === selectedStepIndex}
               hasFocus={props.hasFocus && stepIndex === selectedStepIndex}
               onFocusChange={props.onFocusChange}
