@@ -43,7 +43,8 @@ export function applyRecordChanges(records: Records, changes: RecordChange[]): v
   for (const { collection, id, value } of changes) {
     const entries: Record<string, unknown> = records[collection];
     if (value === null) delete entries[id];
-    else entries[id] = value;
+    // Immer would otherwise walk every step of every loaded rhythm, in order to freeze it.
+    else entries[id] = Object.freeze(value);
   }
 }
 
