@@ -1,4 +1,5 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { Bar } from '../music/transport/bar';
 import type { BarTiming, Playhead, PlayheadPosition } from '../playback/playhead';
 
 type PlayheadSource = Pick<Playhead, 'subscribe' | 'getPosition'>;
@@ -14,7 +15,7 @@ export const PlayheadContext = createContext(STOPPED_PLAYHEAD);
  * Renders the caller again when the selected value changes, so call it in a leaf component.
  * Returns null while nothing is playing.
  */
-export function usePlayhead<Value extends string | number | boolean | BarTiming | null>(
+export function usePlayhead<Value extends string | number | boolean | Bar | BarTiming | null>(
   selectValue: (position: PlayheadPosition) => Value,
 ): Value | null {
   const playhead = useContext(PlayheadContext);

@@ -12,7 +12,7 @@ export function useViewSize(): [ViewSize, (event: LayoutChangeEvent) => void] {
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const { width, height } = layout;
-    // A view on a hidden tab reports no size. Its content is kept for when the tab returns.
+    // A hidden view, as in a covered sheet, reports no size. Its content is kept for its return.
     const isHidden = width === 0 && height === 0;
     if (!isHidden && (width !== size.width || height !== size.height)) setSize({ width, height });
   }

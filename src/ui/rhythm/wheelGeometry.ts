@@ -28,6 +28,12 @@ export function createSegmentPath(
   );
 }
 
+export function listSegmentPaths(ring: Ring, stepCount: number, gap: number): string[] {
+  return Array.from({ length: stepCount }, (_, stepIndex) =>
+    createSegmentPath(ring, stepIndex, stepCount, gap),
+  );
+}
+
 function roundCoordinate(value: number): number {
   return Math.round(value * 10) / 10;
 }

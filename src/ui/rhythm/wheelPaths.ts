@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { REST, type Rhythm } from '../../music/rhythm';
 import { colors, velocityOpacities } from '../theme';
 import { getSoundColor } from './soundDisplay';
-import { createSegmentPath, WHEEL_RADIUS } from './wheelGeometry';
+import { listSegmentPaths, WHEEL_RADIUS } from './wheelGeometry';
 
 const HUB_RADIUS = 20;
 const MAX_RING_WIDTH = 24;
@@ -15,13 +15,10 @@ export interface WheelPath {
 }
 
 /** All rhythms share a few dozen ring shapes. */
-const listSegmentPaths = weakMapMemoize(
+const listRowSegmentPaths = weakMapMemoize(
   (rowIndex: number, ringWidth: number, stepCount: number, gap: number) => {
     const outerRadius = WHEEL_RADIUS - rowIndex * ringWidth;
-    const ring = { outerRadius, innerRadius: outerRadius - ringWidth };
-    return Array.from({ length: stepCount }, (_, stepIndex) =>
-      createSegmentPath(ring, stepIndex, stepCount, gap),
-    );
+    return listSegmentPaths({ outerRadius, innerRadius: outerRadius - ringWidth }, stepCount, gap);
   },
 );
 
@@ -33,7 +30,7 @@ export function getRingWidth(rhythm: Rhythm): number {
 export function listWheelPaths(rhythm: Rhythm, gap: number): WheelPath[] {
   const pathsByPaint = new Map<string, WheelPath>();
   for (const [rowIndex, { soundId, steps }] of rhythm.tracks.entries()) {
-    const segmentPaths = listSegmentPaths(rowIndex, getRingWidth(rhythm), steps.length, gap);
+    const segmentPaths = listRowSegmentPaths(rowIndex, getRingWidth(rhythm), steps.length, gap);
     const rowColor = getSoundColor(soundId);
     for (const [stepIndex, velocity] of steps.entries()) {
       const fill = velocity === REST ? colors.text : rowColor;

@@ -67,11 +67,11 @@ function PlayheadBlock({ segment, color }: BlockProps): ReactElement {
 }
 
 /** Moves by a transform, which needs no layout. A percentage refers to the moved view's width. */
-function BlockCursor({ segment }: { segment: SongSegment }): ReactElement {
-  const startProgress = usePlayhead(({ bar }) => getSegmentProgress(segment, bar, 0)) ?? 0;
-  const { stepsPerBar } = segment.rhythm;
-  const positions = Array.from({ length: stepsPerBar }, (_, stepIndex) => {
-    const progress = Math.min(1, startProgress + stepIndex / stepsPerBar / segment.barCount);
+function BlockCursor({ segment }: { segment: SongSegment }): ReactElement | null {
+  const bar = usePlayhead((position) => position.bar);
+  if (!bar) return null;
+  const positions = Array.from({ length: bar.rhythm.stepsPerBar }, (_, stepIndex) => {
+    const progress = getSegmentProgress(segment, bar, stepIndex) ?? 0;
     return { translateX: `${100 * progress}%` as const };
   });
   return (

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectIsOtherRhythmPlaying } from '../../../state/editor/editorSelectors';
 import { restoreNoticeDismissed } from '../../../state/editor/editorSlice';

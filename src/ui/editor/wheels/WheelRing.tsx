@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { listSteps } from '../../../music/edits/phraseEdits';
 import { REST } from '../../../music/rhythm';
 import { getSoundColor } from '../../rhythm/soundDisplay';
-import { createSegmentPath, type Ring } from '../../rhythm/wheelGeometry';
+import { listSegmentPaths, type Ring } from '../../rhythm/wheelGeometry';
 import { colors, velocityOpacities } from '../../theme';
 import { KEPT_GROOVE_OPACITY, type BarRow } from '../barRows';
 import { createCirclePath } from './wheelLayout';
@@ -27,10 +27,7 @@ export const WheelRing = memo(function WheelRing({
 }: WheelRingProps): ReactElement {
   const stepCount = phrase.steps.length;
   const segmentPaths = useMemo(
-    () =>
-      Array.from({ length: stepCount }, (_, stepIndex) =>
-        createSegmentPath({ innerRadius, outerRadius }, stepIndex, stepCount, SEGMENT_GAP),
-      ),
+    () => listSegmentPaths({ innerRadius, outerRadius }, stepCount, SEGMENT_GAP),
     [innerRadius, outerRadius, stepCount],
   );
   const restFill = { fill: isSelected ? colors.border : colors.surface };
