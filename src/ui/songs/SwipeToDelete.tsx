@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { clamp } from '../../music/math';
 import { verticalScrollStyle } from '../reactNativeWeb';
 import { colors, radii, spacing } from '../theme';
@@ -10,7 +11,7 @@ import { useWebEventFilter } from './useWebEventFilter';
 const START_DISTANCE = 10;
 const DELETE_DISTANCE = 40;
 const MAX_DISTANCE = 80;
-const RETURN_ANIMATION = { toValue: 0, duration: 120, useNativeDriver: Platform.OS !== 'web' };
+const RETURN_DURATION_MS = 120;
 
 interface SwipeToDeleteProps {
   isEnabled: boolean;
@@ -22,6 +23,7 @@ interface SwipeToDeleteProps {
 /** Uses the responder system, because a gesture handler for each row doubles a list's mount time. */
 export function SwipeToDelete({ isEnabled, onSwipe, children }: SwipeToDeleteProps): ReactElement {
   const [translateX] = useState(() => new Animated.Value(0));
+  const isMotionReduced = useReducedMotion();
   const [isSwiping, setIsSwiping] = useState(false);
   const touchRef = useRef({ pageX: 0, pageY: 0, distance: 0 });
   const isClickSuppressedRef = useRef(false);
@@ -51,7 +53,11 @@ export function SwipeToDelete({ isEnabled, onSwipe, children }: SwipeToDeletePro
   }
 
   function returnRow(): void {
-    Animated.timing(translateX, RETURN_ANIMATION).start(({ finished }) => setIsSwiping(!finished));
+    Animated.timing(translateX, {
+      toValue: 0,
+      duration: isMotionReduced ? 0 : RETURN_DURATION_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(({ finished }) => setIsSwiping(!finished));
   }
 
   function finishSwipe(): void {
